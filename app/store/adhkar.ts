@@ -1,0 +1,4 @@
+// The adhkar slice.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const adhkarSlice = createSlice({ name: 'adhkar', initialState: {}, reducers: {} });

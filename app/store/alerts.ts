@@ -1,0 +1,4 @@
+// The alerts slice.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const alertsSlice = createSlice({ name: 'alerts', initialState: {}, reducers: {} });

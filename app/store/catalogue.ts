@@ -1,0 +1,4 @@
+// The catalogue slice.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const catalogueSlice = createSlice({ name: 'catalogue', initialState: {}, reducers: {} });

@@ -1,0 +1,38 @@
+// Short captions that pages and tasks show above every screen, one at a time. Never saved.
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { IconName } from '../theme/icons';
+
+export interface Notice {
+  icon: IconName;
+  text: string;
+  /** Dispatched when the user taps Undo. */
+  undo?: UnknownAction;
+  /** Stays until it is closed, for news that must not be missed. */
+  sticky?: boolean;
+}
+
+interface NoticesState {
+  /** The first is on screen. */
+  queue: Notice[];
+}
+
+const initialState: NoticesState = { queue: [] };
+
+export const noticesSlice = createSlice({
+  name: 'notices',
+  initialState,
+  reducers: {
+    noticeShown: (state, { payload }: PayloadAction<Notice>) => {
+      // A new caption shows at once. A passing one makes way; a sticky one comes back after it.
+      state.queue = [payload, ...state.queue.filter(({ sticky, text }) => sticky && text !== payload.text)];
+    },
+    noticeClosed: (state) => {
+      state.queue.shift();
+    },
+  },
+  selectors: { selectNotice: (state) => state.queue[0] },
+});
+
+export const { noticeShown, noticeClosed } = noticesSlice.actions;
+export const { selectNotice } = noticesSlice.selectors;

@@ -1,0 +1,4 @@
+// The place slice.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const placeSlice = createSlice({ name: 'place', initialState: {}, reducers: {} });

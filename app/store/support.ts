@@ -1,0 +1,4 @@
+// The support slice.
+import { createSlice } from '@reduxjs/toolkit';
+
+export const supportSlice = createSlice({ name: 'support', initialState: {}, reducers: {} });
