@@ -1,0 +1,26 @@
+// The vibration patterns that tell the prayers apart by touch.
+export const PATTERN_NAMES = ['long', 'double', 'triple', 'heartbeat', 'rapid', 'rising'] as const;
+
+export type PatternName = (typeof PATTERN_NAMES)[number];
+
+/** A user can choose any named pattern. `nudge` is kept for reminders, so that one never feels like an adhan. */
+export type Vibration = PatternName | 'nudge';
+
+/**
+ * One round of each vibration in milliseconds, as Android reads it: wait, vibrate, wait, vibrate.
+ * The first wait parts one round from the next. Android fixes a channel's pattern when the channel
+ * is made, so a change here needs a new CHANNEL_VERSION in the notification service.
+ */
+export const TIMINGS: Record<Vibration, number[]> = {
+  long: [900, 2000],
+  double: [900, 700, 300, 700],
+  triple: [900, 400, 250, 400, 250, 400],
+  heartbeat: [900, 150, 120, 450, 450, 150, 120, 450],
+  rapid: [900, 130, 220, 130, 220, 130, 220, 130, 220, 130, 220, 130],
+  rising: [900, 150, 250, 400, 250, 1200],
+  nudge: [900, 200, 200, 200],
+};
+
+export function roundMs(vibration: Vibration): number {
+  return TIMINGS[vibration].reduce((sum, ms) => sum + ms, 0);
+}
