@@ -1,0 +1,56 @@
+// The requests and answers of the subscription routes.
+import { z } from 'zod';
+
+import { type Entitlement, STORES, SUBSCRIPTION_STATES } from '../pro/entitlement';
+
+/** Apple's signed transactions run to about 6 kB, most of it certificates. */
+const MAX_RECEIPT_LENGTH = 16_000;
+
+const entitlementSchema = z.object({
+  pro: z.boolean(),
+  expiresAt: z.iso.datetime().nullable(),
+  source: z.enum([...STORES, 'none']),
+  state: z.enum([...SUBSCRIPTION_STATES, 'none']),
+  test: z.boolean(),
+}) satisfies z.ZodType<Entitlement>;
+
+/** The caller's best entitlement, then its two parts, which the app keeps apart for signing out. */
+export const standingSchema = entitlementSchema.extend({
+  /** From `X-Pro-Pass`. Null when none was sent, or the server no longer knows it. */
+  device: entitlementSchema.nullable(),
+  /** From the session. Null for a guest. */
+  account: entitlementSchema.nullable(),
+});
+export type Standing = z.infer<typeof standingSchema>;
+
+export const verifyRequestSchema = z.object({
+  store: z.enum(STORES),
+  receipt: z.string().trim().min(1).max(MAX_RECEIPT_LENGTH),
+  /** A random id of this install, so that verifying again uses up no other device's pass. */
+  installId: z.uuid().optional(),
+  /**
+   * What to do when another account holds the subscription: `keep` it there, `ask` (a 409, for
+   * Restore), or `move` it here (a confirmed Restore).
+   */
+  link: z.enum(['keep', 'ask', 'move']).default('keep'),
+});
+export type VerifyRequest = z.input<typeof verifyRequestSchema>;
+
+export const verifyAnswerSchema = z.object({
+  entitlement: standingSchema,
+  pass: z.string(),
+  /** The state of this receipt's own subscription, which may not be the caller's best. */
+  purchase: entitlementSchema,
+});
+export type VerifyAnswer = z.infer<typeof verifyAnswerSchema>;
+
+/** What the operator set. */
+export const billingInfoSchema = z.object({
+  /** The stores whose purchases this server can verify. */
+  stores: z.array(z.enum(STORES)),
+  productId: z.string(),
+  androidPackage: z.string().nullable(),
+  termsUrl: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
+});
+export type BillingInfo = z.infer<typeof billingInfoSchema>;
