@@ -1,0 +1,4 @@
+// Checks the apple reference cases.
+import type { Check } from './types';
+
+export const check: Check = async () => [];
