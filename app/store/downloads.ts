@@ -1,4 +1,118 @@
-// The downloads slice.
-import { createSlice } from '@reduxjs/toolkit';
+// Videos kept on the phone, and the queue of those on their way.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const downloadsSlice = createSlice({ name: 'downloads', initialState: {}, reducers: {} });
+import type { Cue, Media } from '@deaf-quran/core/api/content';
+
+/** A whole file whose size and checksum matched. Its name comes from `media`, so no path is stored. */
+export interface SavedVideo {
+  media: Media;
+  cues: Cue[];
+}
+
+export type DownloadFailure =
+  | 'connection'
+  | 'damaged'
+  | 'noSpace'
+  | 'needsPro'
+  | 'withdrawn'
+  /** It was whole once, and the file is gone, as after restoring the phone from a backup. */
+  | 'missing';
+
+export interface DownloadJob {
+  media: Media;
+  status: 'queued' | 'downloading' | 'paused' | 'failed';
+  failure?: DownloadFailure;
+  /** The user chose "Download now" for this one, so it does not wait for Wi-Fi. */
+  anyNetwork?: boolean;
+  /** How far it had come when it last stopped. */
+  bytes: number;
+}
+
+interface DownloadsState {
+  wifiOnly: boolean;
+  /** By media id. An update leaves the old version here until the new one is whole. */
+  saved: Record<string, SavedVideo>;
+  /** Oldest first, one for each media id at most. */
+  jobs: DownloadJob[];
+  /** Bytes so far of each running job. Changes many times a second, so it is never persisted. */
+  progress: Record<string, number>;
+}
+
+const initialState: DownloadsState = { wifiOnly: true, saved: {}, jobs: [], progress: {} };
+
+const jobOf = (state: DownloadsState, id: string) => state.jobs.find(({ media }) => media.id === id);
+
+function dropJobs(state: DownloadsState, ids: string[]): void {
+  state.jobs = state.jobs.filter(({ media }) => !ids.includes(media.id));
+  for (const id of ids) delete state.progress[id];
+}
+
+export const downloadsSlice = createSlice({
+  name: 'downloads',
+  initialState,
+  reducers: {
+    wifiOnlyChanged: (state, { payload }: PayloadAction<boolean>) => {
+      state.wifiOnly = payload;
+    },
+    jobsQueued: (state, { payload }: PayloadAction<Media[]>) => {
+      for (const media of payload) {
+        const job = jobOf(state, media.id);
+        if (!job) state.jobs.push({ media, status: 'queued', bytes: 0 });
+        else if (job.status !== 'downloading') Object.assign(job, { status: 'queued', failure: undefined });
+      }
+    },
+    jobsChanged: (state, { payload }: PayloadAction<{ ids: string[]; change: Partial<DownloadJob> }>) => {
+      for (const job of state.jobs) {
+        if (!payload.ids.includes(job.media.id)) continue;
+        Object.assign(job, { bytes: state.progress[job.media.id] ?? job.bytes }, payload.change);
+        delete state.progress[job.media.id];
+      }
+    },
+    jobProgressed: (state, { payload }: PayloadAction<{ id: string; bytes: number }>) => {
+      if (jobOf(state, payload.id)?.status === 'downloading') state.progress[payload.id] = payload.bytes;
+    },
+    jobsCancelled: (state, { payload }: PayloadAction<string[]>) => dropJobs(state, payload),
+    jobFinished: (state, { payload }: PayloadAction<SavedVideo>) => {
+      state.saved[payload.media.id] = payload;
+      dropJobs(state, [payload.media.id]);
+    },
+    /** The same file, with corrected cues or details. */
+    savedCorrected: (state, { payload }: PayloadAction<SavedVideo>) => {
+      const { id, version } = payload.media;
+      if (state.saved[id]?.media.version === version) state.saved[id] = payload;
+    },
+    savedLost: (state, { payload: ids }: PayloadAction<string[]>) => {
+      for (const id of ids) {
+        const media = state.saved[id]?.media;
+        if (media && !jobOf(state, id))
+          state.jobs.push({ media, status: 'failed', failure: 'missing', bytes: 0 });
+        delete state.saved[id];
+      }
+    },
+    downloadsDeleted: (state, { payload: ids }: PayloadAction<string[]>) => {
+      for (const id of ids) delete state.saved[id];
+      dropJobs(state, ids);
+    },
+  },
+  selectors: {
+    selectWifiOnly: (state) => state.wifiOnly,
+    selectSaved: (state) => state.saved,
+    selectJobs: (state) => state.jobs,
+    selectJob: jobOf,
+    selectBytesSoFar: (state, id: string) => state.progress[id] ?? jobOf(state, id)?.bytes ?? 0,
+  },
+});
+
+export const {
+  wifiOnlyChanged,
+  jobsQueued,
+  jobsChanged,
+  jobProgressed,
+  jobsCancelled,
+  jobFinished,
+  savedCorrected,
+  savedLost,
+  downloadsDeleted,
+} = downloadsSlice.actions;
+export const { selectWifiOnly, selectSaved, selectJobs, selectJob, selectBytesSoFar } =
+  downloadsSlice.selectors;
