@@ -1,0 +1,46 @@
+// A place on Earth with its clock, and the distance between two points.
+import { localDigits } from '../text/format';
+import type { Language } from '../text/language';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export interface Place extends Point {
+  /** An IANA zone name. */
+  timeZone: string;
+  /** ISO 3166 alpha-2. Null at sea. */
+  country: string | null;
+  /** Null far from any known city. */
+  name: Record<Language, string> | null;
+}
+
+const EARTH_RADIUS_KM = 6371.0088;
+
+export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+
+export function distanceKm(from: Point, to: Point): number {
+  const haversine =
+    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(toRadians(from.lat)) *
+      Math.cos(toRadians(to.lat)) *
+      Math.sin(toRadians(to.lng - from.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+const SIDES = {
+  ar: { north: 'شمالًا', south: 'جنوبًا', east: 'شرقًا', west: 'غربًا', comma: '،' },
+  en: { north: 'N', south: 'S', east: 'E', west: 'W', comma: ',' },
+};
+
+/** Uses words for the sides, since a minus sign jumps to the other end in right-to-left text. */
+export function formatPoint({ lat, lng }: Point, language: Language): string {
+  const { north, south, east, west, comma } = SIDES[language];
+  const degrees = (value: number) => localDigits(`${Math.abs(value).toFixed(2)}°`, language);
+  return `${degrees(lat)} ${lat < 0 ? south : north}${comma} ${degrees(lng)} ${lng < 0 ? west : east}`;
+}
+
+export function placeName(place: Place, language: Language): string {
+  return place.name?.[language] ?? formatPoint(place, language);
+}

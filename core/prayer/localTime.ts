@@ -1,0 +1,43 @@
+// Reads instants on a place's own clock, with bundled zone rules: a phone's may be years old.
+import zoneAt from '@photostructure/tz-lookup';
+import moment from 'moment-timezone';
+
+import type { Place } from '../places/place';
+import { localDigits } from '../text/format';
+import type { Language } from '../text/language';
+
+import { type LocalDate, MINUTE_MS, utcDateOf } from './dates';
+import type { PrayerSetup } from './setup';
+
+/** Milliseconds that the place's clock is ahead of UTC. */
+export function utcOffsetAt(instant: number, place: Place): number {
+  // A newer release on another device may sync a zone that this one does not know.
+  const zone = moment.tz.zone(place.timeZone) ?? moment.tz.zone(zoneAt(place.lat, place.lng));
+  return -(zone?.utcOffset(instant) ?? 0) * MINUTE_MS;
+}
+
+export function localDateOf(instant: number, place: Place): LocalDate {
+  return utcDateOf(instant + utcOffsetAt(instant, place));
+}
+
+/** HH:mm in Latin digits. */
+export function localClockOf(instant: number, place: Place): string {
+  return new Date(instant + utcOffsetAt(instant, place)).toISOString().slice(11, 16);
+}
+
+const HALF_DAYS = { ar: ['ص', 'م'], en: ['AM', 'PM'] };
+
+/** The time as the user reads it: in the place's zone, their digits and their kind of clock. */
+export function formatClock(
+  instant: number,
+  { place, twelveHourClock }: Pick<PrayerSetup, 'place' | 'twelveHourClock'>,
+  language: Language,
+): string {
+  const clock = localClockOf(instant, place);
+  if (!twelveHourClock) return localDigits(clock, language);
+  const hour = Number(clock.slice(0, 2));
+  return localDigits(
+    `${hour % 12 || 12}${clock.slice(2)} ${HALF_DAYS[language][hour < 12 ? 0 : 1]}`,
+    language,
+  );
+}

@@ -1,0 +1,87 @@
+// One day's times as the sun and the method give them, before the user's offsets.
+import { CalculationMethod, CalculationParameters, Coordinates, HighLatitudeRule, PrayerTimes } from 'adhan';
+
+import type { Place } from '../places/place';
+
+import { addDays, DAY_MS, deviceNoonOf, HOUR_MS, type LocalDate, MINUTE_MS } from './dates';
+import { isRamadan } from './hijri';
+import { utcOffsetAt } from './localTime';
+import type { Method } from './methods';
+import { TIME_NAMES, type TimeName } from './prayers';
+import type { PrayerSetup } from './setup';
+
+/** Milliseconds since 1970, on whole minutes. */
+export type Times = Record<TimeName, number>;
+
+export interface SunDay {
+  times: Times;
+  /** The sun gave no valid order here, so the times are those of latitude 62°. */
+  estimated: boolean;
+  /** Isha holds Umm al-Qura's 30 extra minutes. */
+  ramadanIsha: boolean;
+}
+
+/** The highest whole latitude at which every method is in order all year. */
+export const FALLBACK_LATITUDE = 62;
+const RAMADAN_ISHA_MINUTES = 30;
+/** The middle-of-the-night rule makes isha meet fajr, give or take the change from one day to the next. */
+const LONGEST_SPAN_MS = DAY_MS + 15 * MINUTE_MS;
+
+function byAngles(fajr: number, isha: number, minutes: Partial<Times> = {}) {
+  return () => {
+    const parameters = new CalculationParameters('Other', fajr, isha);
+    Object.assign(parameters.methodAdjustments, minutes);
+    return parameters;
+  };
+}
+
+const PARAMETERS: Record<Method, () => CalculationParameters> = {
+  ...CalculationMethod,
+  Algeria: byAngles(18, 17, { maghrib: 3 }),
+  France: byAngles(12, 12),
+  Jordan: byAngles(18, 18, { maghrib: 5 }),
+  Morocco: byAngles(19, 17, { dhuhr: 5, maghrib: 5 }),
+  Russia: byAngles(16, 15),
+  Tunisia: byAngles(18, 18),
+};
+
+/** adhan counts days by longitude, which is a day out where the date line bends around a place. */
+function solarDateOf(date: LocalDate, place: Place, lng: number): LocalDate {
+  // One offset for the whole year, so that a clock change never skips or repeats a day.
+  const offset = utcOffsetAt(Date.parse(`${date.slice(0, 4)}-01-15`), place);
+  return addDays(date, -Math.round((offset - (lng / 15) * HOUR_MS) / DAY_MS));
+}
+
+/** NaN, which stands for a time that the sun does not give, fails every comparison. */
+function isInOrder(times: Times): boolean {
+  const rising = TIME_NAMES.map((name) => times[name]).every(
+    (time, index, all) => time > (all[index - 1] ?? -Infinity),
+  );
+  return rising && times.isha - times.fajr < LONGEST_SPAN_MS;
+}
+
+export function sunDay(setup: PrayerSetup, date: LocalDate): SunDay {
+  const { place, method } = setup;
+  // adhan takes −180° for +180°.
+  const lng = place.lng === -180 ? 180 : place.lng;
+  const noon = deviceNoonOf(solarDateOf(date, place, lng));
+  const ramadanIsha = method === 'UmmAlQura' && setup.ramadanIsha && isRamadan(date, setup.hijriShift);
+
+  const timesAt = (lat: number, rule: PrayerSetup['highLatitudeRule']): Times => {
+    const parameters = PARAMETERS[method]();
+    parameters.madhab = setup.asrSchool;
+    parameters.highLatitudeRule = HighLatitudeRule[rule];
+    if (ramadanIsha) parameters.adjustments.isha = RAMADAN_ISHA_MINUTES;
+    const { fajr, sunrise, dhuhr, asr, maghrib, isha } = new PrayerTimes(
+      new Coordinates(lat, lng),
+      noon,
+      parameters,
+    );
+    return { fajr: +fajr, sunrise: +sunrise, dhuhr: +dhuhr, asr: +asr, maghrib: +maghrib, isha: +isha };
+  };
+
+  const times = timesAt(place.lat, setup.highLatitudeRule);
+  if (isInOrder(times)) return { times, estimated: false, ramadanIsha };
+  const lat = Math.sign(place.lat) * Math.min(Math.abs(place.lat), FALLBACK_LATITUDE);
+  return { times: timesAt(lat, 'SeventhOfTheNight'), estimated: lat !== place.lat, ramadanIsha };
+}
