@@ -1,0 +1,29 @@
+// The base of every control: large enough for a thumb, and visibly pressed.
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { TARGET } from '../../theme/metrics';
+
+export interface TappableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Tappable({ style, ...props }: TappableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.55 },
+});

@@ -1,0 +1,26 @@
+// Crash reports through Sentry. Off without a DSN, and silent when Sentry cannot be reached.
+import * as Sentry from '@sentry/react-native';
+
+import { redact } from './redact';
+
+const DSN = process.env.EXPO_PUBLIC_SENTRY_DSN;
+
+function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+  const { user, request, extra, ...kept } = event;
+  for (const exception of kept.exception?.values ?? []) exception.value &&= redact(exception.value);
+  return { ...kept, message: kept.message && redact(kept.message) };
+}
+
+export const crashes = {
+  /** From here on Sentry reports uncaught errors by itself. */
+  start(): void {
+    if (!DSN) return;
+    // Breadcrumbs would record addresses and typed text.
+    Sentry.init({ dsn: DSN, maxBreadcrumbs: 0, enableAutoSessionTracking: false, beforeSend: scrub });
+  },
+
+  /** Reports a caught failure. `area` groups reports, e.g. 'video'. */
+  report(error: unknown, area: string): void {
+    if (DSN) Sentry.captureException(error, { tags: { area } });
+  },
+};

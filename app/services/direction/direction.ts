@@ -1,0 +1,8 @@
+// Writing direction on phones: a layout style, so that switching language needs no restart.
+import type { Direction } from './types';
+
+export const direction: Direction = {
+  view: (rtl) => ({ style: { direction: rtl ? 'rtl' : 'ltr' } }),
+  // React Native swaps left for right in a right-to-left layout, so this means "start".
+  text: (rtl) => ({ style: { textAlign: 'left', writingDirection: rtl ? 'rtl' : 'ltr' } }),
+};

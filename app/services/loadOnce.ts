@@ -1,0 +1,43 @@
+// Something that is loaded on demand, once, and can be tried again after a failure.
+export interface Loaded<Value> {
+  value?: Value;
+  failed?: boolean;
+}
+
+export interface Loader<Value> {
+  /** Starts loading, unless that is done or under way. Never rejects: a failure gives undefined. */
+  load(): Promise<Value | undefined>;
+  current(): Loaded<Value>;
+  subscribe(listener: () => void): () => void;
+}
+
+export function loadOnce<Value>(read: () => Promise<Value>): Loader<Value> {
+  const listeners = new Set<() => void>();
+  let state: Loaded<Value> = {};
+  let attempt: Promise<Value | undefined> | undefined;
+
+  function become(next: Loaded<Value>): Value | undefined {
+    state = next;
+    for (const listener of listeners) listener();
+    return next.value;
+  }
+
+  return {
+    load() {
+      if (state.failed) become({});
+      attempt ??= read().then(
+        (value) => become({ value }),
+        () => {
+          attempt = undefined;
+          return become({ failed: true });
+        },
+      );
+      return attempt;
+    },
+    current: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,51 @@
+// The browser page around the app, and the few abilities that react-native-web leaves out.
+import type { KeyboardEvent } from 'react';
+
+import type { HostPage } from './types';
+
+const LONG_PRESS_MS = 500;
+
+let pressTimer: ReturnType<typeof setTimeout> | undefined;
+const endPress = () => clearTimeout(pressTimer);
+
+export const hostPage: HostPage = {
+  swapsFonts: true,
+
+  describe({ language, colour }) {
+    document.documentElement.lang = language;
+    document.documentElement.dir = language === 'ar' ? 'rtl' : 'ltr';
+    document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colour);
+  },
+
+  keepOffline() {
+    // Browsers offer service workers only over HTTPS and on loopback; elsewhere the app works online.
+    if (!__DEV__ && 'serviceWorker' in navigator)
+      navigator.serviceWorker.register('/sw.js').catch(console.warn);
+  },
+
+  nameDialog(node, name) {
+    if (node instanceof HTMLElement) node.closest('[aria-modal]')?.setAttribute('aria-label', name);
+  },
+
+  holdScroll(list) {
+    const node: unknown = list?.getScrollableNode();
+    if (!(node instanceof HTMLElement)) return () => undefined;
+    const fromEnd = node.scrollHeight - node.scrollTop;
+    return () => {
+      node.scrollTop = node.scrollHeight - fromEnd;
+    };
+  },
+
+  pressableText: (onPress, onLongPress) => ({
+    onPress,
+    tabIndex: 0,
+    onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && onPress(),
+    onPointerDown: () => {
+      endPress();
+      pressTimer = setTimeout(onLongPress, LONG_PRESS_MS);
+    },
+    onPointerUp: endPress,
+    onPointerLeave: endPress,
+    onPointerCancel: endPress,
+  }),
+};

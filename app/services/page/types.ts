@@ -1,0 +1,18 @@
+// What the app needs from the browser page around it. On a phone there is none.
+import type { ScrollView, TextProps, View } from 'react-native';
+
+import type { Language } from '@deaf-quran/core/text/language';
+
+export interface HostPage {
+  /** Whether text drawn before its font has loaded is redrawn when it arrives. */
+  swapsFonts: boolean;
+  describe(look: { language: Language; colour: string }): void;
+  /** Keeps a copy of the app for opening offline. */
+  keepOffline(): void;
+  /** Gives a name to the dialog that a library drew around `node`. */
+  nameDialog(node: View | null, name: string): void;
+  /** Call before content is added at the top of a list; call the result after, to keep the view still. */
+  holdScroll(list: ScrollView | null): () => void;
+  /** Props that make a run of text inside a paragraph answer a tap and a long press. */
+  pressableText(onPress: () => void, onLongPress: () => void): TextProps;
+}

@@ -1,0 +1,27 @@
+// Type, spacing and corner sizes shared by every screen.
+export const FONTS = {
+  quran: 'AmiriQuran',
+  regular: 'ReadexPro',
+  bold: 'ReadexProSemiBold',
+} as const;
+
+export const TYPE = {
+  display: { fontSize: 40, lineHeight: 56 },
+  title: { fontSize: 22, lineHeight: 34 },
+  heading: { fontSize: 18, lineHeight: 29 },
+  body: { fontSize: 16, lineHeight: 26 },
+  small: { fontSize: 13, lineHeight: 21 },
+} as const;
+
+/** Pause marks sit high in the Quran font; a tighter line clips them. */
+export const QURAN_LINE_HEIGHT = 2.45;
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const RADIUS = { input: 10, bar: 12, card: 20, frame: 28, sheet: 36, pill: 50 } as const;
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 44;
+
+/** Keeps a column readable on a tablet or a desktop. */
+export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
