@@ -1,0 +1,32 @@
+// Finds the ayah that a cell or a subtitle names: 3, "Ayah 3", 2:255, or a verse ending in ﴿3﴾.
+export interface AyahLabel {
+  ayah: number;
+  surah?: number;
+}
+
+const WORD = '(?:ayah?|aayah|verse|(?:ال)?[آا]ي[ةه])(?: (?:no\\.?|number|رقم))?';
+const NUMBER = '(?:(?<surah>\\d{1,3}) ?: ?)?(?<ayah>\\d+)';
+
+const CELL = new RegExp(`^(?:${WORD})?[ #(]*${NUMBER}(?:[.,]0*|\\))?$`, 'iu');
+/** From the clearest form to the least, so that a number inside a translation is not taken. */
+const IN_SUBTITLE = [
+  new RegExp(`(?<!\\p{L})${WORD}[ :#(-]*${NUMBER}`, 'iu'),
+  /(?<surah>\d{1,3}):(?<ayah>\d+)/u,
+  new RegExp(`[﴿﴾۝(\\[{] ?${NUMBER} ?(?:[﴿﴾)\\]}]|$)`, 'mu'),
+  new RegExp(`^${NUMBER}(?![\\d\\p{L}])`, 'u'),
+  // A number alone on a later line is the next subtitle's counter.
+  new RegExp(`[\\p{L}\\p{M}] ${NUMBER}$`, 'mu'),
+];
+
+function labelOf(match: RegExpExecArray | null | undefined): AyahLabel | undefined {
+  const { ayah, surah } = match?.groups ?? {};
+  return ayah ? { ayah: Number(ayah), surah: surah ? Number(surah) : undefined } : undefined;
+}
+
+export function ayahOfCell(cell: string): AyahLabel | undefined {
+  return labelOf(CELL.exec(cell));
+}
+
+export function ayahOfSubtitle(text: string): AyahLabel | undefined {
+  return labelOf(IN_SUBTITLE.map((pattern) => pattern.exec(text)).find(Boolean));
+}

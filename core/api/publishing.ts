@@ -1,0 +1,84 @@
+// The admin screen's view of videos and lessons, drafts included, and what it may send.
+import { z } from 'zod';
+
+import { cueSchema, mediaIdSchema, signLanguageSchema, videoKindSchema } from './content';
+
+export const UPLOADS_PATH = '/api/admin/uploads';
+export const MAX_TITLE_LENGTH = 120;
+const MAX_LESSONS = 2000;
+
+export const surahNumberSchema = z.int().min(1).max(114);
+
+export const videoDetailsSchema = z.object({
+  surah: surahNumberSchema,
+  signLanguage: signLanguageSchema,
+  kind: videoKindSchema,
+});
+
+export const lessonDetailsSchema = z.object({
+  title: z
+    .string()
+    .trim()
+    .min(1)
+    .max(MAX_TITLE_LENGTH)
+    .regex(/^\P{Cc}*$/u),
+  signLanguage: signLanguageSchema,
+  proOnly: z.boolean(),
+});
+
+/** What a finished upload becomes. A video whose surah, language and kind exist is a new version. */
+export const uploadTargetSchema = z.discriminatedUnion('type', [
+  videoDetailsSchema.extend({ type: z.literal('video') }),
+  lessonDetailsSchema.extend({ type: z.literal('lesson') }),
+  z.object({ type: z.literal('replacement'), mediaId: mediaIdSchema }),
+]);
+
+/** `mediaId` is null while a large file is still being prepared: ask again. */
+export const uploadOutcomeSchema = z.object({ mediaId: mediaIdSchema.nullable() });
+
+const versionSchema = z.object({
+  version: z.int(),
+  sizeBytes: z.int(),
+  durationMs: z.int(),
+  width: z.int(),
+  height: z.int(),
+  cueCount: z.int(),
+  /** The cues were edited since this version was published, and users still have the old ones. */
+  cuesChanged: z.boolean(),
+});
+
+const versionsFields = {
+  id: mediaIdSchema,
+  /** What users get. */
+  live: versionSchema.nullable(),
+  /** The newest upload, where it is not the published one. */
+  draft: versionSchema.nullable(),
+};
+
+const adminVideoSchema = videoDetailsSchema.extend(versionsFields);
+const adminLessonSchema = lessonDetailsSchema.extend(versionsFields);
+
+export const adminLibrarySchema = z.object({
+  videos: z.array(adminVideoSchema),
+  /** In the order that users see. */
+  lessons: z.array(adminLessonSchema),
+  freeSurahs: z.array(z.int()),
+});
+
+const cueListSchema = z.array(cueSchema).max(286);
+export const cuesSchema = z.object({ cues: cueListSchema });
+/** `previous` is what the editor last saved, so that two editors never overwrite each other unseen. */
+export const saveCuesSchema = cuesSchema.extend({ previous: cueListSchema });
+
+export const previewSchema = z.object({ url: z.string() });
+export const surahAccessSchema = z.object({ free: z.boolean() });
+export const lessonOrderSchema = z.object({ ids: z.array(mediaIdSchema).max(MAX_LESSONS) });
+
+export type VideoDetails = z.infer<typeof videoDetailsSchema>;
+export type LessonDetails = z.infer<typeof lessonDetailsSchema>;
+export type UploadTarget = z.infer<typeof uploadTargetSchema>;
+export type AdminVersion = z.infer<typeof versionSchema>;
+export type AdminVideo = z.infer<typeof adminVideoSchema>;
+export type AdminLesson = z.infer<typeof adminLessonSchema>;
+export type AdminMedia = AdminVideo | AdminLesson;
+export type AdminLibrary = z.infer<typeof adminLibrarySchema>;

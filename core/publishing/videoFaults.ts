@@ -1,0 +1,32 @@
+// Why a video file is refused: each cause with its fix, for the browser's check and the server's.
+import { formatBytes } from '../text/format';
+import { defineStrings } from '../text/language';
+
+export const MAX_VIDEO_BYTES = 8e9;
+
+export const videoFaultStrings = defineStrings({
+  ar: {
+    video_too_large: `الملف أكبر من ${formatBytes(MAX_VIDEO_BYTES, 'ar')}. صدّره بدقة 720p وبمعدل بت أقل.`,
+    video_not_mp4: 'هذا ليس ملف MP4 أو MOV. صدّره بصيغة MP4 وترميز H.264.',
+    video_cut_short: 'الملف ناقص من آخره. انتظر حتى ينتهي النسخ أو التصدير، ثم اختره من جديد.',
+    video_damaged: 'الملف تالف ولا يمكن قراءته. صدّره من جديد بصيغة MP4.',
+    video_no_picture: 'ليس في الملف صورة. صدّره من جديد مع الفيديو.',
+    video_codec: 'ترميز الصورة لا يعمل على كل الهواتف (مثل HEVC وProRes). صدّره بترميز H.264.',
+    video_profile: 'الهواتف لا تعرض ألوان 10 بت أو 4:2:2 أو 4:4:4. صدّره بترميز H.264 بألوان 8 بت 4:2:0.',
+    video_resolution: 'الصورة أكبر مما تعرضه الهواتف البسيطة. صدّره بدقة 1080p أو أقل.',
+    video_sound: 'ترميز الصوت لا يعمل على كل الهواتف. صدّره بصوت AAC أو بلا صوت.',
+  },
+  en: {
+    video_too_large: `The file is over ${formatBytes(MAX_VIDEO_BYTES, 'en')}. Export it at 720p with a lower bit rate.`,
+    video_not_mp4: 'This is not an MP4 or MOV file. Export it as MP4 with H.264.',
+    video_cut_short: 'The file is cut short. Let the copy or export finish, then choose it again.',
+    video_damaged: 'The file is damaged and cannot be read. Export it again as MP4.',
+    video_no_picture: 'The file has no picture. Export it again with its video.',
+    video_codec: 'Not every phone plays this video codec (such as HEVC or ProRes). Export it as H.264.',
+    video_profile: 'Phones cannot play 10-bit, 4:2:2 or 4:4:4 colour. Export it as 8-bit 4:2:0 H.264.',
+    video_resolution: 'The picture is too large for simple phones. Export it at 1080p or less.',
+    video_sound: 'Not every phone plays this sound codec. Export it with AAC sound or with none.',
+  },
+});
+
+export type VideoFault = keyof typeof videoFaultStrings.en;
