@@ -1,0 +1,6 @@
+// The account routes.
+import type { Subject } from '../subject';
+
+export const accountsSubject: Subject = {
+  routes() {},
+};

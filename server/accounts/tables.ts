@@ -1,0 +1,63 @@
+// Users, their sessions and reset codes, and the counts that slow guessing.
+import type { Migration } from 'kysely';
+
+export interface AccountsTables {
+  /** A table of a user's rows references `users.id` with `onDelete('cascade')`, and has an index on it. */
+  users: {
+    id: string;
+    email: string;
+    passwordHash: string;
+    isAdmin: number;
+    createdAt: number;
+    /** The number of the user's latest synced change. */
+    lastChange: number;
+  };
+  sessions: {
+    id: string;
+    userId: string;
+    tokenHash: string;
+    deviceName: string;
+    createdAt: number;
+    lastUsedAt: number;
+  };
+  resetCodes: { userId: string; codeHash: string; expiresAt: number; tries: number };
+  /** `key` is a keyed hash, so no email or client address is stored here. */
+  attempts: { key: string; count: number; resetsAt: number };
+}
+
+export const accountsMigration: Migration = {
+  async up(db) {
+    await db.schema
+      .createTable('users')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('email', 'text', (column) => column.notNull().unique())
+      .addColumn('passwordHash', 'text', (column) => column.notNull())
+      .addColumn('isAdmin', 'integer', (column) => column.notNull())
+      .addColumn('createdAt', 'bigint', (column) => column.notNull())
+      .addColumn('lastChange', 'bigint', (column) => column.notNull())
+      .execute();
+    await db.schema
+      .createTable('sessions')
+      .addColumn('id', 'text', (column) => column.primaryKey())
+      .addColumn('userId', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+      .addColumn('tokenHash', 'text', (column) => column.notNull().unique())
+      .addColumn('deviceName', 'text', (column) => column.notNull())
+      .addColumn('createdAt', 'bigint', (column) => column.notNull())
+      .addColumn('lastUsedAt', 'bigint', (column) => column.notNull())
+      .execute();
+    await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+    await db.schema
+      .createTable('resetCodes')
+      .addColumn('userId', 'text', (column) => column.primaryKey().references('users.id').onDelete('cascade'))
+      .addColumn('codeHash', 'text', (column) => column.notNull())
+      .addColumn('expiresAt', 'bigint', (column) => column.notNull())
+      .addColumn('tries', 'integer', (column) => column.notNull())
+      .execute();
+    await db.schema
+      .createTable('attempts')
+      .addColumn('key', 'text', (column) => column.primaryKey())
+      .addColumn('count', 'integer', (column) => column.notNull())
+      .addColumn('resetsAt', 'bigint', (column) => column.notNull())
+      .execute();
+  },
+};

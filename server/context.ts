@@ -1,0 +1,116 @@
+// What every route and command works with: the settings, the database, the folders and the clock.
+import { createHmac } from 'node:crypto';
+import { accessSync, constants, mkdirSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import type { FastifyBaseLogger } from 'fastify';
+
+import { randomHex, settleMeta } from './database/meta';
+import { migrate } from './database/migrate';
+import { openPostgres } from './database/postgres';
+import type { Db } from './database/schema';
+import { openSqlite, SQLITE_FILE } from './database/sqlite';
+import { createJobs, type Jobs } from './jobs';
+import { OperatorError } from './refusal';
+import { type Env, type Mode, readSettings, type ServerSettings, serverSettings } from './settings';
+import { type Feed, openFeed } from './sync/feed';
+
+export interface Context {
+  mode: Mode;
+  /** For `readSettings(schema, context.env)`. Nothing reads process.env. */
+  env: Env;
+  settings: ServerSettings;
+  db: Db;
+  /** Milliseconds since 1970. Tests move it, so nothing calls Date.now(). */
+  now(): number;
+  log: FastifyBaseLogger;
+  dataDir: string;
+  /** In the data folder. A backup copies it, so a file there is written whole once and never changed. */
+  mediaDir: string;
+  /** The demo's test clips. */
+  clipsDir: string;
+  /** Names this database, and its backups, for good. */
+  installation: string;
+  /** A 32-byte key for one purpose, the same on every server of the installation and after a restore. */
+  keyFor(purpose: string): Buffer;
+  feed: Feed;
+  jobs: Jobs;
+  close(): Promise<void>;
+}
+
+export interface ContextOptions {
+  mode: Mode;
+  env: Env;
+  log: FastifyBaseLogger;
+  clipsDir: string;
+  now?: () => number;
+  /** Keeps SQLite in memory. */
+  inMemory?: boolean;
+}
+
+export const dataDirOf = (settings: ServerSettings, mode: Mode) =>
+  resolve(settings.DATA_DIR ?? join('data', mode));
+
+export const MEDIA_FOLDER = 'media';
+
+export function ensureWritable(folder: string, setting: string): void {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    accessSync(folder, constants.W_OK);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot write to ${folder} (${code}). Set ${setting} to a writable folder.`);
+  }
+}
+
+async function openDatabase(url: string | undefined, file: string, log: FastifyBaseLogger): Promise<Db> {
+  let db: Db | undefined;
+  try {
+    db = url ? openPostgres(url, log) : openSqlite(file);
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    if (error instanceof OperatorError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot open the database ${url ? 'at DATABASE_URL' : file}: ${message || code}`);
+  }
+}
+
+export async function openContext(options: ContextOptions): Promise<Context> {
+  const { mode, env, log, clipsDir, now = Date.now } = options;
+  const settings = readSettings(serverSettings, env);
+  const dataDir = dataDirOf(settings, mode);
+  const mediaDir = join(dataDir, MEDIA_FOLDER);
+  ensureWritable(dataDir, 'DATA_DIR');
+  ensureWritable(mediaDir, 'DATA_DIR');
+
+  const file = options.inMemory ? ':memory:' : join(dataDir, SQLITE_FILE);
+  const db = await openDatabase(settings.DATABASE_URL, file, log);
+  const installation = await settleMeta(db, 'installation', randomHex(8));
+  const secret = await settleMeta(db, 'secret', randomHex(32));
+  await settleMeta(db, 'epoch', randomHex(4));
+  const feed = await openFeed(settings.DATABASE_URL);
+  const jobs = createJobs(db, now, log);
+
+  return {
+    mode,
+    env,
+    settings,
+    db,
+    now,
+    log,
+    dataDir,
+    mediaDir,
+    clipsDir,
+    installation,
+    keyFor: (purpose) => createHmac('sha256', secret).update(purpose).digest(),
+    feed,
+    jobs,
+    async close() {
+      await jobs.stop();
+      await feed.close();
+      await db.destroy();
+    },
+  };
+}

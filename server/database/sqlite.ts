@@ -1,0 +1,66 @@
+// SQLite, set up so that a commit is on disk when it returns.
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  type DatabaseConnection,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+
+import type { Db } from './schema';
+
+export const SQLITE_FILE = 'deaf-quran.sqlite';
+
+const KEPT_STATEMENTS = 200;
+const LONGEST_KEPT_SQL = 2000;
+
+class WriteFirstDriver extends SqliteDriver {
+  constructor(
+    private readonly file: Database.Database,
+    prepare: (sql: string) => Database.Statement,
+  ) {
+    super({ database: { prepare, close: () => file.close() } });
+  }
+
+  /** Takes the write lock at once, so that a command run beside the server makes it wait and not fail. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** SQLite rolls back by itself on a full disk; a second rollback would fail and hide that error. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+/** Kysely prepares every query anew, which costs more than running most of them. */
+function keepingStatements(file: Database.Database): (sql: string) => Database.Statement {
+  const kept = new Map<string, Database.Statement>();
+  return (sql) => {
+    const statement = kept.get(sql) ?? file.prepare(sql);
+    if (kept.size >= KEPT_STATEMENTS) kept.clear();
+    if (sql.length <= LONGEST_KEPT_SQL) kept.set(sql, statement);
+    return statement;
+  };
+}
+
+export function openSqlite(path: string): Db {
+  const file = new Database(path);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+  // A deleted account's rows are overwritten, not left in free pages.
+  file.pragma('secure_delete = ON');
+  const dialect = new SqliteDialect({ database: file });
+  dialect.createDriver = () => new WriteFirstDriver(file, keepingStatements(file));
+  dialect.createAdapter = () => new AtomicMigrationAdapter();
+  return new Kysely({ dialect });
+}

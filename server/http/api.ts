@@ -1,0 +1,82 @@
+// Everything under /api: the rules that all routes share, and each subject's routes.
+import { constants } from 'node:zlib';
+
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import manifest from '../../package.json';
+import { clientAddress, identify, requireAdmin } from '../accounts/caller';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import type { Api } from '../subject';
+import { SUBJECTS } from '../subjects';
+
+import { guardInput } from './input';
+
+/** A school or a carrier puts many guests behind one address. */
+const GUESTS_SHARE = 10;
+const COUNTED_CALLERS = 50_000;
+
+export async function registerApi(api: Api, context: Context): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  guardInput(api);
+
+  api.decorateRequest('caller', null);
+  api.addHook('onRequest', async (request) => {
+    await identify(context, request);
+    if (request.routeOptions.url?.startsWith('/api/admin/')) requireAdmin(request);
+  });
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header('x-server-time', new Date(context.now()).toISOString());
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
+  });
+
+  await api.register(rateLimit, {
+    max: ({ caller }) => context.settings.RATE_LIMIT * (caller ? 1 : GUESTS_SHARE),
+    cache: COUNTED_CALLERS,
+    keyGenerator: (request) => request.caller?.sessionId ?? clientAddress(request),
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_request, { after }) =>
+      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+  });
+  await api.register(compress, {
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 4 },
+    customTypes: /^application\/json/,
+    globalDecompression: false,
+  });
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Deaf Quran Reading', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }, {}],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
+  api.get(
+    '/health',
+    {
+      schema: {
+        summary: 'Answers 200 while the database can be reached',
+        response: { 200: z.object({ ok: z.boolean(), mode: z.enum(['demo', 'serve']) }) },
+      },
+    },
+    async () => {
+      await context.db.selectFrom('meta').select('name').limit(1).execute();
+      return { ok: true, mode: context.mode };
+    },
+  );
+  for (const subject of SUBJECTS) await api.register(async (scope: Api) => subject.routes(scope, context));
+}

@@ -1,0 +1,6 @@
+// The sync routes.
+import type { Subject } from '../subject';
+
+export const syncSubject: Subject = {
+  routes() {},
+};
