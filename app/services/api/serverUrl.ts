@@ -1,0 +1,2 @@
+// Our server's address, with no trailing slash. A phone build takes it from EXPO_PUBLIC_SERVER_URL.
+export const serverUrl = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://127.0.0.1:3000').replace(/\/+$/, '');

@@ -1,0 +1,4 @@
+// Random UUIDs.
+import { randomUUID } from 'expo-crypto';
+
+export const newId: () => string = randomUUID;

@@ -1,0 +1,8 @@
+// Random UUIDs. Browsers offer crypto.randomUUID only over HTTPS, and a school's own server may lack that.
+export function newId(): string {
+  const digits = crypto.getRandomValues(new Uint8Array(36));
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, (mark, at: number) => {
+    const digit = (digits[at] ?? 0) % 16;
+    return (mark === 'x' ? digit : 8 + (digit % 4)).toString(16);
+  });
+}

@@ -1,0 +1,94 @@
+// What pages and tasks read and change of the user's favorites, position, settings and profile.
+import { createSelector, lruMemoize, type UnknownAction } from '@reduxjs/toolkit';
+
+import { FREE_FAVORITE_LIMIT } from '@deaf-quran/core/pro/entitlement';
+import type { AyahRef } from '@deaf-quran/core/quran/surahs';
+import {
+  type Favorite,
+  favoriteKey,
+  type FavoriteKind,
+  type FavoriteTarget,
+  favoriteTarget,
+  type FavoriteValue,
+} from '@deaf-quran/core/sync/favorites';
+import { DEFAULT_PROFILE, DEFAULT_SETTINGS } from '@deaf-quran/core/sync/settings';
+import { entryOf, POSITION_KEY } from '@deaf-quran/core/sync/shelf';
+
+import { fieldsOf, librarySlice, type LibraryState, ownerOf, shelfOf } from './librarySlice';
+import { sameJson } from './persistence/sameJson';
+import { selectIsPro } from './pro';
+import type { AppThunk } from './store';
+
+interface State {
+  library: LibraryState;
+}
+
+export const { changeSettings, changeProfile, movePosition } = librarySlice.actions;
+const { favoriteSaved, favoriteDeleted } = librarySlice.actions;
+
+/** Gives the same object for as long as the answer is the same, whatever else in the library changed. */
+function steady<Result>(select: (library: LibraryState) => Result): (state: State) => Result {
+  const memoized = lruMemoize(select, { resultEqualityCheck: sameJson });
+  return (state) => memoized(state.library);
+}
+
+/** Null for a guest. */
+export const selectSession = (state: State) => state.library.session;
+export const selectSettings = steady((library) => fieldsOf(library, 'settings', DEFAULT_SETTINGS));
+export const selectProfile = steady((library) => fieldsOf(library, 'profile', DEFAULT_PROFILE));
+
+/** Where "Continue reading" leads. Another device may move it at any time, so an open page must not follow it. */
+export const selectPosition = steady(
+  (library) => (entryOf(shelfOf(library), 'position', POSITION_KEY)?.value ?? null) as AyahRef | null,
+);
+
+/** Newest first. */
+export const selectFavorites = createSelector(
+  [
+    (state: State) => shelfOf(state.library).rows.favorites,
+    (state: State) => shelfOf(state.library).outbox.favorites,
+  ],
+  (rows, outbox): Favorite[] =>
+    Object.entries({ ...rows, ...outbox })
+      .filter(([, { deleted }]) => !deleted)
+      .map(([key, { value }]) => ({ ...favoriteTarget(key), ...(value as FavoriteValue) }))
+      .sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1)),
+);
+
+function favoriteOf(state: State, target: FavoriteTarget): Favorite | undefined {
+  const entry = entryOf(shelfOf(state.library), 'favorites', favoriteKey(target));
+  if (!entry || entry.deleted) return undefined;
+  return { kind: target.kind, ref: target.ref, ...(entry.value as FavoriteValue) };
+}
+
+export function selectIsFavorite(state: State, kind: FavoriteKind, ref: string): boolean {
+  return favoriteOf(state, { kind, ref }) !== undefined;
+}
+
+/** Makes an edit fit to be an Undo: it does nothing if someone else has signed in by then. */
+export function forThisOwner(state: State, edit: UnknownAction): UnknownAction {
+  return { ...edit, meta: { owner: ownerOf(state.library) } };
+}
+
+/** Answers "limit", and saves nothing, when a free user already has the most allowed. */
+export const addFavorite =
+  ({ kind, ref }: FavoriteTarget): AppThunk<'saved' | 'limit'> =>
+  (dispatch, getState, { clock, newId }) => {
+    const state = getState();
+    if (selectIsFavorite(state, kind, ref)) return 'saved';
+    if (!selectIsPro(state, clock.now()) && selectFavorites(state).length >= FREE_FAVORITE_LIMIT) return 'limit';
+    // A clock set to before 1970 or past 9999 must not make a date that the server refuses.
+    const createdAt = Math.min(Math.max(0, clock.now() + (state.library.clockOffset ?? 0)), Date.UTC(9999, 0));
+    dispatch(favoriteSaved({ kind, ref, id: newId(), createdAt }));
+    return 'saved';
+  };
+
+/** Answers with the action that brings it back, date and all, for a notice's `undo`. */
+export const removeFavorite =
+  (target: FavoriteTarget): AppThunk<UnknownAction | undefined> =>
+  (dispatch, getState) => {
+    const favorite = favoriteOf(getState(), target);
+    if (!favorite) return undefined;
+    dispatch(favoriteDeleted(favorite));
+    return forThisOwner(getState(), favoriteSaved(favorite));
+  };

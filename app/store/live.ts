@@ -1,0 +1,14 @@
+// The app's own store, over the device's storage.
+import { clock } from '../services/clock/clock';
+import { newId } from '../services/ids/ids';
+import { lifecycle } from '../services/lifecycle/lifecycle';
+import { storage } from '../services/storage/storage';
+
+import { createStore } from './store';
+
+export const { store, loaded, flush, retryLoad } = createStore(storage, { clock, newId });
+
+// Timers stop once the app is out of sight, and it may be closed there. A failure has its own caption.
+lifecycle.subscribe((inFront) => {
+  if (!inFront) flush().catch(() => {});
+});

@@ -1,0 +1,15 @@
+// The actions that change who is signed in. Any slice may handle them in its extraReducers.
+import { createAction } from '@reduxjs/toolkit';
+
+export interface Session {
+  userId: string;
+  email: string;
+}
+
+export const signedIn = createAction<Session & { displayName: string }>('session/signedIn');
+
+/** Back to guest mode. `expired` means that the server ended the session, not the user. */
+export const signedOut = createAction<{ userId: string; expired: boolean }>('session/signedOut');
+
+/** The account was deleted. Follows `signedOut`; a slice that holds this user's data must drop it. */
+export const accountErased = createAction<{ userId: string }>('session/accountErased');

@@ -1,0 +1,75 @@
+// Builds the Redux store, with one saved key for each slice.
+import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import { type Edit, laterEdit } from '@deaf-quran/core/sync/shelf';
+
+import type { Clock } from '../services/clock/clock';
+import type { DeviceStorage } from '../services/storage/types';
+
+import { adhkarSlice } from './adhkar';
+import { alertsSlice } from './alerts';
+import { catalogueSlice } from './catalogue';
+import { deviceSlice } from './device';
+import { downloadsSlice } from './downloads';
+import { librarySlice } from './librarySlice';
+import { holdUntilLoaded, timeEdits } from './middleware';
+import { noticesSlice } from './notices';
+import type { Choose } from './persistence/mergeTabs';
+import { createPersistence } from './persistence/persistence';
+import { placeSlice } from './place';
+import { proSlice } from './pro';
+import { storageStatusSlice } from './storageStatus';
+import { supportSlice } from './support';
+import { syncStatusSlice } from './syncStatus';
+
+interface ThunkServices {
+  clock: Clock;
+  newId(): string;
+}
+
+/** A stamp belongs to its value, so two tabs' versions of one row are never mixed. */
+const wholeEdits: Choose = (mine, theirs) =>
+  typeof mine.updatedAt === 'number' ? laterEdit(mine as unknown as Edit, theirs as unknown as Edit) : undefined;
+
+export function createStore(storage: DeviceStorage, services: ThunkServices) {
+  const newName = () => services.newId().slice(0, 8);
+  const { persisted, start, retryLoad, saveAll } = createPersistence(storage, newName);
+  const store = configureStore({
+    reducer: {
+      library: persisted(librarySlice, { choose: wholeEdits }),
+      device: persisted(deviceSlice),
+      place: persisted(placeSlice),
+      alerts: persisted(alertsSlice, { except: ['health', 'ringing', 'outlook'] }),
+      pro: persisted(proSlice),
+      catalogue: persisted(catalogueSlice),
+      downloads: persisted(downloadsSlice, { except: ['progress'] }),
+      adhkar: persisted(adhkarSlice),
+      support: persisted(supportSlice),
+      notices: noticesSlice.reducer,
+      storageStatus: storageStatusSlice.reducer,
+      syncStatus: syncStatusSlice.reducer,
+    },
+    // Both checks walk the whole state at every action, which is too slow with thousands of favorites.
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
+        holdUntilLoaded,
+        timeEdits(services.clock, newName()),
+      ),
+  });
+  const loaded = start(store);
+
+  return {
+    store,
+    /** Resolves once the saved state is in the store. Actions dispatched before then wait for it. */
+    loaded,
+    /** Resolves once storage has confirmed everything in the store. Rejects, with a caption shown, if it could not. */
+    flush: () => loaded.then(saveAll),
+    /** Reads again after `selectStorageStatus` has said "failed". */
+    retryLoad,
+  };
+}
+
+export type AppStore = ReturnType<typeof createStore>['store'];
+export type RootState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;

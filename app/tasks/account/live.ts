@@ -1,0 +1,2 @@
+// The account task on a real device.
+export const account = { start() {} };
