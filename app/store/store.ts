@@ -29,32 +29,36 @@ interface ThunkServices {
 
 /** A stamp belongs to its value, so two tabs' versions of one row are never mixed. */
 const wholeEdits: Choose = (mine, theirs) =>
-  typeof mine.updatedAt === 'number' ? laterEdit(mine as unknown as Edit, theirs as unknown as Edit) : undefined;
+  typeof mine.updatedAt === 'number'
+    ? laterEdit(mine as unknown as Edit, theirs as unknown as Edit)
+    : undefined;
 
 export function createStore(storage: DeviceStorage, services: ThunkServices) {
   const newName = () => services.newId().slice(0, 8);
   const { persisted, start, retryLoad, saveAll } = createPersistence(storage, newName);
+  const reducer = {
+    library: persisted(librarySlice, { choose: wholeEdits }),
+    device: persisted(deviceSlice),
+    place: persisted(placeSlice),
+    alerts: persisted(alertsSlice, { except: ['health', 'ringing', 'outlook'] }),
+    pro: persisted(proSlice),
+    catalogue: persisted(catalogueSlice),
+    downloads: persisted(downloadsSlice, { except: ['progress'] }),
+    adhkar: persisted(adhkarSlice),
+    support: persisted(supportSlice),
+    notices: noticesSlice.reducer,
+    storageStatus: storageStatusSlice.reducer,
+    syncStatus: syncStatusSlice.reducer,
+  };
   const store = configureStore({
-    reducer: {
-      library: persisted(librarySlice, { choose: wholeEdits }),
-      device: persisted(deviceSlice),
-      place: persisted(placeSlice),
-      alerts: persisted(alertsSlice, { except: ['health', 'ringing', 'outlook'] }),
-      pro: persisted(proSlice),
-      catalogue: persisted(catalogueSlice),
-      downloads: persisted(downloadsSlice, { except: ['progress'] }),
-      adhkar: persisted(adhkarSlice),
-      support: persisted(supportSlice),
-      notices: noticesSlice.reducer,
-      storageStatus: storageStatusSlice.reducer,
-      syncStatus: syncStatusSlice.reducer,
-    },
+    reducer,
     // Both checks walk the whole state at every action, which is too slow with thousands of favorites.
     middleware: (defaults) =>
-      defaults({ thunk: { extraArgument: services }, serializableCheck: false, immutableCheck: false }).concat(
-        holdUntilLoaded,
-        timeEdits(services.clock, newName()),
-      ),
+      defaults({
+        thunk: { extraArgument: services },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(holdUntilLoaded, timeEdits(services.clock, newName())),
   });
   const loaded = start(store);
 

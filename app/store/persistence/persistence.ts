@@ -12,9 +12,9 @@ import type { Choose } from './mergeTabs';
 import type { Json } from './sameJson';
 import { createSavedSlice, KEY_PREFIX, STORE_VERSION } from './savedSlice';
 
-interface SliceOptions<State> {
+interface SliceOptions {
   /** Fields that live only as long as the app runs. */
-  except?: (keyof State & string)[];
+  except?: string[];
   choose?: Choose;
 }
 
@@ -35,6 +35,8 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
 
   let anyDamaged = false;
   async function loadUntilRead(slice: ReturnType<typeof createSavedSlice>): Promise<Json> {
+    // redux-persist asks from inside its reducer, where the store may not be touched.
+    await Promise.resolve();
     for (;;) {
       try {
         const { state, damaged } = await slice.load();
@@ -67,7 +69,7 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
     /** Wraps a slice's reducer so that its state is kept under a key of its own. */
     persisted<State extends object>(
       { name, reducer }: { name: string; reducer: Reducer<State> },
-      { except = [], choose }: SliceOptions<NoInfer<State>> = {},
+      { except = [], choose }: SliceOptions = {},
     ): Reducer<State> {
       const unsaved: string[] = ['_persist', ...except];
       const saved = createSavedSlice(
