@@ -19,6 +19,7 @@ export interface Place extends Point {
 const EARTH_RADIUS_KM = 6371.0088;
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 export function distanceKm(from: Point, to: Point): number {
   const haversine =

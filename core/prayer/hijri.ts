@@ -1,7 +1,7 @@
 // The Umm al-Qura date: from Intl where it is right, and otherwise from the published table.
 import umalquraExport from '@umalqura/core';
 
-import { addDays, deviceNoonOf, type LocalDate } from './dates';
+import { addDays, HOUR_MS, type LocalDate, MINUTE_MS } from './dates';
 
 export interface HijriDate {
   year: number;
@@ -19,11 +19,13 @@ const INTL_AGREES = { from: '2020-01-01', to: '2029-08-09' };
 const TABLE_COVERS = { from: '1900-05-01', to: '2077-11-15' };
 /** Days at the turn of a month, on which the tabular Islamic calendars give another answer. */
 const PROBES = ['2023-11-14', '2025-03-29', '2025-03-30', '2027-02-08', '2027-06-06'];
+/** The table's days begin at midnight in the zone that the phone had when it was loaded. */
+const TABLE_NOON_MS = 12 * HOUR_MS + new Date().getTimezoneOffset() * MINUTE_MS;
 
 type Converter = (date: LocalDate) => HijriDate;
 
 function fromTable(date: LocalDate): HijriDate {
-  const { hy, hm, hd } = umalqura.$.gregorianToHijri(deviceNoonOf(date));
+  const { hy, hm, hd } = umalqura.$.gregorianToHijri(new Date(Date.parse(date) + TABLE_NOON_MS));
   return { year: hy, month: hm, day: hd };
 }
 

@@ -1,0 +1,18 @@
+// Each prayer's own colours: those of its sky, the same in every theme.
+import type { TimeName } from '@deaf-quran/core/prayer/prayers';
+
+interface PrayerColours {
+  /** The top of the sky. White text is readable on it. */
+  deep: string;
+  /** The sky at the horizon. It stands out on `deep`, and on the theme's sheet. */
+  glow: string;
+}
+
+export const PRAYER_COLOURS: Record<TimeName, PrayerColours> = {
+  fajr: { deep: '#54359b', glow: '#ffc2d6' },
+  sunrise: { deep: '#3f6f9e', glow: '#ffd9a0' },
+  dhuhr: { deep: '#0b6fbd', glow: '#b5e6ff' },
+  asr: { deep: '#9a5b00', glow: '#ffd978' },
+  maghrib: { deep: '#b0263c', glow: '#ffb37a' },
+  isha: { deep: '#141c4d', glow: '#a9b8ff' },
+};
