@@ -20,6 +20,8 @@ export const standingSchema = entitlementSchema.extend({
   device: entitlementSchema.nullable(),
   /** From the session. Null for a guest. */
   account: entitlementSchema.nullable(),
+  /** This device's subscription belongs to an account other than the caller's. */
+  heldElsewhere: z.boolean(),
 });
 export type Standing = z.infer<typeof standingSchema>;
 
@@ -28,11 +30,8 @@ export const verifyRequestSchema = z.object({
   receipt: z.string().trim().min(1).max(MAX_RECEIPT_LENGTH),
   /** A random id of this install, so that verifying again uses up no other device's pass. */
   installId: z.uuid().optional(),
-  /**
-   * What to do when another account holds the subscription: `keep` it there, `ask` (a 409, for
-   * Restore), or `move` it here (a confirmed Restore).
-   */
-  link: z.enum(['keep', 'ask', 'move']).default('keep'),
+  /** Takes the subscription from any other account. The app sends it only after the user confirms. */
+  move: z.boolean().default(false),
 });
 export type VerifyRequest = z.input<typeof verifyRequestSchema>;
 
@@ -54,3 +53,10 @@ export const billingInfoSchema = z.object({
   privacyUrl: z.string().nullable(),
 });
 export type BillingInfo = z.infer<typeof billingInfoSchema>;
+
+export const endLocalSchema = z.object({
+  receipt: z.guid(),
+  state: z.enum(['expired', 'refunded']).default('expired'),
+});
+
+export type BillingRefusalCode = 'bad_receipt' | 'store_not_configured' | 'store_unavailable';

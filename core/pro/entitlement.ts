@@ -1,5 +1,6 @@
 // The one rule for who is Pro, shared by the app and the server.
 export const FREE_FAVORITE_LIMIT = 10;
+export const DEFAULT_PRODUCT_ID = 'pro_yearly';
 
 export const STORES = ['apple', 'google', 'local'] as const;
 export type StoreName = (typeof STORES)[number];

@@ -19,8 +19,8 @@ export interface StoreStatus {
 }
 
 export interface Store {
-  /** Checks a receipt without a call, and gives the lasting id of its subscription. */
-  identify(receipt: string): Promise<string>;
+  /** Checks a receipt without a call, and gives its subscription's lasting id and any expiry that it names. */
+  identify(receipt: string): Promise<{ storeId: string; paidUntil?: number }>;
   /** Asks for the state as it is now. A receipt alone may predate a refund. */
   read(storeId: string): Promise<StoreStatus>;
   acknowledge?(storeId: string): Promise<void>;

@@ -77,9 +77,10 @@ export function createAppStore(settings: AppleSettings, productId: string, now: 
 
   return {
     async identify(receipt) {
-      const storeId = storeIdOf(await signed.transaction(receipt));
+      const transaction = await signed.transaction(receipt);
+      const storeId = storeIdOf(transaction);
       if (!storeId) throw new BadReceipt('The transaction is for another product');
-      return storeId;
+      return { storeId, paidUntil: transaction.expiresDate };
     },
 
     async read(storeId) {

@@ -66,7 +66,7 @@ export function createPlayStore(settings: GoogleSettings, productId: string, now
   return {
     async identify(receipt) {
       if (!TOKEN.test(receipt)) throw new BadReceipt('Not a purchase token');
-      return receipt;
+      return { storeId: receipt };
     },
 
     async read(token) {
