@@ -1,0 +1,178 @@
+// Finds ayahs by their words: first as they are ordinarily spelled, then ever more loosely until some match.
+import Fuse from 'fuse.js';
+
+import { consonants, fold, respell, skeleton } from './fold';
+import { excerptOf, matchedWords, type Excerpt } from './highlight';
+import { readQuery, type Query, type QueryProblem } from './query';
+import { ayahIndex, ayahText, type AyahRef, type QuranText } from './surahs';
+
+export interface Found {
+  /** Every match, in Quran order. */
+  hits: AyahRef[];
+  /** Worked out on demand, since a common word has thousands of hits and a screen shows a few. */
+  excerpt(hit: AyahRef): Excerpt;
+}
+
+export type Search = (typed: string) => Found | QueryProblem;
+
+/** The whole Quran in one spelling, an entry for each ayah. */
+interface Copy {
+  spelling: 'ordinary' | 'uthmani';
+  folded: string[];
+  skeletons: string[];
+}
+
+interface SearchIndex {
+  refs: AyahRef[];
+  fuse: Fuse<string>;
+  plain: Copy;
+  /** Empty where it would repeat the plain text. */
+  respelled: Copy;
+  uthmani: Copy;
+  /** Of the plain text. */
+  consonants: string[];
+}
+
+/** The ayahs that one step found, and how to find the match again inside them. */
+interface Step {
+  places: number[];
+  copies: Copy[];
+  pattern: string;
+}
+
+const MIN_SKELETON = 3;
+/** A loose match this long is no accident, so it may stop inside a word that is still being typed. */
+const SURE_SKELETON = 7;
+const MIN_CONSONANTS = 9;
+const WORD_START = '(?:^| )[وف]?[بكل]?ا?ل?';
+const WORD_END = '(?:ه|ها|هم|هن|ك|كم|نا|ني|ي)?(?= |$)';
+
+function placesWith(texts: string[], needle: string): number[] {
+  const places: number[] = [];
+  for (let place = 0; place < texts.length; place++) if (texts[place]?.includes(needle)) places.push(place);
+  return places;
+}
+
+function exactStep({ fuse, plain, respelled, uthmani }: SearchIndex, { folded, looksUthmani }: Query): Step {
+  // In fuse.js's extended syntax this asks for the exact phrase. Folding has left no operator in it.
+  const ordinary = fuse
+    .search(`'"${folded}"`)
+    .map(({ refIndex }) => refIndex)
+    .concat(placesWith(respelled.folded, folded));
+  if (ordinary.length > 0 && !looksUthmani)
+    return { places: ordinary, copies: [plain, respelled], pattern: folded };
+  const places = ordinary.concat(placesWith(uthmani.folded, folded));
+  return { places, copies: [plain, respelled, uthmani], pattern: folded };
+}
+
+/**
+ * A pattern that ignores what a skeleton leaves out. It keeps to the edges of words, and a short word may
+ * differ in its spaces or its alefs but not both, or words that are not in the Quran would be found.
+ */
+function loosePattern(folded: string, bones: string): string {
+  const ignoring = (gap: string) =>
+    `[اء]*${[...bones].map((letter) => (letter === 'و' ? `و(?:${gap}و)*` : letter)).join(gap)}[اء]*`;
+  if (bones.length >= SURE_SKELETON) return WORD_START + ignoring('[ اء]*');
+  if (folded.includes(' ')) return WORD_START + ignoring('[ اء]*') + WORD_END;
+  return `${WORD_START}(?:${[...folded].join(' ?')}|${ignoring('[اء]*')})${WORD_END}`;
+}
+
+function looseStep({ plain, respelled, uthmani }: SearchIndex, { folded }: Query): Step | undefined {
+  const bones = skeleton(folded);
+  if (bones.length < MIN_SKELETON) return undefined;
+  const pattern = loosePattern(folded, bones);
+  const expression = new RegExp(pattern);
+  const matchesIn = (copy: Copy) =>
+    placesWith(copy.skeletons, bones).filter((place) => expression.test(copy.folded[place] ?? ''));
+
+  const ordinary = matchesIn(plain).concat(matchesIn(respelled));
+  if (ordinary.length > 0 && bones.length < SURE_SKELETON)
+    return { places: ordinary, copies: [plain, respelled], pattern };
+  return { places: ordinary.concat(matchesIn(uthmani)), copies: [plain, respelled, uthmani], pattern };
+}
+
+/** For a long passage from a mushaf that mixes the two spellings. */
+function consonantStep(index: SearchIndex, { folded }: Query): Step | undefined {
+  const letters = consonants(folded);
+  if (letters.length < MIN_CONSONANTS) return undefined;
+  return {
+    places: placesWith(index.consonants, letters),
+    copies: [index.plain],
+    pattern: [...letters].join('[ اءوي]*'),
+  };
+}
+
+function firstStepWithHits(index: SearchIndex, query: Query): Step {
+  for (const attempt of [exactStep, looseStep, consonantStep]) {
+    const step = attempt(index, query);
+    if (step?.places.length) return step;
+  }
+  return { places: [], copies: [], pattern: '' };
+}
+
+function searchIn(index: SearchIndex, uthmani: QuranText, typed: string): Found | QueryProblem {
+  const query = readQuery(typed, index.plain.folded[0] ?? '');
+  if (typeof query === 'string') return query;
+  const { places, copies, pattern } = firstStepWithHits(index, query);
+
+  const isHit = new Uint8Array(index.refs.length);
+  for (const place of places) isHit[place] = 1;
+  return {
+    hits: index.refs.filter((_, place) => isHit[place]),
+    excerpt(hit) {
+      const place = ayahIndex(hit);
+      const expression = new RegExp(pattern, 'g');
+      const words = copies.flatMap((copy) =>
+        matchedWords(copy.folded[place] ?? '', copy.spelling, expression),
+      );
+      return excerptOf(ayahText(uthmani, hit), new Set(words));
+    },
+  };
+}
+
+/** Builds the index, pausing after each ayah so that a caller can keep the screen responsive. */
+export function* prepareSearch(uthmani: QuranText, plain: QuranText): Generator<void, Search> {
+  const emptyCopy = (spelling: Copy['spelling']): Copy => ({ spelling, folded: [], skeletons: [] });
+  const index: SearchIndex = {
+    refs: [],
+    fuse: new Fuse<string>([], {
+      useExtendedSearch: true,
+      isCaseSensitive: true,
+      shouldSort: false,
+      ignoreFieldNorm: true,
+    }),
+    plain: emptyCopy('ordinary'),
+    respelled: emptyCopy('ordinary'),
+    uthmani: emptyCopy('uthmani'),
+    consonants: [],
+  };
+  const add = (copy: Copy, text: string) => {
+    const folded = fold(text);
+    copy.folded.push(folded);
+    copy.skeletons.push(skeleton(folded));
+    return folded;
+  };
+
+  for (const [surahPlace, ayahs] of plain.entries()) {
+    for (const [ayahPlace, text] of ayahs.entries()) {
+      const ref = { surah: surahPlace + 1, ayah: ayahPlace + 1 };
+      const other = respell(text);
+      index.refs.push(ref);
+      const folded = add(index.plain, text);
+      index.fuse.add(folded);
+      index.consonants.push(consonants(folded));
+      add(index.respelled, other === text ? '' : other);
+      add(index.uthmani, ayahText(uthmani, ref));
+      yield;
+    }
+  }
+  return (typed) => searchIn(index, uthmani, typed);
+}
+
+/** Builds the index in one go. */
+export function createSearch(uthmani: QuranText, plain: QuranText): Search {
+  const steps = prepareSearch(uthmani, plain);
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
