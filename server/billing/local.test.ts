@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { buyPro, refundPro } from '../testing/pro';
+import { type Caller, callerOf } from '../testing/storeWorld';
 import { startTestServer, type TestServer } from '../testing/testServer';
 
 import { DAY_MS, HOUR_MS } from './schedule';
@@ -14,14 +15,10 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-interface Caller {
-  token?: string;
-  pass?: string;
-}
-const as = ({ token, pass = '' }: Caller) => ({ token, headers: { 'x-pro-pass': pass } });
-const entitlement = async (caller: Caller) => (await server.call('GET', '/api/entitlement', as(caller))).body;
+const entitlement = async (caller: Caller) =>
+  (await server.call('GET', '/api/entitlement', callerOf(caller))).body;
 const verify = (body: object, caller: Caller = {}) =>
-  server.call('POST', '/api/billing/verify', { ...as(caller), body: { store: 'local', ...body } });
+  server.call('POST', '/api/billing/verify', { ...callerOf(caller), body: { store: 'local', ...body } });
 
 describe('a local purchase', () => {
   it('gives a guest one year, which showing the receipt again does not lengthen', async () => {
