@@ -119,7 +119,7 @@ function withWinners(rows: Record<string, Version>, incoming: [string, Version][
 /** Whether the outbox still holds the very version that was answered, and no later edit. */
 export function isCurrent(shelf: Shelf, part: Part, { key, sent }: Answer): boolean {
   const edit = shelf.outbox[part][key];
-  return edit !== undefined && !edit.made && edit.updatedAt === sent.updatedAt;
+  return edit !== undefined && !edit.made && !replaces(edit, sent) && !replaces(sent, edit);
 }
 
 export function withAnswers(shelf: Shelf, part: Part, answers: Answer[], now: Moment): Shelf {

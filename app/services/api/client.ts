@@ -1,6 +1,8 @@
 // The HTTP client for our server: adds the session and the Pro pass, and turns every failure into an ApiError.
 import axios, { type AxiosAdapter, type AxiosResponse } from 'axios';
 
+import { type Clock, clock as deviceClock } from '../clock/clock';
+
 import { ApiError } from './error';
 
 export interface RequestOptions {
@@ -29,7 +31,7 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => v
 }
 
 /** `baseUrl` is the server's origin. Paths start after `/api`, as in `api.get('/videos')`. */
-export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
+export function createApi(baseUrl: string, adapter?: AxiosAdapter, clock: Clock = deviceClock) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, validateStatus: null, ...(adapter && { adapter }) });
   const timeListeners = new Set<ServerTimeListener>();
   const signedOutListeners = new Set<(token: string) => void>();
@@ -46,7 +48,7 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
       ...(data === undefined && { 'Content-Type': false }),
       ...options.headers,
     };
-    const sentAt = performance.now();
+    const sentAt = clock.monotonic();
     const response = await http
       .request<Reply>({ method, url, data, params, headers, signal, timeout: timeoutMs })
       .catch((error: Error) => {
@@ -58,7 +60,7 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter) {
       // A proxy or a Wi-Fi sign-in page answered in our server's place, so its verdict counts for nothing.
       throw response.status >= 500 ? refusalOf(response) : new ApiError(0, 'offline');
     }
-    timeListeners.forEach((listener) => listener(serverNow, performance.now() - sentAt));
+    timeListeners.forEach((listener) => listener(serverNow, clock.monotonic() - sentAt));
     if (response.status < 400) return response.data;
 
     const refusal = refusalOf(response);

@@ -91,7 +91,7 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
         if (!state || !changedInOtherTab.match(action) || action.payload.name !== name) {
           return reducer(state, action);
         }
-        const kept = Object.fromEntries(except.map((field) => [field, state[field]]));
+        const kept = Object.fromEntries(Object.entries(state).filter(([field]) => except.includes(field)));
         return { ...kept, ...action.payload.state } as State;
       };
       const config = {

@@ -1,8 +1,9 @@
 // The sync task on a real device.
-export const sync = {
-  start() {},
-  /** Hears that the server changed something of the user's that is fetched by its own route. */
-  onTouched(_subject: 'entitlement' | 'tickets', _listener: () => void): () => void {
-    return () => {};
-  },
-};
+import { api } from '../../services/api/live';
+import { network } from '../../services/network/network';
+import { account } from '../account/live';
+import { liveContext } from '../liveContext';
+
+import { createSync } from './sync';
+
+export const sync = createSync(liveContext, { api, network, currentLogin: account.currentLogin });

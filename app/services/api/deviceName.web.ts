@@ -1,0 +1,2 @@
+// A browser gives no name. The server makes one from its User-Agent.
+export const deviceName: string | undefined = undefined;

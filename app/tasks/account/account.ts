@@ -1,0 +1,153 @@
+// Signing in and out, and keeping the store's session and the keychain's token in step.
+import type { SignedIn, SignIn, SignUp } from '@deaf-quran/core/api/accounts';
+
+import { accountCalls, type ResetConfirmation } from '../../services/api/account';
+import type { Api } from '../../services/api/client';
+import { ApiError } from '../../services/api/error';
+import type { Network } from '../../services/network/network';
+import type { Secrets } from '../../services/secrets/types';
+import type { Sharing } from '../../services/sharing/types';
+import { selectLanguage } from '../../store/device';
+import { selectSession } from '../../store/library';
+import { noticeShown } from '../../store/notices';
+import { accountErased, signedIn, signedOut } from '../../store/session';
+import { syncStrings } from '../../strings/sync';
+import type { TaskContext } from '../context';
+
+import { createTokens } from './tokens';
+
+/** A user with their own token. Sync binds each request to one, so that nothing crosses accounts. */
+export interface Login {
+  userId: string;
+  token: string;
+}
+
+interface AccountServices {
+  api: Api;
+  secrets: Secrets;
+  network: Network;
+  sharing: Sharing;
+  deviceName?: string;
+}
+
+/** For steps whose failure must not hold the user back. A failed write has its own caption. */
+const ignore = () => {};
+
+export function createAccount({ store, loaded, flush }: TaskContext, services: AccountServices) {
+  const { api, secrets, network, sharing, deviceName } = services;
+  const calls = accountCalls(api);
+  const tokens = createTokens(secrets);
+  const signedInUser = () => selectSession(store.getState())?.userId;
+  let deleting = false;
+
+  function leave(userId: string, expired: boolean): void {
+    store.dispatch(signedOut({ userId, expired }));
+    try {
+      sharing.forget();
+    } catch {
+      // The system clears the cache folder in time.
+    }
+  }
+
+  function expire(userId: string): void {
+    if (signedInUser() !== userId) return;
+    leave(userId, true);
+    const text = syncStrings[selectLanguage(store.getState())].sessionEnded;
+    store.dispatch(noticeShown({ icon: 'account-alert', text, sticky: true }));
+  }
+
+  /** Null for a guest. Rejects while the keychain cannot be read, which is not the same as being empty. */
+  async function currentLogin(): Promise<Login | null> {
+    await loaded;
+    const userId = signedInUser();
+    if (!userId) return null;
+    const token = await tokens.read(userId);
+    if (signedInUser() !== userId) return currentLogin();
+    // A phone restored from a backup has the store and not the keychain.
+    if (!token) expire(userId);
+    return token ? { userId, token } : null;
+  }
+
+  async function onTokenRefused(refused: string): Promise<void> {
+    const userId = signedInUser();
+    if (!userId || deleting) return;
+    // A late refusal of an earlier session must not end this one.
+    if ((await tokens.reread(userId)) !== refused) return;
+    expire(userId);
+    await tokens.remove(userId);
+  }
+
+  async function endLeftSessions(): Promise<void> {
+    for (const token of await tokens.left()) {
+      await calls.signOut(token).catch((error: unknown) => {
+        if (error instanceof ApiError && error.retryable) throw error;
+      });
+      await tokens.removeLeft(token);
+    }
+  }
+
+  /** Works offline. Unsent edits stay on the device until the same user returns. */
+  async function signOut(): Promise<void> {
+    await loaded;
+    const userId = signedInUser();
+    if (!userId) return;
+    leave(userId, false);
+    await flush().catch(ignore);
+    try {
+      const token = await tokens.read(userId);
+      if (token) await tokens.addLeft(token);
+      await tokens.remove(userId);
+    } catch {
+      // The store names no user, so a token left in the keychain is never used.
+    }
+    void endLeftSessions().catch(ignore);
+  }
+
+  async function enter({ token, user }: SignedIn): Promise<void> {
+    await signOut();
+    await tokens.save(user.id, token);
+    store.dispatch(signedIn({ userId: user.id, email: user.email, displayName: user.displayName }));
+    await flush().catch(ignore);
+  }
+
+  async function deleteAccount(password: string): Promise<void> {
+    const login = await currentLogin();
+    if (!login) throw new ApiError(401, 'signed_out');
+    // The open poll hears of the deletion first, and would take it for an expired session.
+    deleting = true;
+    try {
+      await calls.deleteAccount(password, login.token);
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'signed_out') expire(login.userId);
+      throw error;
+    } finally {
+      deleting = false;
+    }
+    leave(login.userId, false);
+    store.dispatch(accountErased({ userId: login.userId }));
+    await Promise.all([flush(), tokens.remove(login.userId)]).catch(ignore);
+  }
+
+  return {
+    start(): void {
+      api.setTokenSource(async () => (await currentLogin())?.token ?? null);
+      api.onSignedOut((token) => void onTokenRefused(token).catch(ignore));
+      network.subscribe(({ online }) => void (online && endLeftSessions().catch(ignore)));
+      void endLeftSessions().catch(ignore);
+    },
+    currentLogin,
+    signUp: async (form: SignUp) => enter(await calls.signUp({ ...form, deviceName })),
+    signIn: async (form: SignIn) => enter(await calls.signIn({ ...form, deviceName })),
+    requestReset: (email: string) => calls.requestReset(email, selectLanguage(store.getState())),
+    confirmReset: async (form: ResetConfirmation) => enter(await calls.confirmReset({ ...form, deviceName })),
+    signOut,
+    deleteAccount,
+    changePassword: calls.changePassword,
+    devices: calls.devices,
+    signOutDevice: calls.signOutDevice,
+    exportData: async () =>
+      sharing.shareJson('deaf-quran-data.json', JSON.stringify(await calls.exportData(), null, 2)),
+  };
+}
+
+export type Account = ReturnType<typeof createAccount>;

@@ -1,0 +1,103 @@
+// One push and one pull, each bound to one user's token and shelf. When to run them is decided elsewhere.
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { MAX_FAVORITES_PER_PUSH, type Topic } from '@deaf-quran/core/api/sync';
+import { isCurrent, type Part, PARTS, type Shelf } from '@deaf-quran/core/sync/shelf';
+
+import type { Api } from '../../services/api/client';
+import { ApiError } from '../../services/api/error';
+import { type Batch, pullChanges, pushBatch } from '../../services/api/sync';
+import { selectLanguage } from '../../store/device';
+import { selectSession, selectSettings } from '../../store/library';
+import { librarySlice } from '../../store/librarySlice';
+import { noticeShown } from '../../store/notices';
+import { syncStrings } from '../../strings/sync';
+import type { Login } from '../account/account';
+import type { TaskContext } from '../context';
+
+import { createServerClock } from './serverClock';
+import { warnOfChanges } from './warnings';
+
+const { editsStamped, editsAnswered, changesPulled } = librarySlice.actions;
+
+const hasUnstamped = (shelf: Shelf | undefined) =>
+  shelf !== undefined && PARTS.some((part) => Object.values(shelf.outbox[part]).some(({ made }) => made));
+
+export function createExchange(context: TaskContext, api: Api) {
+  const { store, flush } = context;
+  const serverClock = createServerClock(context, api);
+  const shelfOf = (userId: string) => store.getState().library.shelves[userId];
+  const isPresent = (userId: string) => selectSession(store.getState())?.userId === userId;
+
+  function applyRemote(action: UnknownAction): void {
+    const before = selectSettings(store.getState());
+    store.dispatch(action);
+    store.dispatch(warnOfChanges(before));
+  }
+
+  /** Answers whether a stamp was refused as ahead of the server's clock. */
+  async function sendBatch(
+    { userId, token }: Login,
+    part: Part,
+    batch: Batch,
+    round: number,
+    signal?: AbortSignal,
+  ) {
+    const answers = await pushBatch(api, part, batch, { token, signal });
+    const shelf = shelfOf(userId);
+    const undone = answers.some(
+      (answer) => answer.verdict === 'refused' && shelf && isCurrent(shelf, part, answer),
+    );
+    const answered = editsAnswered({ userId, part, answers, round });
+    if (undone && isPresent(userId)) {
+      store.dispatch(answered);
+      const text = syncStrings[selectLanguage(store.getState())].refused[part];
+      store.dispatch(noticeShown({ icon: 'sync-alert', text, sticky: true }));
+    } else {
+      applyRemote(answered);
+    }
+    return answers.some(({ verdict }) => verdict === 'stampAhead');
+  }
+
+  async function sendOutbox(login: Login, signal?: AbortSignal): Promise<boolean> {
+    const { userId } = login;
+    if (hasUnstamped(shelfOf(userId))) {
+      if (serverClock.freshOffset() === null) await serverClock.measure(signal);
+      const offset = serverClock.freshOffset();
+      if (offset !== null) store.dispatch(editsStamped({ userId, offset }));
+    }
+    const shelf = shelfOf(userId);
+    if (!shelf) return false;
+    // A stamp is on disk before it is sent, so that a retry after a crash cannot carry a later one.
+    await flush();
+
+    let anyAhead = false;
+    for (const part of PARTS) {
+      const edits = Object.entries(shelf.outbox[part]).filter(([, { made }]) => !made);
+      for (let at = 0; at < edits.length; at += MAX_FAVORITES_PER_PUSH) {
+        const batch = edits.slice(at, at + MAX_FAVORITES_PER_PUSH);
+        if (await sendBatch(login, part, batch, shelf.round, signal)) anyAhead = true;
+      }
+    }
+    return anyAhead;
+  }
+
+  return {
+    /** Sends what the outbox holds now. If it rejects, whatever was not answered is still there. */
+    async push(login: Login, signal?: AbortSignal): Promise<void> {
+      // The refusal brought the server's time, so one more try is enough unless its clock is wandering.
+      if ((await sendOutbox(login, signal)) && (await sendOutbox(login, signal))) {
+        throw new ApiError(503, 'stamp_ahead');
+      }
+    },
+
+    /** Takes in what changed, waiting up to `waitSeconds` for something to. */
+    async pull({ userId, token }: Login, waitSeconds: number, signal?: AbortSignal) {
+      const since = shelfOf(userId)?.cursor ?? null;
+      const { touched, ...pull } = await pullChanges(api, since, waitSeconds, { token, signal });
+      const changed = pull.full || pull.cursor !== since;
+      if (changed) applyRemote(changesPulled({ userId, since, pull }));
+      return { changed, touched: isPresent(userId) ? touched : ([] as Topic[]) };
+    },
+  };
+}

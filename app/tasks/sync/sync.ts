@@ -1,0 +1,114 @@
+// Keeps the signed-in user's shelf and the server alike: pushes edits as they come, and holds one poll open.
+import type { Topic } from '@deaf-quran/core/api/sync';
+import { type Shelf, unsentCount } from '@deaf-quran/core/sync/shelf';
+
+import type { Api } from '../../services/api/client';
+import type { Network } from '../../services/network/network';
+import { selectSession } from '../../store/library';
+import { shelfOf } from '../../store/librarySlice';
+import { syncActivityChanged } from '../../store/syncStatus';
+import type { Login } from '../account/account';
+import type { TaskContext } from '../context';
+
+import { createExchange } from './exchange';
+import { createRetrier } from './retrier';
+
+const POLL_SECONDS = 25;
+/** A slider makes many edits a second, which go out together. Favorites never wait. */
+const GATHER_MS = 300;
+/** Keeps a server or proxy that will not hold polls from being asked in a tight loop. */
+const SHORTEST_EMPTY_POLL_MS = 1_000;
+
+interface SyncServices {
+  api: Api;
+  network: Network;
+  currentLogin(): Promise<Login | null>;
+}
+
+export function createSync(context: TaskContext, { api, network, currentLogin }: SyncServices) {
+  const { store, loaded, clock, lifecycle } = context;
+  const exchange = createExchange(context, api);
+  const listeners: Record<Topic, Set<() => void>> = { entitlement: new Set(), tickets: new Set() };
+  const shelf = () => shelfOf(store.getState().library);
+  let userId: string | undefined;
+  let outbox: Shelf['outbox'] | undefined;
+  let catchingUp = false;
+
+  function report(): void {
+    const busy = catchingUp || (userId !== undefined && unsentCount(shelf()) > 0);
+    const phase = poller.failure() ?? pusher.failure() ?? (busy ? 'syncing' : 'idle');
+    if (phase !== store.getState().syncStatus.phase) store.dispatch(syncActivityChanged({ phase }));
+  }
+
+  const pusher = createRetrier(async (signal) => {
+    const login = await currentLogin();
+    if (login && unsentCount(shelf()) > 0) await exchange.push(login, signal);
+  }, report);
+
+  const poller = createRetrier(async (signal) => {
+    // The outbox goes first, so that a guest's favorites are in the account before it is read.
+    await (pusher.failure() === 'problem' ? undefined : pusher.runNow());
+    for (let wait = 0; !signal.aborted; wait = POLL_SECONDS) {
+      const login = await currentLogin();
+      if (!login) return;
+      const askedAt = clock.monotonic();
+      const { changed, touched } = await exchange.pull(login, wait, signal);
+      touched.forEach((topic) => listeners[topic]?.forEach((listener) => listener()));
+      if (signal.aborted) return;
+      catchingUp = false;
+      if (unsentCount(shelf()) === 0) store.dispatch(syncActivityChanged({ checkedAt: clock.now() }));
+      poller.succeeded();
+      if (pusher.failure() === 'offline') void pusher.runNow();
+      if (wait > 0 && !changed && clock.monotonic() - askedAt < SHORTEST_EMPTY_POLL_MS) {
+        await new Promise((resolve) => setTimeout(resolve, SHORTEST_EMPTY_POLL_MS));
+      }
+    }
+  }, report);
+
+  /** Drops whatever is in flight, which may be on a connection that has gone, and starts afresh. */
+  function restart(): void {
+    poller.stop();
+    pusher.stop();
+    catchingUp = userId !== undefined && lifecycle.isInFront();
+    if (catchingUp) void poller.runNow();
+    else if (userId) void pusher.runNow();
+    report();
+  }
+
+  function onStoreChange(): void {
+    const [lastUser, last] = [userId, outbox];
+    userId = selectSession(store.getState())?.userId;
+    outbox = shelf().outbox;
+    if (userId !== lastUser) {
+      store.dispatch(syncActivityChanged({ checkedAt: null }));
+      restart();
+    } else if (userId && outbox !== last) {
+      // A hidden browser tab sees the other tab's edits too, and leaves them to it.
+      if (lifecycle.isInFront() && unsentCount(shelf()) > 0) {
+        pusher.request(outbox.favorites === last?.favorites ? GATHER_MS : 0);
+      }
+      report();
+    }
+  }
+
+  const stoppers: (() => void)[] = [];
+
+  return {
+    async start(): Promise<void> {
+      await loaded;
+      stoppers.push(store.subscribe(onStoreChange), lifecycle.subscribe(restart), network.subscribe(restart));
+      onStoreChange();
+    },
+    stop(): void {
+      stoppers.splice(0).forEach((stop) => stop());
+      userId = undefined;
+      restart();
+    },
+    syncNow: restart,
+    /** Hears that the server changed something of the user's that is fetched by its own route. */
+    onTouched(topic: Topic, listener: () => void): () => void {
+      listeners[topic].add(listener);
+      return () => listeners[topic].delete(listener);
+    },
+  };
+}
