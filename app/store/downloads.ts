@@ -78,16 +78,15 @@ export const downloadsSlice = createSlice({
     },
     /** The same file, with corrected cues or details. */
     savedCorrected: (state, { payload }: PayloadAction<SavedVideo>) => {
-      const { id, version } = payload.media;
-      if (state.saved[id]?.media.version === version) state.saved[id] = payload;
+      const { id, checksum } = payload.media;
+      if (state.saved[id]?.media.checksum === checksum) state.saved[id] = payload;
     },
-    savedLost: (state, { payload: ids }: PayloadAction<string[]>) => {
-      for (const id of ids) {
-        const media = state.saved[id]?.media;
-        if (media && !jobOf(state, id))
-          state.jobs.push({ media, status: 'failed', failure: 'missing', bytes: 0 });
-        delete state.saved[id];
-      }
+    /** Its file is gone or spoilt. It stays in the list as a failure, which offers it again. */
+    savedLost: (state, { payload }: PayloadAction<{ id: string; failure: 'missing' | 'damaged' }>) => {
+      const { id, failure } = payload;
+      const media = state.saved[id]?.media;
+      if (media && !jobOf(state, id)) state.jobs.push({ media, status: 'failed', failure, bytes: 0 });
+      delete state.saved[id];
     },
     downloadsDeleted: (state, { payload: ids }: PayloadAction<string[]>) => {
       for (const id of ids) delete state.saved[id];

@@ -1,8 +1,8 @@
 // What can be watched: the catalogue joined with the downloads, which outlast their place in it.
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { Lesson, Media, SignVideo } from '@deaf-quran/core/api/content';
-import { isSurahVideo, needsPro, pickVideo } from '@deaf-quran/core/signs/media';
+import type { Media, SignVideo } from '@deaf-quran/core/api/content';
+import { isLesson, isSurahVideo, needsPro, pickVideo } from '@deaf-quran/core/signs/media';
 
 import { selectPublished } from './catalogue';
 import { selectSaved } from './downloads';
@@ -20,9 +20,7 @@ const selectAllMedia = createSelector([selectPublished, selectSaved], (published
 export const selectMedia = (state: State, id: string): Media | undefined =>
   selectPublished(state).get(id) ?? selectSaved(state)[id]?.media;
 
-export const selectLessons = createSelector([selectAllMedia], (all) =>
-  all.filter((media): media is Lesson => !isSurahVideo(media)),
-);
+export const selectLessons = createSelector([selectAllMedia], (all) => all.filter(isLesson));
 
 const selectVideosBySurah = createSelector([selectAllMedia], (all) => {
   const bySurah = new Map<number, SignVideo[]>();
@@ -42,6 +40,11 @@ export const selectSurahVideo = (state: State, surah: number, signLanguage: stri
   pickVideo(selectSurahVideos(state, surah), signLanguage, ({ id }) => id in selectSaved(state));
 
 export const selectIsLocked = (state: State, media: Media): boolean => needsPro(media) && !selectIsPro(state);
+
+/** Downloads whose video has since been replaced, as their new versions. */
+export const selectUpdates = createSelector([selectPublished, selectSaved], (published, saved) =>
+  [...published.values()].filter(({ id, checksum }) => id in saved && saved[id]?.media.checksum !== checksum),
+);
 
 export interface SurahMark {
   locked: boolean;

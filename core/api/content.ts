@@ -47,7 +47,7 @@ export const videosSchema = z.object({ videos: z.array(signVideoSchema) });
 export const lessonsSchema = z.object({ lessons: z.array(lessonSchema) });
 
 export const linkSchema = z.object({
-  /** Asking again extends the grant behind the address and gives the same address. */
+  /** From the server's root. Asking again extends the grant behind the address and gives the same address. */
   url: z.string(),
   /** Null for a free video, whose link lasts while it stays free. */
   expiresAt: z.iso.datetime().nullable(),

@@ -1,5 +1,5 @@
 // Rules shared by surah videos and lessons: which are free, and which one a viewer is shown.
-import type { Media, SignVideo } from '../api/content';
+import type { Lesson, Media, SignVideo } from '../api/content';
 
 import { VIDEO_KINDS } from './languages';
 
@@ -12,6 +12,10 @@ export function startsFree(surah: number): boolean {
 
 export function isSurahVideo(media: Media): media is SignVideo {
   return 'surah' in media;
+}
+
+export function isLesson(media: Media): media is Lesson {
+  return !isSurahVideo(media);
 }
 
 export function needsPro(media: Media): boolean {

@@ -1,6 +1,16 @@
-// The content subject's routes, settings and part in the data export.
+// Sign videos and lessons as users get them: the catalogue, links and the files.
 import type { Subject } from '../subject';
 
+import { catalogueRoutes } from './catalogueRoutes';
+import { fileRoute } from './fileRoute';
+import { dropExpiredGrants } from './grants';
+import { seedClips } from './seed';
+
 export const contentSubject: Subject = {
-  routes() {},
+  async routes(api, context) {
+    catalogueRoutes(api, context);
+    await fileRoute(api, context);
+    context.jobs.add('drop expired media grants', 3_600_000, () => dropExpiredGrants(context));
+  },
+  seedDemo: seedClips,
 };

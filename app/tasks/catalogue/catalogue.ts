@@ -1,0 +1,46 @@
+// Keeps the stored catalogue fresh: at start, on coming to the front, and when the connection returns.
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { ContentApi } from '../../services/api/content';
+import type { Network } from '../../services/network/network';
+import { catalogueReceived } from '../../store/catalogue';
+import type { TaskContext } from '../context';
+
+const FRESH_MS = 60_000;
+
+interface CatalogueServices {
+  api: ContentApi;
+  queryClient: QueryClient;
+  network: Network;
+}
+
+export function createCatalogue(context: TaskContext, { api, queryClient, network }: CatalogueServices) {
+  const { store, lifecycle } = context;
+
+  /** Screens watch this for its progress, and read the catalogue itself from the store. */
+  const query = {
+    queryKey: ['catalogue'],
+    staleTime: FRESH_MS,
+    async queryFn() {
+      const [received] = await Promise.all([api.catalogue(), context.loaded]);
+      const changed =
+        JSON.stringify({ known: true, ...received }) !== JSON.stringify(store.getState().catalogue);
+      if (changed) store.dispatch(catalogueReceived(received));
+      return true;
+    },
+  };
+
+  return {
+    query,
+
+    /** Asks the server now. A failure leaves the stored catalogue as it was. */
+    refresh: () => queryClient.prefetchQuery({ ...query, staleTime: 0 }),
+
+    start(): void {
+      const refreshIfStale = () => void queryClient.prefetchQuery(query);
+      lifecycle.subscribe((inFront) => inFront && refreshIfStale());
+      network.subscribe(({ online }) => online && refreshIfStale());
+      refreshIfStale();
+    },
+  };
+}

@@ -1,0 +1,114 @@
+// Downloads as the screens use them. Each command changes the store, and the queue follows the store.
+import type { Network } from '../../services/network/network';
+import { selectPublished } from '../../store/catalogue';
+import {
+  type DownloadFailure,
+  type DownloadJob,
+  downloadsDeleted,
+  jobsCancelled,
+  jobsChanged,
+  jobsQueued,
+  selectJob,
+  selectJobs,
+  selectSaved,
+  selectWifiOnly,
+} from '../../store/downloads';
+import { selectIsPro } from '../../store/pro';
+import type { TaskContext } from '../context';
+
+import { applyCorrections } from './corrections';
+import { createFetcher, type FetcherServices } from './fetcher';
+import { wantsToRun } from './holds';
+import { createQueue } from './queue';
+import { createShelf } from './shelf';
+
+export function createDownloads(context: TaskContext, services: FetcherServices & { network: Network }) {
+  const { store, clock, lifecycle } = context;
+  const { network, files, requestLink } = services;
+  const isPro = () => selectIsPro(store.getState(), clock.now());
+  const conditions = () => ({
+    ...network.current(),
+    pro: isPro(),
+    wifiOnly: selectWifiOnly(store.getState()),
+  });
+  const shelf = createShelf(context, files);
+  const queue = createQueue(context, conditions, createFetcher(context, shelf, services));
+
+  function change(matches: (job: DownloadJob) => boolean, to: Partial<DownloadJob>): void {
+    const ids = selectJobs(store.getState())
+      .filter(matches)
+      .map(({ media }) => media.id);
+    if (ids.length > 0) store.dispatch(jobsChanged({ ids, change: to }));
+  }
+
+  const retryAfter = (cause: DownloadFailure) =>
+    change(({ failure }) => failure === cause, { status: 'queued', failure: undefined });
+
+  async function forget(
+    ids: string[],
+    action: typeof jobsCancelled | typeof downloadsDeleted,
+  ): Promise<void> {
+    const names = shelf.namesInUse(ids);
+    store.dispatch(action(ids));
+    await queue.settled(ids);
+    await shelf.discard(names);
+  }
+
+  function followStore(): void {
+    let seen = { pro: isPro(), published: selectPublished(store.getState()) };
+    store.subscribe(() => {
+      const before = seen;
+      seen = { pro: isPro(), published: selectPublished(store.getState()) };
+      const renewed = seen.pro && !before.pro;
+      if (seen.pro && (renewed || seen.published !== before.published))
+        void applyCorrections(context, requestLink);
+      if (renewed) retryAfter('needsPro');
+      queue.advance();
+    });
+  }
+
+  return {
+    async start(): Promise<void> {
+      await context.loaded;
+      change(({ status }) => status === 'downloading', { status: 'queued' });
+      // A disk that cannot be listed now must not stop the queue, whose own failures have captions.
+      await shelf.reconcile().catch(() => undefined);
+      await network.refresh();
+      const carryOn = () => {
+        if (network.current().online) retryAfter('connection');
+        queue.advance();
+      };
+      followStore();
+      network.subscribe(carryOn);
+      lifecycle.subscribe(carryOn);
+      carryOn();
+      if (isPro()) await applyCorrections(context, requestLink);
+    },
+
+    /** Starts, resumes, retries or updates each one. What is already on the phone is left alone. */
+    enqueue(ids: string[]): void {
+      const state = store.getState();
+      const wanted = ids.flatMap((id) => selectJob(state, id)?.media ?? selectPublished(state).get(id) ?? []);
+      store.dispatch(
+        jobsQueued(wanted.filter(({ id, checksum }) => selectSaved(state)[id]?.media.checksum !== checksum)),
+      );
+    },
+
+    pause: (ids: string[]) =>
+      change((job) => ids.includes(job.media.id) && wantsToRun(job), { status: 'paused' }),
+
+    /** Lets these use mobile data, whatever the Wi-Fi-only switch says. */
+    downloadNow: (ids: string[]) => change(({ media }) => ids.includes(media.id), { anyNetwork: true }),
+
+    /** Drops what has arrived so far. An older version on the phone stays. */
+    cancel: (ids: string[]) => forget(ids, jobsCancelled),
+
+    remove: (ids: string[]) => forget(ids, downloadsDeleted),
+
+    freeBytes: () => files.freeBytes(),
+    open: shelf.open,
+    examine: shelf.examine,
+  };
+}
+
+export type Downloads = ReturnType<typeof createDownloads>;

@@ -1,0 +1,43 @@
+// Finds where a video plays from: the phone's own copy first, and else the server.
+import type { Cue } from '@deaf-quran/core/api/content';
+
+import type { Network } from '../../services/network/network';
+import { selectIsPro } from '../../store/pro';
+import type { TaskContext } from '../context';
+import type { Downloads } from './downloads';
+
+import type { LinkRefusal, RequestLink } from '../catalogue/links';
+
+export interface Source {
+  uri: string;
+  /** Of the version at `uri`, which for a download may be an older one. */
+  cues: Cue[];
+  onPhone: boolean;
+  close(): void;
+}
+
+/** `mobileData` is a question: the viewer sees the size before any of it is fetched. */
+export type NoSource = LinkRefusal | 'offline' | 'mobileData';
+
+interface SourceServices {
+  network: Network;
+  requestLink: RequestLink;
+  downloads: Pick<Downloads, 'open'>;
+}
+
+export function createSources(
+  { store, clock }: TaskContext,
+  { network, requestLink, downloads }: SourceServices,
+) {
+  return async function findSource(id: string, mobileDataAccepted: boolean): Promise<Source | NoSource> {
+    const kept = selectIsPro(store.getState(), clock.now()) && (await downloads.open(id).catch(() => null));
+    if (kept) return { uri: kept.uri, cues: kept.cues, onPhone: true, close: kept.close };
+
+    // Asked even when the network seems down, since that news can be stale.
+    const link = await requestLink(id);
+    const { online, metered } = await network.refresh();
+    if (typeof link === 'string') return link === 'connection' && !online ? 'offline' : link;
+    if (metered && !mobileDataAccepted) return 'mobileData';
+    return { uri: link.url, cues: link.ayahCues, onPhone: false, close: () => undefined };
+  };
+}

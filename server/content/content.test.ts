@@ -1,0 +1,166 @@
+// The catalogue, and that a locked video cannot be had by any address.
+import { readFileSync } from 'node:fs';
+
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+
+import { lessonsSchema, linkSchema, videosSchema } from '@deaf-quran/core/api/content';
+
+import { buyPro, refundPro } from '../testing/pro';
+import { startTestServer, type TestServer } from '../testing/testServer';
+
+import { mediaPath } from './files';
+import { previewUrl } from './links';
+import { publishClip, seedClips } from './seed';
+
+const [FREE, LOCKED, LESSON] = ['test-114-sdl', 'test-1-sdl', 'test-lesson-1'];
+const HOUR = 3_600_000;
+
+let server: TestServer;
+beforeEach(async () => void (server = await startTestServer({ seed: true })));
+afterEach(() => server.close());
+
+const askLink = (id: string, pass?: string, token?: string) =>
+  server.call('POST', `/api/videos/${id}/link`, { token, headers: pass ? { 'x-pro-pass': pass } : {} });
+const urlOf = async (id: string, pass?: string, token?: string) =>
+  linkSchema.parse((await askLink(id, pass, token)).body).url;
+const statusOf = async (url: string) => (await server.call('GET', url)).status;
+const fileOf = (id: string) => readFileSync(mediaPath(server.context, id, 1));
+const videos = async () => videosSchema.parse((await server.call('GET', '/api/videos')).body).videos;
+const setMedia = (id: string, change: { publishedVersion?: number | null; proOnly?: number }) =>
+  server.context.db.updateTable('media').set(change).where('id', '=', id).execute();
+
+describe('the catalogue', () => {
+  test('lists the demo to a guest, with the last ten surahs free and no address', async () => {
+    const listed = await videos();
+    const surahs = (free: boolean) => [...new Set(listed.filter((v) => v.free === free).map((v) => v.surah))];
+    expect(surahs(true)).toEqual([105, 106, 107, 108, 109, 110, 111, 112, 113, 114]);
+    expect(surahs(false)).toEqual([1, 97, 103]);
+    const { body } = await server.call('GET', '/api/lessons');
+    expect(lessonsSchema.parse(body).lessons.map(({ order }) => order)).toEqual([1, 2]);
+    expect(JSON.stringify([body, (await server.call('GET', '/api/videos')).body])).not.toMatch(/\/|mp4/);
+  });
+
+  test('is not seeded twice, and hides what is not published', async () => {
+    const url = await urlOf(FREE);
+    await setMedia(FREE, { publishedVersion: null });
+    await seedClips(server.context);
+    expect((await videos()).map(({ id }) => id)).not.toContain(FREE);
+    expect((await askLink(FREE)).status).toBe(404);
+    expect(await statusOf(url)).toBe(404);
+  });
+});
+
+describe('a link', () => {
+  test('serves the file whole and in ranges, uncompressed', async () => {
+    const [url, file] = [await urlOf(FREE), fileOf(FREE)];
+    const whole = await server.call('GET', url, { headers: { 'accept-encoding': 'gzip, br' } });
+    expect(whole.bytes.equals(file)).toBe(true);
+    expect(whole.headers).toMatchObject({
+      'content-type': 'video/mp4',
+      'accept-ranges': 'bytes',
+      'cache-control': 'no-store',
+    });
+    const rest = await server.call('GET', url, {
+      headers: { range: 'bytes=1000-', 'if-range': String(whole.headers.etag) },
+    });
+    expect(rest.status).toBe(206);
+    expect(rest.bytes.equals(file.subarray(1000))).toBe(true);
+    expect((await server.call('GET', url, { headers: { range: `bytes=${file.length}-` } })).status).toBe(416);
+  });
+
+  test.each([LOCKED, LESSON])('to %s is refused with 403 to a guest and a free account', async (id) => {
+    const { token } = await server.signUp();
+    for (const answer of [
+      await askLink(id),
+      await askLink(id, undefined, token),
+      await askLink(id, 'made-up'),
+    ]) {
+      expect(answer).toMatchObject({ status: 403, body: { code: 'pro_required' } });
+    }
+  });
+
+  test('is given for a pass, for a Pro account, and for a lesson that is not Pro', async () => {
+    const { token } = await server.signUp();
+    const { pass } = await buyPro(server, token);
+    await setMedia(LESSON, { proOnly: 0 });
+    expect(await statusOf(await urlOf(LOCKED, pass))).toBe(200);
+    expect(await statusOf(await urlOf(LOCKED, undefined, token))).toBe(200);
+    expect(await statusOf(await urlOf(LESSON))).toBe(200);
+  });
+
+  test('expires, and asking again revives the same address', async () => {
+    const { pass } = await buyPro(server);
+    const url = await urlOf(LOCKED, pass);
+    server.clock.advance(5 * HOUR);
+    expect(await statusOf(url)).toBe(200);
+    server.clock.advance(43 * HOUR);
+    expect(await statusOf(url)).toBe(403);
+    await server.context.jobs.runDue();
+    expect(await server.context.db.selectFrom('mediaGrants').selectAll().execute()).toEqual([]);
+    expect(await urlOf(LOCKED, pass)).toBe(url);
+    expect(await statusOf(url)).toBe(200);
+  });
+
+  test('outlasts a long video watched at half speed', async () => {
+    const clip = { id: 'long', surah: 2, signLanguage: 'sdl' as const, durationMs: 5 * HOUR, cues: [] };
+    await publishClip(server.context, clip, fileOf(FREE));
+    const url = await urlOf('long', (await buyPro(server)).pass);
+    server.clock.advance(12 * HOUR);
+    expect(await statusOf(url)).toBe(200);
+  });
+
+  test('ends at once on a refund', async () => {
+    const { pass, receipt } = await buyPro(server);
+    const url = await urlOf(LOCKED, pass);
+    await refundPro(server, receipt);
+    expect(await statusOf(url)).toBe(403);
+  });
+
+  test('to a free video ends when its surah becomes Pro', async () => {
+    const url = await urlOf(FREE);
+    await server.context.db.insertInto('surahAccess').values({ surah: 114, free: 0 }).execute();
+    expect(await statusOf(url)).toBe(403);
+  });
+
+  test('for a preview plays a draft, and not the next day', async () => {
+    await setMedia(LOCKED, { publishedVersion: null });
+    const url = previewUrl(server.context, LOCKED, 1);
+    expect(await statusOf(url)).toBe(200);
+    server.clock.advance(24 * HOUR);
+    expect(await statusOf(url)).toBe(403);
+  });
+});
+
+test('under serve there is no test content, and an altered link gets nothing', async () => {
+  const content = fileOf(FREE);
+  await server.close();
+  server = await startTestServer({ mode: 'serve' });
+  expect(await videos()).toEqual([]);
+  for (const [id, surah] of [['open', 114] as const, ['shut', 2] as const]) {
+    await publishClip(
+      server.context,
+      { id, surah, signLanguage: 'sdl', durationMs: 9000, cues: [] },
+      content,
+    );
+  }
+  const url = await urlOf('open');
+  expect(await statusOf(url)).toBe(200);
+
+  const altered = [
+    url.replace('/open/', '/shut/'),
+    url.replace('/1/', '/2/'),
+    url.replace('/1/', '/01/'),
+    url.replace('/free/', `/preview-${Date.now() + HOUR}/`),
+    url.replace('/open/', '/..%2Fshut/'),
+    url.replace(/.\.mp4$/, '.mp4'),
+    url.replace('.mp4', 'é.mp4'),
+    ...Array.from({ length: 24 }, (_, back) => {
+      const at = url.length - '.mp4'.length - 1 - back;
+      return url.slice(0, at) + (url[at] === 'A' ? 'B' : 'A') + url.slice(at + 1);
+    }),
+  ];
+  for (const address of altered) expect(await statusOf(address), address).toBe(403);
+  for (const address of ['/api/media/shut.1.mp4', '/media/shut.1.mp4', '/api/shut.1.mp4', '/shut.1.mp4']) {
+    expect(await statusOf(address), address).toBe(404);
+  }
+});
