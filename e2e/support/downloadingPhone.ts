@@ -1,0 +1,120 @@
+// A phone that runs the app's own download code against a real server, on the fake of expo-file-system.
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+
+import { vi } from 'vitest';
+
+import { createApi } from '../../app/services/api/client';
+import { createContentApi } from '../../app/services/api/content';
+import { createQueryClient } from '../../app/services/api/queryClient';
+import { createPhoneFiles } from '../../app/services/files/phoneFiles';
+import { selectJob, selectJobs, selectSaved } from '../../app/store/downloads';
+import { createCatalogue } from '../../app/tasks/catalogue/catalogue';
+import { createLinks } from '../../app/tasks/catalogue/links';
+import { createDownloads } from '../../app/tasks/downloads/downloads';
+import { wantsToRun } from '../../app/tasks/downloads/holds';
+import { createSources } from '../../app/tasks/downloads/sources';
+import { testContext } from '../../app/testing/context';
+import { fakeNetwork, fakeStorage } from '../../app/testing/device';
+import { killApp, phone } from '../../app/testing/expoFileSystem';
+import { proGranted } from '../../app/testing/pro';
+import { mediaPath } from '../../server/content/files';
+import type { TestServer } from '../../server/testing/testServer';
+
+export const until = (holds: () => unknown) => vi.waitUntil(holds, { interval: 1, timeout: 60_000 });
+
+interface Launch {
+  server: TestServer;
+  pass: string;
+  token?: string;
+  storage?: ReturnType<typeof fakeStorage>;
+  network?: ReturnType<typeof fakeNetwork>;
+  /** What the purchases task does when the server refuses the pass. */
+  recheck?(api: ReturnType<typeof createApi>): Promise<boolean>;
+}
+
+export async function launchApp(launch: Launch) {
+  const { server, pass, token, storage, network = fakeNetwork(), recheck } = launch;
+  const context = testContext({ storage });
+  const { store } = context;
+  const api = createApi(await server.listen());
+  api.setPass(pass);
+  api.setTokenSource(async () => token ?? null);
+  const content = createContentApi(api);
+  const excluded = new Set<string>();
+  const files = createPhoneFiles({
+    resumesFrom: phone.platform === 'android' ? 'partLength' : 'pauseData',
+    excludeFromBackup: (uri) => excluded.add(uri),
+  });
+  const purchases = { ready: async () => undefined, recheck: async () => (await recheck?.(api)) ?? false };
+  const askServer = createLinks(context, content, purchases);
+  const requestLink: typeof askServer = async (...request) =>
+    network.current().online ? askServer(...request) : 'connection';
+  const catalogue = createCatalogue(context, { api: content, queryClient: createQueryClient(), network });
+  const downloads = createDownloads(context, { files, network, requestLink, retryDelaysMs: [0, 0] });
+  const findSource = createSources(context, { network, requestLink, downloads });
+
+  await context.loaded;
+  if (!storage) store.dispatch(proGranted());
+  if (network.current().online) await catalogue.refresh();
+  await downloads.start();
+
+  return {
+    ...context,
+    api,
+    network,
+    catalogue,
+    downloads,
+    findSource,
+    excluded,
+    job: (id: string) => selectJob(store.getState(), id),
+    saved: (id: string) => selectSaved(store.getState())[id],
+    /** Waits until nothing is queued or running. */
+    idle: () => until(() => !selectJobs(store.getState()).some(wantsToRun) && phone.running === 0),
+    /** The bytes that the player would be given from the phone. */
+    async playable(id: string): Promise<Buffer | undefined> {
+      const opened = await downloads.open(id);
+      return opened ? phone.files.get(opened.uri) : undefined;
+    },
+    /** Ends the process where it stands. Gives what the next launch needs. */
+    async kill(): Promise<Launch> {
+      await context.flush();
+      killApp();
+      return { ...launch, network: fakeNetwork(), storage: fakeStorage(new Map(context.storage.entries)) };
+    },
+  };
+}
+
+export type PhoneApp = Awaited<ReturnType<typeof launchApp>>;
+
+async function currentRow({ context }: TestServer, id: string) {
+  return context.db
+    .selectFrom('mediaVersions')
+    .selectAll()
+    .where('mediaId', '=', id)
+    .orderBy('version', 'desc')
+    .executeTakeFirstOrThrow();
+}
+
+export async function publishedBytes(server: TestServer, id: string): Promise<Buffer> {
+  return readFileSync(mediaPath(server.context, id, (await currentRow(server, id)).version));
+}
+
+/** Publishes a version of the same length with other bytes throughout, so that only a checksum tells a mix. */
+export async function replaceVideo(server: TestServer, id: string): Promise<void> {
+  const row = await currentRow(server, id);
+  const content = (await publishedBytes(server, id)).map((byte) => byte + 1);
+  const version = row.version + 1;
+  writeFileSync(mediaPath(server.context, id, version), content);
+  const { db } = server.context;
+  const checksum = createHash('md5').update(content).digest('hex');
+  await db
+    .insertInto('mediaVersions')
+    .values({ ...row, version, checksum })
+    .execute();
+  await db
+    .updateTable('media')
+    .set({ publishedVersion: version, lastVersion: version })
+    .where('id', '=', id)
+    .execute();
+}
