@@ -3,14 +3,13 @@ import { createHmac } from 'node:crypto';
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
-import type { FastifyBaseLogger } from 'fastify';
-
 import { randomHex, settleMeta } from './database/meta';
 import { migrate } from './database/migrate';
 import { openPostgres } from './database/postgres';
 import type { Db } from './database/schema';
 import { openSqlite, SQLITE_FILE } from './database/sqlite';
 import { createJobs, type Jobs } from './jobs';
+import type { Log } from './log';
 import { OperatorError } from './refusal';
 import { type Env, type Mode, readSettings, type ServerSettings, serverSettings } from './settings';
 import { type Feed, openFeed } from './sync/feed';
@@ -23,7 +22,7 @@ export interface Context {
   db: Db;
   /** Milliseconds since 1970. Tests move it, so nothing calls Date.now(). */
   now(): number;
-  log: FastifyBaseLogger;
+  log: Log;
   dataDir: string;
   /** In the data folder. A backup copies it, so a file there is written whole once and never changed. */
   mediaDir: string;
@@ -41,11 +40,12 @@ export interface Context {
 export interface ContextOptions {
   mode: Mode;
   env: Env;
-  log: FastifyBaseLogger;
+  /** Default: the console. */
+  log?: Log;
   clipsDir: string;
   now?: () => number;
-  /** Keeps SQLite in memory. */
-  inMemory?: boolean;
+  /** In place of the data folder's own file; `:memory:` keeps SQLite in memory. */
+  sqliteFile?: string;
 }
 
 export const dataDirOf = (settings: ServerSettings, mode: Mode) =>
@@ -63,7 +63,7 @@ export function ensureWritable(folder: string, setting: string): void {
   }
 }
 
-async function openDatabase(url: string | undefined, file: string, log: FastifyBaseLogger): Promise<Db> {
+async function openDatabase(url: string | undefined, file: string, log: Log): Promise<Db> {
   let db: Db | undefined;
   try {
     db = url ? openPostgres(url, log) : openSqlite(file);
@@ -78,14 +78,14 @@ async function openDatabase(url: string | undefined, file: string, log: FastifyB
 }
 
 export async function openContext(options: ContextOptions): Promise<Context> {
-  const { mode, env, log, clipsDir, now = Date.now } = options;
+  const { mode, env, log = console, clipsDir, now = Date.now } = options;
   const settings = readSettings(serverSettings, env);
   const dataDir = dataDirOf(settings, mode);
   const mediaDir = join(dataDir, MEDIA_FOLDER);
   ensureWritable(dataDir, 'DATA_DIR');
   ensureWritable(mediaDir, 'DATA_DIR');
 
-  const file = options.inMemory ? ':memory:' : join(dataDir, SQLITE_FILE);
+  const file = options.sqliteFile ?? join(dataDir, SQLITE_FILE);
   const db = await openDatabase(settings.DATABASE_URL, file, log);
   const installation = await settleMeta(db, 'installation', randomHex(8));
   const secret = await settleMeta(db, 'secret', randomHex(32));
@@ -113,4 +113,17 @@ export async function openContext(options: ContextOptions): Promise<Context> {
       await db.destroy();
     },
   };
+}
+
+/** For a command that works on the data and then ends. */
+export async function withContext<Result>(
+  options: ContextOptions,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  const context = await openContext(options);
+  try {
+    return await work(context);
+  } finally {
+    await context.close();
+  }
 }

@@ -1,7 +1,6 @@
 // Periodic work. With several servers on one database, one of them takes each turn.
-import type { FastifyBaseLogger } from 'fastify';
-
 import type { Db } from './database/schema';
+import type { Log } from './log';
 
 const CHECK_EVERY_MS = 30_000;
 
@@ -15,7 +14,7 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-export function createJobs(db: Db, now: () => number, log: FastifyBaseLogger): Jobs {
+export function createJobs(db: Db, now: () => number, log: Log): Jobs {
   const jobs: { name: string; everyMs: number; run: () => Promise<unknown> }[] = [];
   let timer: NodeJS.Timeout | undefined;
   let running: Promise<void> | undefined;

@@ -1,11 +1,12 @@
 // Puts the server together: HTTP, the context, the API and the web pages.
-import Fastify, { type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { type Context, type ContextOptions, openContext } from './context';
 import { settleMeta } from './database/meta';
 import { registerApi } from './http/api';
-import { answerError } from './http/errors';
 import { registerSite } from './http/site';
+import { createTransport } from './http/transport';
+import type { LogStream } from './log';
 import { OperatorError } from './refusal';
 import { readSettings, serverSettings } from './settings';
 import type { Api } from './subject';
@@ -14,6 +15,8 @@ import { SUBJECTS } from './subjects';
 export interface ServerOptions extends Omit<ContextOptions, 'log'> {
   /** Holds the built web app and admin screen. Without it, only the API is served. */
   distDir?: string;
+  /** Default: standard error. */
+  logStream?: LogStream;
 }
 
 export interface Server {
@@ -26,12 +29,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const settings = readSettings(serverSettings, options.env);
   for (const subject of SUBJECTS) if (subject.settings) readSettings(subject.settings, options.env);
 
-  const app = Fastify({
-    logger: { level: settings.LOG_LEVEL },
-    trustProxy: settings.TRUST_PROXY,
-    bodyLimit: 64 * 1024,
-    routerOptions: { maxParamLength: 1024 },
-  });
+  const app = createTransport(settings, options.logStream);
   const context = await openContext({ ...options, log: app.log });
   app.addHook('onClose', () => context.close());
   try {
@@ -41,9 +39,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
         `This database belongs to "${madeBy}", so "${options.mode}" will not use it. Set another DATA_DIR or DATABASE_URL.`,
       );
     }
-    app.setErrorHandler(answerError);
     await app.register((api: Api) => registerApi(api, context), { prefix: '/api' });
-    await registerSite(app, options.distDir);
+    await app.register((site) => registerSite(site, context, options.distDir));
   } catch (error) {
     await context.close();
     throw error;

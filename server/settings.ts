@@ -62,6 +62,11 @@ export const serverSettings = z.object({
     .describe(
       'The folder for the log of deleted accounts, changed passwords and ended sessions, which a restore replays. Best on another disk. Default: DATA_DIR.',
     ),
+  SENTRY_ORIGIN: z
+    .url({ protocol: /^https?$/, error: 'expected an address such as https://sentry.example.org' })
+    .transform((url) => new URL(url).origin)
+    .optional()
+    .describe('Where the web app may send crash reports, if it was built with a Sentry DSN.'),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], {
       error: 'expected silent, error, warn, info or debug',

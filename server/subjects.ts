@@ -8,8 +8,7 @@ import type { Subject } from './subject';
 import { supportSubject } from './support/subject';
 import { syncSubject } from './sync/subject';
 
-export const SUBJECTS: Subject[] = [
-  accountsSubject,
+const others: Subject[] = [
   syncSubject,
   billingSubject,
   contentSubject,
@@ -17,3 +16,5 @@ export const SUBJECTS: Subject[] = [
   adhkarSubject,
   supportSubject,
 ];
+
+export const SUBJECTS: Subject[] = [accountsSubject(others), ...others];

@@ -65,6 +65,8 @@ export const confirmResetSchema = z.object({
 });
 export const deleteAccountSchema = z.object({ password: passwordSchema });
 
+export const doneSchema = z.object({});
+
 /** The answer to signing up, signing in and confirming a reset. */
 export const signedInSchema = z.object({
   token: z.string(),

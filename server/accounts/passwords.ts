@@ -1,7 +1,39 @@
 // Argon2id password hashes, at the library's defaults (19 MiB, two passes).
-import { hash } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
+
+import { hash, verify } from '@node-rs/argon2';
+
+import { Refusal } from '../refusal';
+
+/** Hashing shares Node's four worker threads with file reads, so a flood of sign-ins must not take them all. */
+const AT_ONCE = 2;
+const LONGEST_QUEUE = 500;
+
+let running = 0;
+const queue: (() => void)[] = [];
+
+async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (queue.length >= LONGEST_QUEUE) throw new Refusal(503, 'unavailable', 'The server is busy. Try again.', 5);
+  if (running < AT_ONCE) running++;
+  else await new Promise<void>((resolve) => queue.push(resolve));
+  try {
+    return await work();
+  } finally {
+    const next = queue.shift();
+    if (next) next();
+    else running--;
+  }
+}
 
 /** Keyboards differ in how they compose the same letters. */
 const normalised = (password: string) => password.normalize('NFKC');
 
-export const hashPassword = (password: string) => hash(normalised(password));
+export const hashPassword = (password: string) => inTurn(() => hash(normalised(password)));
+
+let decoy: Promise<string> | undefined;
+
+/** With no hash it does the same work and says no, so the time taken does not tell who has an account. */
+export async function passwordMatches(passwordHash: string | undefined, password: string): Promise<boolean> {
+  const decoyHash = await (decoy ??= hash(randomUUID()));
+  return inTurn(() => verify(passwordHash ?? decoyHash, normalised(password)));
+}

@@ -1,11 +1,16 @@
 // Sessions: random tokens, stored hashed, that last while they are used.
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 
+import type { Device } from '@deaf-quran/core/api/accounts';
+
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
+import { logRevocations } from './revocations';
+
 export const SESSION_IDLE_MS = 180 * 24 * 3_600_000;
 const NOTE_USE_EVERY_MS = 3_600_000;
+const SESSIONS_PER_USER = 100;
 
 export interface Caller {
   userId: string;
@@ -16,21 +21,51 @@ export interface Caller {
 
 const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
+const sessionsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .orderBy('lastUsedAt', 'desc')
+    .orderBy('createdAt', 'desc')
+    .execute();
+
+/** Ends those of the user's sessions that `pick` chooses, wakes their polls, and gives how many ended. */
+export async function endSessions(
+  context: Context,
+  trx: Db,
+  userId: string,
+  pick: (id: string, rankByLastUse: number) => boolean,
+): Promise<number> {
+  const endedSessions = (await sessionsOf(trx, userId)).map(({ id }) => id).filter(pick);
+  if (endedSessions.length === 0) return 0;
+  await trx.deleteFrom('sessions').where('id', 'in', endedSessions).execute();
+  await context.feed.announce(trx, userId);
+  await logRevocations(context, [{ endedSessions }]);
+  return endedSessions.length;
+}
+
+/** Gives the new session's token. At the limit, the session unused for longest makes room. */
 export async function startSession(context: Context, trx: Db, userId: string, deviceName: string) {
+  await endSessions(context, trx, userId, (_id, rank) => rank >= SESSIONS_PER_USER - 1);
   const token = randomBytes(32).toString('base64url');
   const now = context.now();
   await trx
     .insertInto('sessions')
-    .values({
-      id: randomUUID(),
-      userId,
-      tokenHash: hashToken(token),
-      deviceName,
-      createdAt: now,
-      lastUsedAt: now,
-    })
+    .values({ id: randomUUID(), userId, tokenHash: hashToken(token), deviceName, createdAt: now, lastUsedAt: now })
     .execute();
   return token;
+}
+
+export async function listDevices(context: Context, userId: string): Promise<Omit<Device, 'current'>[]> {
+  return (await sessionsOf(context.db, userId))
+    .filter(({ lastUsedAt }) => context.now() - lastUsedAt <= SESSION_IDLE_MS)
+    .map(({ id, deviceName, createdAt, lastUsedAt }) => ({
+      id,
+      name: deviceName,
+      createdAt: new Date(createdAt).toISOString(),
+      lastUsedAt: new Date(lastUsedAt).toISOString(),
+    }));
 }
 
 export async function resumeSession(context: Context, token: string): Promise<Caller | null> {

@@ -20,7 +20,9 @@ export interface AccountsTables {
     createdAt: number;
     lastUsedAt: number;
   };
-  resetCodes: { userId: string; codeHash: string; expiresAt: number; tries: number };
+  resetCodes: { userId: string; codeHash: string; expiresAt: number };
+  /** Where a user has signed in from, as a keyed hash. Others' guessing does not shut them out there. */
+  knownAddresses: { userId: string; key: string; seenAt: number };
   /** `key` is a keyed hash, so no email or client address is stored here. */
   attempts: { key: string; count: number; resetsAt: number };
 }
@@ -51,7 +53,13 @@ export const accountsMigration: Migration = {
       .addColumn('userId', 'text', (column) => column.primaryKey().references('users.id').onDelete('cascade'))
       .addColumn('codeHash', 'text', (column) => column.notNull())
       .addColumn('expiresAt', 'bigint', (column) => column.notNull())
-      .addColumn('tries', 'integer', (column) => column.notNull())
+      .execute();
+    await db.schema
+      .createTable('knownAddresses')
+      .addColumn('userId', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+      .addColumn('key', 'text', (column) => column.notNull())
+      .addColumn('seenAt', 'bigint', (column) => column.notNull())
+      .addPrimaryKeyConstraint('knownAddressesKey', ['userId', 'key'])
       .execute();
     await db.schema
       .createTable('attempts')

@@ -1,9 +1,15 @@
-// Creates accounts.
+// Creates and deletes accounts, and changes their passwords.
 import { randomUUID } from 'node:crypto';
 
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { writeFields } from '../sync/writes';
+
+import { logRevocations } from './revocations';
+import { endSessions } from './sessions';
+import type { AccountsTables } from './tables';
+
+export type Account = Pick<AccountsTables['users'], 'id' | 'email' | 'passwordHash' | 'isAdmin'>;
 
 interface NewUser {
   email: string;
@@ -18,14 +24,7 @@ export async function createUser(context: Context, trx: Db, user: NewUser): Prom
   const now = context.now();
   const created = await trx
     .insertInto('users')
-    .values({
-      id: randomUUID(),
-      email,
-      passwordHash,
-      isAdmin: Number(isAdmin),
-      createdAt: now,
-      lastChange: 1,
-    })
+    .values({ id: randomUUID(), email, passwordHash, isAdmin: Number(isAdmin), createdAt: now, lastChange: 1 })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -35,4 +34,36 @@ export async function createUser(context: Context, trx: Db, user: NewUser): Prom
     { userId: created.id, area: 'profile', name: 'displayName', value, updatedAt: now, change: 1 },
   ]);
   return created.id;
+}
+
+/** Locks the account for this transaction. False if it is gone, or its password changed since it was checked. */
+export async function lockUnchanged(trx: Db, { id, passwordHash }: Account): Promise<boolean> {
+  const { numUpdatedRows } = await trx
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** Also voids any reset code, and ends every session but `keptSession`. */
+export async function setPassword(
+  context: Context,
+  trx: Db,
+  { userId, passwordHash, keptSession }: { userId: string; passwordHash: string; keptSession?: string },
+): Promise<void> {
+  await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+  await trx.deleteFrom('resetCodes').where('userId', '=', userId).execute();
+  await endSessions(context, trx, userId, (id) => id !== keptSession);
+  await logRevocations(context, [{ userId, passwordHash }]);
+}
+
+/** Every table that holds the user's rows follows by cascade. */
+export function deleteUser(context: Context, userId: string): Promise<void> {
+  return context.db.transaction().execute(async (trx) => {
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await context.feed.announce(trx, userId);
+    await logRevocations(context, [{ deletedUser: userId }]);
+  });
 }

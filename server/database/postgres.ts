@@ -1,7 +1,8 @@
 // PostgreSQL: a pool that outlives a database restart, and a listener that reconnects by itself.
-import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+
+import type { Log } from '../log';
 
 import type { Db } from './schema';
 
@@ -26,7 +27,7 @@ function connection(url: string): pg.ClientConfig {
   };
 }
 
-export function openPostgres(url: string, log: FastifyBaseLogger): Db {
+export function openPostgres(url: string, log: Log): Db {
   const pool = new pg.Pool(connection(url));
   // Unheard, a lost connection's error would end the process. A query in progress fails by itself.
   pool.on('error', () => {});

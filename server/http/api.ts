@@ -31,6 +31,9 @@ export async function registerApi(api: Api, context: Context): Promise<void> {
     if (request.routeOptions.url?.startsWith('/api/admin/')) requireAdmin(request);
   });
   api.addHook('onSend', (_request, reply, _payload, done) => {
+    // No page is served here, so the few bytes of the strictest policy do.
+    reply.header('content-security-policy', "default-src 'none';frame-ancestors 'none'");
+    reply.header('x-content-type-options', 'nosniff');
     reply.header('x-server-time', new Date(context.now()).toISOString());
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     done();

@@ -1,16 +1,23 @@
 // How any write joins a user's stream of changes.
 import type { Topic } from '@deaf-quran/core/api/sync';
 
+import { signedOut } from '../accounts/caller';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
 import type { SyncTables } from './tables';
 
+/** The change numbers that one pull covers. */
+export interface ChangeRange {
+  after: number;
+  upTo: number;
+}
+
 /**
  * Takes the user's next change number, or nothing if the account is gone. This locks the user's row until
  * the transaction ends, so numbers commit in order and a cursor never passes a row that is still to come.
  */
-export async function nextChange(trx: Db, userId: string): Promise<number | undefined> {
+async function nextChange(trx: Db, userId: string): Promise<number | undefined> {
   const user = await trx
     .updateTable('users')
     .set((row) => ({ lastChange: row('lastChange', '+', 1) }))
@@ -18,6 +25,19 @@ export async function nextChange(trx: Db, userId: string): Promise<number | unde
     .returning('lastChange')
     .executeTakeFirst();
   return user?.lastChange;
+}
+
+/** Runs a signed-in user's write as one transaction, under their next change number. */
+export function inChange<Result>(
+  context: Context,
+  userId: string,
+  write: (trx: Db, change: number) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().execute(async (trx) => {
+    const change = await nextChange(trx, userId);
+    if (change === undefined) throw signedOut();
+    return write(trx, change);
+  });
 }
 
 export async function writeFields(trx: Db, rows: SyncTables['fields'][]): Promise<void> {

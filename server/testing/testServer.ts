@@ -10,6 +10,7 @@ import type { InjectOptions } from 'fastify';
 import { hashPassword } from '../accounts/passwords';
 import { startSession } from '../accounts/sessions';
 import { createUser } from '../accounts/users';
+import type { LogStream } from '../log';
 import { createServer, seedDemo } from '../server';
 import type { Env, Mode } from '../settings';
 
@@ -43,6 +44,7 @@ export interface TestServerOptions {
   /** Stops the clock at this time. Otherwise it follows the real one. */
   now?: number;
   distDir?: string;
+  logStream?: LogStream;
 }
 
 function testClock(start: number | undefined) {
@@ -60,7 +62,7 @@ function testClock(start: number | undefined) {
 }
 
 export async function startTestServer(options: TestServerOptions = {}) {
-  const { mode = 'demo', env = {}, distDir } = options;
+  const { mode = 'demo', env = {}, distDir, logStream } = options;
   const scratchDir = mkdtempSync(join(tmpdir(), 'deaf-quran-'));
   const database = 'DATABASE_URL' in env ? undefined : await scratchDatabase();
   const clock = testClock(options.now);
@@ -71,10 +73,11 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const { app, context } = await createServer({
     mode,
     env: { DATA_DIR: scratchDir, DATABASE_URL: database?.url, LOG_LEVEL: 'error', ...env },
-    inMemory: !env.DATA_DIR,
+    sqliteFile: env.DATA_DIR ? undefined : ':memory:',
     now: clock.now,
     clipsDir: fileURLToPath(new URL('../content/clips', import.meta.url)),
     distDir,
+    logStream,
   }).catch(async (error: unknown) => {
     await cleanUp();
     throw error;

@@ -1,0 +1,81 @@
+// A signed-in user's own account: their devices, the export of their data, and deletion.
+import { z } from 'zod';
+
+import { deleteAccountSchema, devicesSchema, doneSchema } from '@deaf-quran/core/api/accounts';
+
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import type { Api, Subject } from '../subject';
+
+import { requireUser, usersOnly } from './caller';
+import { confirmPassword } from './credentials';
+import { endSessions, listDevices } from './sessions';
+import { deleteUser } from './users';
+
+const EXPORTS_A_MINUTE = 20;
+
+export function accountRoutes(api: Api, context: Context, subjects: Subject[]): void {
+  api.get(
+    '/devices',
+    { schema: { summary: 'The signed-in devices', response: { 200: devicesSchema } }, onRequest: usersOnly },
+    async (request) => {
+      const { userId, sessionId } = requireUser(request);
+      const devices = await listDevices(context, userId);
+      return { devices: devices.map((device) => ({ ...device, current: device.id === sessionId })) };
+    },
+  );
+
+  api.delete(
+    '/devices/:id',
+    {
+      schema: {
+        summary: 'Signs a device out',
+        params: z.object({ id: z.string().max(64) }),
+        response: { 200: doneSchema },
+      },
+      onRequest: usersOnly,
+    },
+    async (request) => {
+      const { userId } = requireUser(request);
+      const ended = await context.db
+        .transaction()
+        .execute((trx) => endSessions(context, trx, userId, (id) => id === request.params.id));
+      if (ended === 0) throw new Refusal(404, 'not_found', 'This device is not signed in.');
+      return {};
+    },
+  );
+
+  api.get(
+    '/account/export',
+    {
+      schema: { summary: 'All that the server holds about the user' },
+      config: { rateLimit: { max: EXPORTS_A_MINUTE } },
+      onRequest: usersOnly,
+    },
+    async (request, reply) => {
+      const { userId } = requireUser(request);
+      const data = { exportedAt: new Date(context.now()).toISOString() };
+      for (const subject of subjects) Object.assign(data, await subject.exportData?.(context, userId));
+      reply.header('content-disposition', 'attachment; filename="deaf-quran-data.json"');
+      return data;
+    },
+  );
+
+  api.delete(
+    '/account',
+    {
+      schema: {
+        summary: 'Deletes the account and all its data',
+        body: deleteAccountSchema,
+        response: { 200: doneSchema },
+      },
+      onRequest: usersOnly,
+    },
+    async (request) => {
+      const { userId } = requireUser(request);
+      await confirmPassword(context, userId, request.body.password);
+      await deleteUser(context, userId);
+      return {};
+    },
+  );
+}

@@ -1,0 +1,83 @@
+// Signing up, in and out, and changing the password.
+import { changePasswordSchema, doneSchema, signedInSchema, signInSchema, signUpSchema } from '@deaf-quran/core/api/accounts';
+
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import type { Api } from '../subject';
+
+import { admit } from './admit';
+import { clientAddress, requireUser, usersOnly } from './caller';
+import { checkCredentials, confirmPassword, wrongCredentials, wrongPassword } from './credentials';
+import { hashPassword } from './passwords';
+import { endSessions } from './sessions';
+import { createUser, lockUnchanged, setPassword } from './users';
+
+/** A sign-up costs a password hash and stays in the database, so an address gets fewer of them. */
+const SIGN_UP_SHARE = 1 / 5;
+
+export function authRoutes(api: Api, context: Context): void {
+  const { db } = context;
+
+  api.post(
+    '/auth/signup',
+    {
+      schema: { summary: 'Makes an account and signs in', body: signUpSchema, response: { 200: signedInSchema } },
+      config: {
+        rateLimit: { max: Math.ceil(context.settings.RATE_LIMIT * SIGN_UP_SHARE), keyGenerator: clientAddress },
+      },
+    },
+    async (request) => {
+      const { email, password, displayName } = request.body;
+      const passwordHash = await hashPassword(password);
+      return db.transaction().execute(async (trx) => {
+        const id = await createUser(context, trx, { email, passwordHash, displayName, isAdmin: false });
+        if (!id) throw new Refusal(409, 'email_taken', 'This email already has an account.');
+        return admit(context, trx, { id, email, passwordHash, isAdmin: 0 }, request);
+      });
+    },
+  );
+
+  api.post(
+    '/auth/signin',
+    { schema: { summary: 'Starts a session', body: signInSchema, response: { 200: signedInSchema } } },
+    async (request) => {
+      const account = await checkCredentials(context, request.body, clientAddress(request));
+      return db.transaction().execute(async (trx) => {
+        if (!(await lockUnchanged(trx, account))) throw wrongCredentials();
+        return admit(context, trx, account, request);
+      });
+    },
+  );
+
+  api.post(
+    '/auth/signout',
+    { schema: { summary: 'Ends this session', response: { 200: doneSchema } }, onRequest: usersOnly },
+    async (request) => {
+      const { userId, sessionId } = requireUser(request);
+      await db.transaction().execute((trx) => endSessions(context, trx, userId, (id) => id === sessionId));
+      return {};
+    },
+  );
+
+  api.put(
+    '/auth/password',
+    {
+      schema: {
+        summary: 'Changes the password, and ends the other sessions',
+        body: changePasswordSchema,
+        response: { 200: doneSchema },
+      },
+      onRequest: usersOnly,
+    },
+    async (request) => {
+      const { userId, sessionId } = requireUser(request);
+      const account = await confirmPassword(context, userId, request.body.currentPassword);
+      const passwordHash = await hashPassword(request.body.password);
+      await db.transaction().execute(async (trx) => {
+        if (!(await lockUnchanged(trx, account))) throw wrongPassword();
+        await setPassword(context, trx, { userId, passwordHash, keptSession: sessionId });
+      });
+      return {};
+    },
+  );
+}

@@ -1,0 +1,74 @@
+// Checks a password, and slows guessing without letting a guesser shut others out.
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { Refusal } from '../refusal';
+
+import { type Allowance, forget, keyedHash, refund, spendOrRefuse } from './attempts';
+import { signedOut } from './caller';
+import { passwordMatches } from './passwords';
+import type { Account } from './users';
+
+const MINUTE = 60_000;
+
+const forPair = (email: string, address: string): Allowance => ({
+  of: ['pair', email, address],
+  max: 10,
+  windowMs: 15 * MINUTE,
+});
+const forAccount = (email: string): Allowance => ({ of: ['account', email], max: 30, windowMs: 15 * MINUTE });
+const forAddress = (address: string): Allowance => ({ of: ['address', address], max: 100, windowMs: 5 * MINUTE });
+
+export const wrongCredentials = () => new Refusal(401, 'wrong_credentials', 'The email or the password is wrong.');
+
+/** Not a 401, which would sign the app out. */
+export const wrongPassword = () => new Refusal(403, 'wrong_password', 'The password is wrong.');
+
+export const accounts = (db: Db) => db.selectFrom('users').select(['id', 'email', 'passwordHash', 'isAdmin']);
+
+/** Notes that the user proved who they are from this address, and forgives the wrong tries made there. */
+export async function trustAddress(context: Context, trx: Db, account: Account, address: string): Promise<void> {
+  const seenAt = context.now();
+  await trx
+    .insertInto('knownAddresses')
+    .values({ userId: account.id, key: keyedHash(context, [account.email, address]), seenAt })
+    .onConflict((conflict) => conflict.columns(['userId', 'key']).doUpdateSet({ seenAt }))
+    .execute();
+  await forget(context, trx, forPair(account.email, address));
+}
+
+/** Gives the account, or a refusal that is the same whether or not the email has one. */
+export async function checkCredentials(
+  context: Context,
+  { email, password }: { email: string; password: string },
+  address: string,
+): Promise<Account> {
+  const { db } = context;
+  const account = await accounts(db).where('email', '=', email).executeTakeFirst();
+  const known = await db
+    .selectFrom('knownAddresses')
+    .select('key')
+    .where('userId', '=', account?.id ?? '')
+    .where('key', '=', keyedHash(context, [email, address]))
+    .executeTakeFirst();
+  const shared = known ? [] : [forAccount(email), forAddress(address)];
+  // Counted before the check and given back after, or guesses sent together would all get through.
+  await spendOrRefuse(context, [forPair(email, address), ...shared]);
+  if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
+  if (shared.length > 0) {
+    await db.transaction().execute(async (trx) => {
+      for (const allowance of shared) await refund(context, trx, allowance);
+    });
+  }
+  return account;
+}
+
+/** For a signed-in form. */
+export async function confirmPassword(context: Context, userId: string, password: string): Promise<Account> {
+  const allowance = { of: ['signed in', userId], max: 10, windowMs: 15 * MINUTE };
+  const account = await accounts(context.db).where('id', '=', userId).executeTakeFirst();
+  if (!account) throw signedOut();
+  await spendOrRefuse(context, [allowance]);
+  if (!(await passwordMatches(account.passwordHash, password))) throw wrongPassword();
+  await forget(context, context.db, allowance);
+  return account;
+}

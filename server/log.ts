@@ -1,0 +1,16 @@
+// The log, which holds no password, token or signed address.
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
+
+export type Log = Pick<FastifyBaseLogger, 'debug' | 'info' | 'warn' | 'error'>;
+
+export interface LogStream {
+  write(line: string): unknown;
+}
+
+/** A request is logged by its route's pattern, never by its address or headers, which can hold a secret. */
+export const serializers = {
+  req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url }),
+  // A database error's other fields can quote the row.
+  err: ({ name, message, stack = '', code }: NodeJS.ErrnoException) => ({ type: name, message, stack, code }),
+};
+

@@ -1,0 +1,80 @@
+// The pull: all that changed for a user since a cursor, at once or as soon as something does.
+import type { ServerResponse } from 'node:http';
+
+import { sql } from 'kysely';
+
+import type { Changes } from '@deaf-quran/core/api/sync';
+
+import { signedOut } from '../accounts/caller';
+import type { Caller } from '../accounts/sessions';
+import type { Context } from '../context';
+import { randomHex } from '../database/meta';
+import type { Db } from '../database/schema';
+
+import { readFavorites } from './favorites';
+import { noFields, readFields } from './fields';
+
+/** Voids every cursor, so that each device pulls everything and sends what the server lacks. */
+export async function startEpoch(db: Db): Promise<void> {
+  await db
+    .updateTable('meta')
+    .set({ value: randomHex(4) })
+    .where('name', '=', 'epoch')
+    .execute();
+}
+
+/** A cursor is the epoch and the user's change number. */
+async function readChanges(db: Db, { userId, sessionId }: Caller, since: string | undefined): Promise<Changes> {
+  // Through the session, so that one which has ended reads nothing that was written after its end.
+  const head = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['lastChange', sql<string>`(select value from meta where name = 'epoch')`.as('epoch')])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!head) throw signedOut();
+  const cursor = `${head.epoch}.${head.lastChange}`;
+  if (cursor === since) return { cursor, full: false, favorites: [], ...noFields() };
+
+  const [, epoch, seen] = /^(\w+)\.(\d+)$/.exec(since ?? '') ?? [];
+  const full = epoch !== head.epoch || Number(seen) > head.lastChange;
+  const range = { after: full ? 0 : Number(seen), upTo: head.lastChange };
+  const favorites = await readFavorites(db, userId, range);
+  return { cursor, full, favorites, ...(await readFields(db, userId, range)) };
+}
+
+interface Pull {
+  caller: Caller;
+  since: string | undefined;
+  waitMs: number;
+  response: ServerResponse;
+  isClosing(): boolean;
+}
+
+export async function pullChanges(context: Context, pull: Pull): Promise<Changes> {
+  const { caller, since, waitMs, response } = pull;
+  let over = waitMs === 0 || response.destroyed;
+  let wake = () => {};
+  const end = () => {
+    over = true;
+    wake();
+  };
+  const timer = setTimeout(end, waitMs);
+  const unsubscribe = context.feed.subscribe(caller.userId, () => wake());
+  response.once('close', end);
+  try {
+    for (;;) {
+      // Armed before the read, so that a change made during the read is not slept through.
+      const woken = new Promise<void>((resolve) => (wake = resolve));
+      const changes = await readChanges(context.db, caller, since);
+      if (changes.cursor !== since || over || pull.isClosing()) return changes;
+      await woken;
+      // Thousands of polls end together at shutdown; an empty answer needs no query.
+      if (response.destroyed || pull.isClosing()) return changes;
+    }
+  } finally {
+    clearTimeout(timer);
+    unsubscribe();
+    response.off('close', end);
+  }
+}

@@ -1,0 +1,83 @@
+// Merges and reads what syncs one field at a time: the settings, the profile and the reading position.
+import type { Changes, Position, Refused, Stamped, Topic } from '@deaf-quran/core/api/sync';
+import { replaces, type Version } from '@deaf-quran/core/sync/merge';
+
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+
+import { FIELD_RULES } from './fieldRules';
+import { iso, refuse, refuseStamp } from './stamps';
+import { type ChangeRange, inChange, writeFields } from './writes';
+
+type Area = keyof typeof FIELD_RULES;
+
+const toWire = ({ value, updatedAt }: Version): Stamped => ({ value, updatedAt: iso(updatedAt) });
+
+export const toPosition = ({ value, updatedAt }: Stamped): Position => ({
+  ...(value as Omit<Position, 'updatedAt'>),
+  updatedAt,
+});
+
+async function storedFields(db: Db, userId: string, range?: ChangeRange) {
+  const all = db.selectFrom('fields').select(['area', 'name', 'value', 'updatedAt']).where('userId', '=', userId);
+  const query = range ? all.where('change', '>', range.after).where('change', '<=', range.upTo) : all;
+  return (await query.execute()).map((row) => ({ ...row, value: JSON.parse(row.value) as unknown }));
+}
+
+export type Fields = Pick<Changes, 'position' | 'settings' | 'profile' | 'touched'>;
+
+export const noFields = (): Fields => ({ position: null, settings: {}, profile: {}, touched: [] });
+
+export async function readFields(db: Db, userId: string, range?: ChangeRange): Promise<Fields> {
+  const fields = noFields();
+  for (const row of await storedFields(db, userId, range)) {
+    if (row.area === 'touched') fields.touched.push(row.name as Topic);
+    else if (row.area === 'position') fields.position = toPosition(toWire(row));
+    else fields[row.area][row.name] = toWire(row);
+  }
+  return fields;
+}
+
+export async function readProfile(db: Db, userId: string) {
+  const { displayName, signDialect } = (await readFields(db, userId)).profile;
+  return {
+    displayName: String(displayName?.value ?? ''),
+    signDialect: typeof signDialect?.value === 'string' ? signDialect.value : null,
+  };
+}
+
+function checked(area: Area, name: string, sent: Stamped, now: number): Version | Refused {
+  const parsed = FIELD_RULES[area].get(name)?.safeParse(sent.value);
+  if (!parsed) return refuse('unknown_field', 'This server does not know this field.');
+  if (!parsed.success) return refuse('invalid_value', parsed.error.issues[0]?.message ?? 'Invalid value');
+  const updatedAt = Date.parse(sent.updatedAt);
+  return refuseStamp(updatedAt, now) ?? { value: parsed.data, updatedAt };
+}
+
+/** Gives, for each field sent, the winning value or its refusal. */
+export async function pushFields(context: Context, userId: string, area: Area, sent: Record<string, Stamped>) {
+  const answers: Record<string, Stamped | Refused> = {};
+  const accepted: (Version & { name: string })[] = [];
+  for (const [name, field] of Object.entries(sent)) {
+    const item = checked(area, name, field, context.now());
+    if ('refused' in item) answers[name] = item;
+    else accepted.push({ name, ...item });
+  }
+  if (accepted.length === 0) return answers;
+
+  await inChange(context, userId, async (trx, change) => {
+    const stored = await storedFields(trx, userId);
+    const changed = [];
+    for (const field of accepted) {
+      const { name, value, updatedAt } = field;
+      const rival = stored.find((row) => row.area === area && row.name === name);
+      const winner = !rival || replaces(field, rival) ? field : rival;
+      answers[name] = toWire(winner);
+      if (winner === field) changed.push({ userId, area, name, value: JSON.stringify(value), updatedAt, change });
+    }
+    if (changed.length === 0) return;
+    await writeFields(trx, changed);
+    await context.feed.announce(trx, userId);
+  });
+  return answers;
+}
