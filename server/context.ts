@@ -24,7 +24,7 @@ export interface Context {
   now(): number;
   log: Log;
   dataDir: string;
-  /** In the data folder. A backup copies it, so a file there is written whole once and never changed. */
+  /** In the data folder. A backup copies the files at its top, so each is written whole once and never changed. */
   mediaDir: string;
   /** The demo's test clips. */
   clipsDir: string;

@@ -43,15 +43,18 @@ async function copyWhole(from: string, to: string): Promise<void> {
   await rename(`${to}.copying`, to);
 }
 
-/** Media files never change, so one that is already there at the right size is left alone. */
+/**
+ * Media files never change, so one that is already there at the right size is left alone.
+ * Subfolders hold only unfinished uploads.
+ */
 export async function copyMedia(from: string, to: string): Promise<void> {
   if (!existsSync(from)) return;
   for (const name of await readdir(from)) {
     const [source, target] = [join(from, name), join(to, name)];
     try {
       const entry = await stat(source);
-      if (entry.isDirectory()) await copyMedia(source, target);
-      else if (!existsSync(target) || (await stat(target)).size !== entry.size) await copyWhole(source, target);
+      if (!entry.isFile()) continue;
+      if (!existsSync(target) || (await stat(target)).size !== entry.size) await copyWhole(source, target);
     } catch (error) {
       // The running server may remove a video at any moment.
       if (existsSync(source)) throw error;
