@@ -8,6 +8,10 @@ import { generateSW } from 'workbox-build';
 
 const OUTPUT = 'dist/web';
 
+/** The worker answers only these offline. /api, /admin and /delete-account always reach the server. */
+const APP_LINKS =
+  /^\/(quran|watch|search|favorites|prayer|qibla|adhkar|lessons|downloads|account|paywall|welcome)?(\/[^.?]*)?(\?.*)?$/;
+
 function compressAll(): void {
   const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' });
   for (const file of files.filter((name) => /\.(js|json|html|css|ttf|svg)$/.test(name))) {
@@ -38,9 +42,10 @@ export async function buildWeb(): Promise<void> {
     swDest: join(OUTPUT, 'sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    mode: 'development',
+    disableDevLogs: true,
     clientsClaim: true,
     navigateFallback: '/index.html',
+    navigateFallbackAllowlist: [APP_LINKS],
   });
   compressAll();
 }

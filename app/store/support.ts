@@ -2,3 +2,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 export const supportSlice = createSlice({ name: 'support', initialState: {}, reducers: {} });
+
+export const selectHasUnreadReply = (_state: object): boolean => false;

@@ -13,9 +13,6 @@ export const TYPE = {
   small: { fontSize: 13, lineHeight: 21 },
 } as const;
 
-/** Pause marks sit high in the Quran font; a tighter line clips them. */
-export const QURAN_LINE_HEIGHT = 2.45;
-
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADIUS = { input: 10, bar: 12, card: 20, frame: 28, sheet: 36, pill: 50 } as const;

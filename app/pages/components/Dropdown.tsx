@@ -42,14 +42,14 @@ export function Dropdown<Value>({ label, options, value, onChange, testID }: Cho
   const current = entries[options.findIndex((option) => option.value === value)];
   const text = [styles.text, directed.style, { color: inks.text }];
   return (
-    <ElementDropdown<Entry>
+    <ElementDropdown
       // The anchored list opens off screen in a right-to-left page.
       mode="modal"
       testID={testID}
       data={entries}
       labelField="label"
       valueField="position"
-      itemAccessibilityLabelField={'none' as keyof Entry}
+      itemAccessibilityLabelField="none"
       value={current?.position ?? null}
       onChange={({ position }: Entry) => {
         const option = options[Number(position.slice(1))];

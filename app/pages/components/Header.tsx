@@ -5,23 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '../../strings/common';
-import { COLUMN, SPACE, TARGET } from '../../theme/metrics';
+import { COLUMN, FONTS, SPACE, TARGET } from '../../theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Label } from './Label';
-import { usePalette, useStrings } from './look';
+import { usePalette, useRtl, useStrings } from './look';
 
 export interface HeaderProps {
   title: string;
   /** True on the five tabs, which have no way back. */
   tab?: boolean;
+  /** Sets an Arabic title in the Quran's own type. */
+  ornate?: boolean;
   /** IconButtons at the far end. */
   actions?: ReactNode;
 }
 
-export function Header({ title, tab, actions }: HeaderProps) {
+export function Header({ title, tab, ornate, actions }: HeaderProps) {
   const navigation = useNavigation();
   const { back } = useStrings(commonStrings);
+  const rtl = useRtl();
   const { top } = useSafeAreaInsets();
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
   return (
@@ -30,7 +33,14 @@ export function Header({ title, tab, actions }: HeaderProps) {
         <View style={styles.side}>
           {!tab && <IconButton icon="arrow-left" label={back} onPress={goBack} />}
         </View>
-        <Label size="title" level={1} center fill maxFontSizeMultiplier={1.5}>
+        <Label
+          size="title"
+          level={1}
+          center
+          fill
+          maxFontSizeMultiplier={1.5}
+          style={ornate && rtl && styles.ornate}
+        >
           {title}
         </Label>
         <View style={styles.side}>{actions}</View>
@@ -41,5 +51,6 @@ export function Header({ title, tab, actions }: HeaderProps) {
 
 const styles = StyleSheet.create({
   band: { ...COLUMN, flexDirection: 'row', alignItems: 'center', minHeight: 60, padding: SPACE.xs },
+  ornate: { fontFamily: FONTS.quran, fontSize: 26, lineHeight: 58 },
   side: { flexDirection: 'row', minWidth: TARGET },
 });

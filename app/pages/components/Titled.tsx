@@ -1,5 +1,5 @@
 // An icon, a title with an optional hint beneath, and something at the far end: the head of cards and rows.
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
@@ -10,7 +10,7 @@ import { Row } from './Row';
 
 export interface TitledProps {
   /** An icon's name, or a picture of your own. */
-  icon: IconName | Exclude<ReactNode, string>;
+  icon: IconName | ReactElement;
   title: string;
   hint?: string;
 }

@@ -5,12 +5,13 @@ import { ReadexPro_600SemiBold } from '@expo-google-fonts/readex-pro/600SemiBold
 import { FontDisplay, loadAsync } from 'expo-font';
 
 import { FONTS } from '../../theme/metrics';
+import { loadOnce } from '../loadOnce';
 
-export function loadFonts(): Promise<void> {
-  return loadAsync({
+export const fonts = loadOnce(() =>
+  loadAsync({
     // A stand-in font would misplace the Quran's marks, so its text waits for this one.
     [FONTS.quran]: { uri: AmiriQuran_400Regular, display: FontDisplay.BLOCK },
     [FONTS.regular]: { uri: ReadexPro_400Regular, display: FontDisplay.SWAP },
     [FONTS.bold]: { uri: ReadexPro_600SemiBold, display: FontDisplay.SWAP },
-  });
-}
+  }),
+);

@@ -1,5 +1,5 @@
-// The bundled Quran text: by surah, then by ayah, both counted from zero.
-export type QuranText = string[][];
+// The two bundled texts, and how a platform reads one.
+import type { QuranText } from '@deaf-quran/core/quran/surahs';
 
 export type Script = 'uthmani' | 'plain';
 

@@ -1,0 +1,50 @@
+// The providers, and the wait for saved data before the first screen.
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+
+import { Navigation } from './Navigation';
+import { useStrings } from './pages/components/look';
+import { StateView } from './pages/components/StateView';
+import { useAppSelector } from './pages/components/useStore';
+import { Look } from './pages/frame/Look';
+import { fonts } from './services/fonts/fonts';
+import { phoneLanguage } from './services/locale/locale';
+import { hostPage } from './services/page/page';
+import { deviceChanged } from './store/device';
+import { retryLoad, store } from './store/live';
+import { selectStorageStatus } from './store/storageStatus';
+import { commonStrings } from './strings/common';
+
+function Start() {
+  const storage = useAppSelector(selectStorageStatus);
+  const words = useStrings(commonStrings);
+  const [canDraw, setCanDraw] = useState(hostPage.swapsFonts);
+  useEffect(() => void fonts.load().then(() => setCanDraw(true)), []);
+
+  if (storage === 'failed') {
+    const action = { label: words.retry, icon: 'refresh', onPress: () => retryLoad() } as const;
+    return (
+      <StateView
+        icon="database-alert-outline"
+        title={words.storageFailed}
+        hint={words.storageFailedHint}
+        action={action}
+      />
+    );
+  }
+  return storage === 'ready' && canDraw ? <Navigation /> : null;
+}
+
+export function App() {
+  useLayoutEffect(() => void store.dispatch(deviceChanged({ phoneLanguage: phoneLanguage() })), []);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Look>
+          <Start />
+        </Look>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

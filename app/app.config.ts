@@ -1,0 +1,57 @@
+// Expo's settings: the app's identity, and only the permissions and plugins that it uses.
+import type { ExpoConfig } from 'expo/config';
+
+import english from './locales/en.json';
+
+const APP_ID = process.env.APP_ID ?? 'app.deafquran';
+const TEAL = '#008183';
+
+const config: ExpoConfig = {
+  name: 'Deaf Quran',
+  slug: 'deaf-quran',
+  scheme: 'deafquran',
+  version: '1.0.0',
+  icon: './assets/icon.png',
+  // The sign video is best watched sideways.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  backgroundColor: TEAL,
+  locales: { ar: './locales/ar.json', en: './locales/en.json' },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: TEAL },
+    // The template and expo-sensors ask for these; the app uses none.
+    blockedPermissions: [
+      'ACTIVITY_RECOGNITION',
+      'READ_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { favicon: './assets/favicon.png', output: 'single' },
+  plugins: [
+    // The app sets its own direction from its own language, which need not be the phone's.
+    ['expo-localization', { supportsRTL: false, supportedLocales: ['ar', 'en'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+    'expo-background-task',
+  ],
+};
+
+export default config;

@@ -1,0 +1,8 @@
+// The entry. The system also starts it with no screen, to deliver an alert or run a background task.
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { registerBackgroundHandlers } from './tasks/alerts/background';
+
+registerBackgroundHandlers();
+registerRootComponent(App);

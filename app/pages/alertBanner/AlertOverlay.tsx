@@ -1,0 +1,2 @@
+// The AlertOverlay part.
+export const AlertOverlay = () => null;

@@ -1,0 +1,95 @@
+// Shows the store's current notice above every screen, with Undo where it has one.
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { noticeClosed, selectNotice } from '../../store/notices';
+import { commonStrings } from '../../strings/common';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { IconButton } from '../components/IconButton';
+import { usePalette, useStrings } from '../components/look';
+import { Titled } from '../components/Titled';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+
+/** Long enough for someone who reads their second language slowly. */
+const readingTime = (text: string) => 3000 + text.length * 90;
+const UNDO_TIME = 5000;
+const ABOVE_BARS = 76;
+
+function NoticeCard() {
+  const notice = useAppSelector(selectNotice);
+  const dispatch = useAppDispatch();
+  const words = useStrings(commonStrings);
+  const palette = usePalette();
+  if (!notice) return null;
+  const { undo } = notice;
+  const close = () => dispatch(noticeClosed());
+  return (
+    <View style={styles.margin}>
+      <Card
+        tone="paper"
+        role="alert"
+        aria-live="polite"
+        testID="notice"
+        style={[styles.card, { borderColor: palette.accent }]}
+      >
+        <Titled icon={notice.icon} title={notice.text}>
+          {undo && (
+            <Button
+              label={words.undo}
+              onPress={() => {
+                close();
+                dispatch(undo);
+              }}
+            />
+          )}
+          <IconButton icon="close" label={words.close} onPress={close} />
+        </Titled>
+      </Card>
+    </View>
+  );
+}
+
+const TYPES = { notice: () => <NoticeCard /> };
+
+export function Notices() {
+  const notice = useAppSelector(selectNotice);
+  const dispatch = useAppDispatch();
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) return Toast.hide();
+    Toast.show({ type: 'notice' });
+    if (notice.sticky) return;
+    const timer = setTimeout(
+      () => dispatch(noticeClosed()),
+      readingTime(notice.text) + (notice.undo ? UNDO_TIME : 0),
+    );
+    return () => clearTimeout(timer);
+  }, [notice, dispatch]);
+
+  return (
+    <Toast
+      config={TYPES}
+      type="notice"
+      position="bottom"
+      bottomOffset={bottom + ABOVE_BARS}
+      autoHide={false}
+      swipeable={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  margin: { width: '100%', maxWidth: 520, paddingHorizontal: SPACE.md },
+  card: {
+    paddingVertical: SPACE.xs,
+    paddingEnd: SPACE.xs,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.card,
+    boxShadow: '0 4px 16px #00000059',
+  },
+});

@@ -1,0 +1,66 @@
+// The coloured bar of five tabs. The open one stands on a darker pill, with its name in bold.
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, View } from 'react-native';
+
+import { selectHasUnreadReply } from '../../store/support';
+import { commonStrings } from '../../strings/common';
+import { COLUMN, RADIUS, SPACE } from '../../theme/metrics';
+import { Glyph, type GlyphName } from '../components/Glyph';
+import { Label } from '../components/Label';
+import { usePalette, useStrings } from '../components/look';
+import { Tappable } from '../components/Tappable';
+import { useAppSelector } from '../components/useStore';
+import type { TabRoutes } from '../routes';
+
+const GLYPHS: Record<keyof TabRoutes, GlyphName> = {
+  Quran: 'quran',
+  Prayer: 'mosque',
+  Qibla: 'compass',
+  Adhkar: 'beads',
+  Account: 'person',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const palette = usePalette();
+  const words = useStrings(commonStrings);
+  const hasUnreadReply = useAppSelector(selectHasUnreadReply);
+  return (
+    <View style={{ backgroundColor: palette.base, paddingBottom: insets.bottom }}>
+      <View role="tablist" aria-label={words.appName} style={styles.bar}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const open = index === state.index;
+          const badged = name === 'Account' && hasUnreadReply;
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={open}
+              aria-label={badged ? `${words.tabs[name]}, ${words.unreadReply}` : undefined}
+              testID={`tab-${name.toLowerCase()}`}
+              onPress={() => navigation.navigate(name, route.params)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, open && { backgroundColor: palette.well }]}>
+                <Glyph name={GLYPHS[name]} size={26} />
+                {badged && (
+                  <View testID="account-badge" style={[styles.dot, { backgroundColor: palette.gold }]} />
+                )}
+              </View>
+              <Label size="small" bold={open} center maxFontSizeMultiplier={1.15}>
+                {words.tabs[name]}
+              </Label>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { ...COLUMN, flexDirection: 'row', minHeight: 66 },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: SPACE.xs },
+  pill: { width: 56, height: 34, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  dot: { position: 'absolute', top: 0, end: 6, width: 13, height: 13, borderRadius: RADIUS.pill },
+});

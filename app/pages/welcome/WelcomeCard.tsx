@@ -1,0 +1,2 @@
+// The WelcomeCard part.
+export const WelcomeCard = () => null;

@@ -1,0 +1,2 @@
+// The adhkar task, bound to the real services.
+export const adhkar = { start: (): void => undefined };

@@ -1,0 +1,2 @@
+// Registers what the system runs while the app is closed.
+export const registerBackgroundHandlers = (): void => undefined;

@@ -1,0 +1,2 @@
+// The location task, bound to the real services.
+export const location = { start: (): void => undefined };

@@ -1,0 +1,2 @@
+// The purchases task, bound to the real services.
+export const purchases = { start: (): void => undefined };
