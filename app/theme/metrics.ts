@@ -15,7 +15,7 @@ export const TYPE = {
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const RADIUS = { input: 10, bar: 12, card: 20, frame: 28, sheet: 36, pill: 50 } as const;
+export const RADIUS = { input: 10, bar: 12, card: 20, frame: 28, pill: 50 } as const;
 
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 44;

@@ -35,12 +35,15 @@ const DRAWINGS = {
   dome: 'M3 21h18M5 21v-6h14v6M6 15c-1-5 3.5-6.5 6-9 2.5 2.5 7 4 6 9M12 6V2.5M9 21v-2.5m6 2.5v-2.5',
 };
 
+/** A browser would paint an unpositioned drawing behind a Star's outline. */
+const IN_FRONT = { position: 'relative' } as const;
+
 export type GlyphName = keyof typeof DRAWINGS;
 
 export function Glyph({ name, size = 24, colour }: { name: GlyphName; size?: number; colour?: string }) {
   const { text } = useInks();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={IN_FRONT}>
       <Path
         d={DRAWINGS[name]}
         fill="none"

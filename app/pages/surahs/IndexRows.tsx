@@ -35,7 +35,7 @@ function IndexRow({ number, title, detail, opens, testID, children }: IndexRowPr
       style={[styles.row, { borderColor: base }]}
     >
       <Star size={48}>
-        <Label size="small" bold maxFontSizeMultiplier={1.2}>
+        <Label size={number < 100 ? 'body' : 'small'} bold maxFontSizeMultiplier={1.2}>
           {digits(number)}
         </Label>
       </Star>

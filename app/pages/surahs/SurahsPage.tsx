@@ -8,7 +8,7 @@ import { SURAHS } from '@deaf-quran/core/quran/surahs';
 
 import { selectSurahMarks } from '../../store/watchable';
 import { quranStrings } from '../../strings/quran';
-import { COLUMN, RADIUS } from '../../theme/metrics';
+import { COLUMN } from '../../theme/metrics';
 import { usePalette, useStrings } from '../components/look';
 import { Pills } from '../components/Pills';
 import { useAppSelector } from '../components/useStore';
@@ -67,12 +67,13 @@ export function SurahsPage({ footer }: { footer?: ReactNode }) {
   );
 }
 
+const SHEET_CURVE = 18;
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sheetTop: {
-    height: RADIUS.sheet,
-    marginBottom: -26,
-    borderTopStartRadius: RADIUS.sheet,
-    borderTopEndRadius: RADIUS.sheet,
+    height: SHEET_CURVE,
+    borderTopStartRadius: SHEET_CURVE,
+    borderTopEndRadius: SHEET_CURVE,
   },
 });

@@ -1,0 +1,36 @@
+// Stand-ins for the native modules that every screen's Jest test needs. The phone is offline throughout.
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists mock factories above imports. */
+import axios, { AxiosError } from 'axios';
+import 'react-native-gesture-handler/jestSetup';
+
+axios.defaults.adapter = (config) =>
+  Promise.reject(new AxiosError('Offline', AxiosError.ERR_NETWORK, config));
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  getCalendars: () => [
+    { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: false },
+  ],
+}));
+jest.mock('expo-secure-store', () => {
+  const saved = new Map();
+  return {
+    getItemAsync: async (key) => saved.get(key) ?? null,
+    setItemAsync: async (key, value) => void saved.set(key, value),
+    deleteItemAsync: async (key) => void saved.delete(key),
+  };
+});
