@@ -5,14 +5,19 @@ import type { BillingInfo } from '@deaf-quran/core/api/billing';
 import { bestOf, type Entitlement, isPro } from '@deaf-quran/core/pro/entitlement';
 import { trustedNow, type TrustedTime } from '@deaf-quran/core/pro/trustedTime';
 
+import type { Waiting } from '../services/billing/confirmer';
+
+import { signedOut } from './session';
+
 interface ProState {
   /** From this device's own purchase. It outlasts signing out. */
   device: Entitlement | null;
   /** From the signed-in account. */
-  account: { userId: string; entitlement: Entitlement } | null;
+  account: Entitlement | null;
+  /** This device's subscription is linked to an account other than the signed-in one. */
+  heldElsewhere: boolean;
   time: TrustedTime;
-  /** A purchase under way: not paid yet, or paid and not yet confirmed by our server. */
-  waiting: 'pending' | 'confirming' | null;
+  waiting: Waiting;
   /** The operator's settings, as last heard. */
   info: BillingInfo | null;
 }
@@ -20,12 +25,13 @@ interface ProState {
 const initialState: ProState = {
   device: null,
   account: null,
+  heldElsewhere: false,
   time: { mark: 0, aheadMs: 0 },
   waiting: null,
   info: null,
 };
 
-const entitlementOf = (state: ProState) => bestOf([state.account?.entitlement, state.device]);
+const entitlementOf = (state: ProState) => bestOf([state.account, state.device]);
 
 export const proSlice = createSlice({
   name: 'pro',
@@ -35,13 +41,21 @@ export const proSlice = createSlice({
       Object.assign(state, payload);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(signedOut, (state) => {
+      state.account = null;
+      state.heldElsewhere = false;
+    }),
   selectors: {
     selectPro: (state) => state,
     selectEntitlement: entitlementOf,
     // Reads the clock itself, since no task has run by the first paint. The purchases task
     // changes the store at expiry, so that open screens ask again.
-    selectIsPro: (state, deviceNow: number = Date.now()) =>
-      isPro(entitlementOf(state), trustedNow(state.time, deviceNow)),
+    selectIsPro: (state, deviceNow: number = Date.now()) => {
+      const entitlement = entitlementOf(state);
+      // What the server saw as ended stays ended, though this clock be a moment behind.
+      return entitlement.pro && isPro(entitlement, trustedNow(state.time, deviceNow));
+    },
   },
 });
 

@@ -1,0 +1,83 @@
+// Shows the store's purchases to our server, and finishes each only once the answer is safely stored.
+import type { BillingInfo, Standing, VerifyAnswer } from '@deaf-quran/core/api/billing';
+
+import type { billingCalls } from '../api/billing';
+import { ApiError } from '../api/error';
+
+import type { Pass } from './pass';
+import type { StoreFront, StorePurchase } from './storeFront';
+
+/** A purchase under way: not paid yet, or paid and not yet confirmed by our server. */
+export type Waiting = 'pending' | 'confirming' | null;
+
+/** Where billing keeps what it learns. */
+export interface Ledger {
+  read(): { info: BillingInfo | null; waiting: Waiting; hasDevicePro: boolean; userId: string | undefined };
+  note(change: { info: BillingInfo } | { waiting: Waiting }): void;
+  /** `userId` is who was signed in when the server was asked. */
+  record(standing: Standing, userId: string | undefined): void;
+  /** Resolves once storage has confirmed it all. */
+  flush(): Promise<void>;
+}
+
+export type Confirmation = VerifyAnswer | 'refused';
+
+export function createConfirmer(calls: ReturnType<typeof billingCalls>, pass: Pass, ledger: Ledger) {
+  // Play calls a purchase unfinished until our server has acknowledged it, a little after confirming it.
+  const reported = new Set<string>();
+  const keyOf = ({ id, pending }: StorePurchase) => `${id} ${pending}`;
+
+  /** Rejects when it is worth trying again. */
+  async function confirm(
+    front: StoreFront,
+    purchase: StorePurchase,
+    receipt: string,
+    move: boolean,
+  ): Promise<Confirmation> {
+    const { userId } = ledger.read();
+    let answer: VerifyAnswer;
+    try {
+      answer = await calls.verify({ store: front.name, receipt, installId: await pass.installId(), move });
+    } catch (error) {
+      if (error instanceof ApiError && (error.code === 'bad_receipt' || error.code === 'invalid_input'))
+        return 'refused';
+      throw error;
+    }
+    pass.send(answer.pass);
+    ledger.record(answer.entitlement, userId);
+    await Promise.all([pass.save(answer.pass), ledger.flush()]);
+
+    if (!purchase.pending) {
+      if (answer.purchase.state === 'pending')
+        throw new Error('The payment has not reached the store’s API yet');
+      // Expired ones too, or StoreKit hands them back in place of a new purchase.
+      if (!purchase.finished) await front.finish(purchase.id);
+    }
+    reported.add(keyOf(purchase));
+    return answer;
+  }
+
+  const isNew = (purchase: StorePurchase) => !purchase.finished && !reported.has(keyOf(purchase));
+
+  return {
+    isNew,
+    /** A pending Play purchase is sent too, so that the server can acknowledge it if the app never reopens. */
+    async confirmAll(front: StoreFront, purchases: StorePurchase[], move = false): Promise<Confirmation[]> {
+      if (purchases.some((purchase) => isNew(purchase) && !purchase.pending))
+        ledger.note({ waiting: 'confirming' });
+      await pass.load();
+      const confirmations: Confirmation[] = [];
+      const failures: unknown[] = [];
+      for (const purchase of purchases) {
+        if (purchase.receipt === null) continue;
+        // One that cannot be confirmed must not hold up the next.
+        await confirm(front, purchase, purchase.receipt, move).then(
+          (confirmation) => confirmations.push(confirmation),
+          (error: unknown) => failures.push(error),
+        );
+      }
+      if (failures.length > 0) throw failures[0];
+      return confirmations;
+    },
+  };
+}

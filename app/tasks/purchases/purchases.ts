@@ -1,0 +1,104 @@
+// Keeps Pro current for as long as the app runs, and retries a paid purchase until it is confirmed.
+import { billingCalls } from '../../services/api/billing';
+import type { Api } from '../../services/api/client';
+import { createBillingService, type Outcome } from '../../services/billing/billingService';
+import { createPass } from '../../services/billing/pass';
+import type { StoreFronts } from '../../services/billing/storeFront';
+import type { Network } from '../../services/network/network';
+import type { Secrets } from '../../services/secrets/types';
+import { selectSession } from '../../store/library';
+import { selectEntitlement, selectIsPro } from '../../store/pro';
+import type { TaskContext } from '../context';
+import { createRetrier } from '../sync/retrier';
+
+import { createLedger } from './ledger';
+import { createTimekeeper } from './timekeeper';
+
+interface PurchaseServices {
+  api: Api;
+  secrets: Secrets;
+  network: Network;
+  fronts: StoreFronts;
+  newId(): string;
+  /** Hears that the account's entitlement changed on the server. */
+  onTouched(listener: () => void): void;
+}
+
+export function createPurchases(context: TaskContext, services: PurchaseServices) {
+  const { store, loaded, lifecycle, clock } = context;
+  const { api, secrets, network, fronts, newId, onTouched } = services;
+  const pass = createPass(api, secrets, newId);
+  const billing = createBillingService({
+    calls: billingCalls(api),
+    fronts,
+    pass,
+    ledger: createLedger(context),
+  });
+
+  const retrier = createRetrier(
+    async () => {
+      await loaded;
+      await billing.getEntitlement();
+    },
+    () => {},
+  );
+  const refresh = () => void retrier.runNow();
+  const timekeeper = createTimekeeper(context, () => lifecycle.isInFront() && retrier.request(0));
+  let passLoaded: Promise<unknown> | undefined;
+  let underWay: Promise<Outcome> | undefined;
+
+  /** Resolves once the pass goes with requests. If the keychain failed, the next refresh tries it again. */
+  const ready = () => (passLoaded ??= pass.load().catch(() => {}));
+
+  /** A second tap joins the first, so it buys once. */
+  function alone(work: () => Promise<Outcome>): Promise<Outcome> {
+    return (underWay ??= loaded.then(work).then((outcome) => {
+      underWay = undefined;
+      // A sheet can fail after the store has taken the money.
+      if (['confirming', 'pending', 'failed', 'unreachable'].includes(outcome)) refresh();
+      return outcome;
+    }));
+  }
+
+  function watch(): void {
+    let userId = selectSession(store.getState())?.userId;
+    let entitlement = selectEntitlement(store.getState());
+    store.subscribe(() => {
+      const before = { userId, entitlement };
+      userId = selectSession(store.getState())?.userId;
+      entitlement = selectEntitlement(store.getState());
+      if (userId && userId !== before.userId) refresh();
+      if (entitlement !== before.entitlement) timekeeper.keep();
+    });
+    lifecycle.subscribe((inFront) => {
+      timekeeper.keep();
+      if (inFront) refresh();
+    });
+    network.subscribe(({ online }) => online && refresh());
+    api.onServerTime(timekeeper.heardServer);
+    fronts.subscribe(refresh);
+    onTouched(refresh);
+    timekeeper.keep();
+    refresh();
+  }
+
+  return {
+    start(): void {
+      void ready();
+      void loaded.then(watch);
+    },
+    stop(): void {
+      retrier.stop();
+      timekeeper.stop();
+    },
+    ready,
+    getOffer: () => loaded.then(billing.getOffer),
+    purchase: () => alone(billing.purchase),
+    restore: (move = false) => alone(() => billing.restore(move)),
+    /** Silently asks the store and the server again. True when they have just agreed on Pro. */
+    async recheck(): Promise<boolean> {
+      await retrier.runNow();
+      return retrier.failure() === null && selectIsPro(store.getState(), clock.now());
+    },
+  };
+}
