@@ -1,4 +1,87 @@
-// The alerts slice.
-import { createSlice } from '@reduxjs/toolkit';
+// This device's alert choices, and its record of what was armed and delivered. None of it syncs.
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export const alertsSlice = createSlice({ name: 'alerts', initialState: {}, reducers: {} });
+import {
+  type Alert,
+  type AlertTimes,
+  LATE_LIMIT_MS,
+  SAME_ALERT_MS,
+  type WordedAlert,
+} from '@deaf-quran/core/alerts/alert';
+import type { SystemHealth } from '@deaf-quran/core/alerts/problems';
+
+/** What the last run left with the system. */
+export interface Outlook {
+  next: Alert | null;
+  /** The time of the last alert that is armed. */
+  coveredUntil: number | null;
+  failed: boolean;
+}
+
+interface AlertsState {
+  /** "Alerts on this device". */
+  enabled: boolean;
+  pausedUntil: number | null;
+  snooze: Alert | null;
+  test: Alert | null;
+  armed: AlertTimes;
+  delivered: AlertTimes;
+  wokeFor: number | null;
+  /** Android reports "denied" before it has asked, so the app remembers whether it has. */
+  asked: boolean;
+  powerManagerSeen: boolean;
+  /** The phone's zone, and whether alerts were exact, when the user last had the app open or was told. */
+  lastSeen: { zone: string; exact: boolean } | null;
+  welcomed: boolean;
+
+  // The rest is never saved.
+  health: SystemHealth | null;
+  outlook: Outlook | null;
+  /** The alert that fills the screen. */
+  ringing: { alert: WordedAlert; vibratesUntil: number } | null;
+}
+
+const initialState: AlertsState = {
+  enabled: true,
+  pausedUntil: null,
+  snooze: null,
+  test: null,
+  armed: {},
+  delivered: {},
+  wokeFor: null,
+  asked: false,
+  powerManagerSeen: false,
+  lastSeen: null,
+  welcomed: false,
+  health: null,
+  outlook: null,
+  ringing: null,
+};
+
+export const alertsSlice = createSlice({
+  name: 'alerts',
+  initialState,
+  reducers: {
+    alertsChanged: (state, { payload }: PayloadAction<Partial<AlertsState>>) => {
+      Object.assign(state, payload);
+    },
+    /** Notes new deliveries, and forgets those that can no longer matter. */
+    deliveriesNoted: (state, { payload }: PayloadAction<{ times: AlertTimes; now: number }>) => {
+      Object.assign(state.delivered, payload.times);
+      for (const [id, at] of Object.entries(state.delivered)) {
+        // One from the future fired while the clock was wrong, and must still come at its true time.
+        const age = payload.now - at;
+        if (age < -LATE_LIMIT_MS || age > SAME_ALERT_MS + LATE_LIMIT_MS) delete state.delivered[id];
+      }
+    },
+  },
+  selectors: {
+    selectAlerts: (state) => state,
+    selectRinging: (state) => state.ringing,
+    selectAlertHealth: (state) => state.health,
+    selectWelcomed: (state) => state.welcomed,
+  },
+});
+
+export const { alertsChanged, deliveriesNoted } = alertsSlice.actions;
+export const { selectAlerts, selectRinging, selectAlertHealth, selectWelcomed } = alertsSlice.selectors;

@@ -24,3 +24,21 @@ export const TIMINGS: Record<Vibration, number[]> = {
 export function roundMs(vibration: Vibration): number {
   return TIMINGS[vibration].reduce((sum, ms) => sum + ms, 0);
 }
+
+/** Whole rounds that fill `durationMs`, one at least, starting at once. notifee refuses a wait of zero. */
+export function waveformOf(vibration: Vibration, durationMs: number): number[] {
+  const rounds = Math.max(1, Math.floor(durationMs / roundMs(vibration)));
+  const [, ...rest] = Array.from({ length: rounds }, () => TIMINGS[vibration]).flat();
+  return [1, ...rest];
+}
+
+/** An iPhone has one buzz, of this length. */
+const BUZZ_MS = 400;
+
+/** The waits before each buzz that come closest to a waveform: a long pulse becomes a run of buzzes. */
+export function buzzGapsOf(waveform: number[]): number[] {
+  return waveform.flatMap((ms, index) => {
+    if (index % 2 === 0) return [index === 0 ? 0 : ms + BUZZ_MS];
+    return Array.from({ length: Math.max(0, Math.round(ms / BUZZ_MS) - 1) }, () => BUZZ_MS);
+  });
+}

@@ -1,4 +1,6 @@
 // The alert choices that sync with the account. Each is a field of its own, so two devices' edits merge.
+import { PRAYERS } from '../prayer/prayers';
+
 import type { PatternName } from './patterns';
 
 export interface AlertSettings {
@@ -47,3 +49,8 @@ export const LEAD_MINUTES = {
 } as const;
 
 export type LeadField = keyof typeof LEAD_MINUTES;
+
+export function wantsAlerts(settings: AlertSettings): boolean {
+  const anyPrayer = PRAYERS.some((prayer) => settings[`${prayer}Alert`]);
+  return anyPrayer || settings.fridayMinutes > 0 || settings.suhoorMinutes > 0;
+}

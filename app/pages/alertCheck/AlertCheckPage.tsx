@@ -1,11 +1,84 @@
-// The AlertCheck page.
+// "Will my alerts work?": what the system allows, what is armed, a real test, and what to check by hand.
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { AlertPlatform } from '@deaf-quran/core/alerts/platforms';
+
+import { selectAlertHealth } from '../../store/alerts';
+import { alertCheckStrings } from '../../strings/alertCheck';
+import { alerts } from '../../tasks/alerts/live';
+import { SPACE } from '../../theme/metrics';
+import { BrowserNote } from '../components/AlertProblems';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { usePalette, useStrings } from '../components/look';
+import { ProblemCard } from '../components/ProblemCard';
 import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+import { Star } from '../components/Star';
+import { Pending } from '../components/StateView';
+import { TestAlert } from '../components/TestAlert';
+import { Titled } from '../components/Titled';
+import { useAlertProblems } from '../components/useAlertProblems';
+import { useAppSelector } from '../components/useStore';
+
+import { Coverage } from './Coverage';
+import { Tips } from './Tips';
+
+/** What each platform lets the app read. */
+const CHECKS: Record<AlertPlatform, (keyof typeof alertCheckStrings.en.passed)[]> = {
+  android: ['denied', 'channel', 'inexact', 'fullScreen', 'battery'],
+  ios: ['denied', 'noVibration', 'lockScreen'],
+  web: ['denied'],
+};
+
+function Verdict({ ready }: { ready: boolean }) {
+  const words = useStrings(alertCheckStrings);
+  const { gold, onGold, paper, accent } = usePalette();
+  return (
+    <View role="status" aria-live="polite" testID="alert-verdict" style={styles.verdict}>
+      <Star size={96} fill={ready ? paper : gold}>
+        <Icon name={ready ? 'bell-check' : 'bell-alert'} size={40} colour={ready ? accent : onGold} />
+      </Star>
+      <Label size="title" center>
+        {ready ? words.ready : words.notReady}
+      </Label>
+    </View>
+  );
+}
 
 export function AlertCheckPage() {
+  const words = useStrings(alertCheckStrings);
+  const health = useAppSelector(selectAlertHealth);
+  const problems = useAlertProblems();
+  useEffect(() => void alerts.reconcile(), []);
+
+  const passed =
+    health?.permission === 'granted'
+      ? CHECKS[health.platform].filter((check) => !problems.some(({ name }) => name === check))
+      : [];
+
   return (
-    <Screen title="AlertCheck">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.title} testID="alert-check">
+      {health || problems.length > 0 ? <Verdict ready={problems.length === 0} /> : <Pending />}
+      {problems.map((problem) => (
+        <ProblemCard key={problem.name} problem={problem} />
+      ))}
+      <BrowserNote />
+      <Coverage />
+      <TestAlert />
+      {passed.length > 0 && (
+        <Card>
+          {passed.map((check) => (
+            <Titled key={check} icon="check-circle" title={words.passed[check]} />
+          ))}
+        </Card>
+      )}
+      {health && <Tips platform={health.platform} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', gap: SPACE.xs, paddingBottom: SPACE.xs },
+});

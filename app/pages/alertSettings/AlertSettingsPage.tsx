@@ -1,11 +1,81 @@
-// The AlertSettings page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// The alert choices, as cards under a live preview of the banner.
+import { useState } from 'react';
 
-export function AlertSettingsPage() {
+import { type Prayer, PRAYERS } from '@deaf-quran/core/prayer/prayers';
+
+import { selectAlertHealth } from '../../store/alerts';
+import { changeSettings, selectSettings } from '../../store/library';
+import { alertCheckStrings } from '../../strings/alertCheck';
+import { alertStrings } from '../../strings/alerts';
+import { AlertProblems } from '../components/AlertProblems';
+import { useAlertSwitch } from '../components/AlertToggle';
+import { Card } from '../components/Card';
+import { LinkRow } from '../components/LinkRow';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import { SettingCard } from '../components/SettingCard';
+import { ToggleRow } from '../components/Toggle';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+import type { PageProps } from '../routes';
+
+import { AlertPreview } from './AlertPreview';
+import { DeviceCards } from './DeviceCards';
+import { PatternDialog } from './PatternDialog';
+import { PrayerAlertRow } from './PrayerAlertRow';
+import { ReminderCard } from './ReminderCard';
+
+export function AlertSettingsPage({ navigation }: PageProps<'AlertSettings'>) {
+  const dispatch = useAppDispatch();
+  const words = useStrings(alertStrings);
+  const check = useStrings(alertCheckStrings);
+  const { wakeForFajr, fajrAlert } = useAppSelector(selectSettings);
+  const onIos = useAppSelector(selectAlertHealth)?.platform === 'ios';
+  const [previewed, setPreviewed] = useState<Prayer>('fajr');
+  const [choosing, setChoosing] = useState(false);
+  // "Wake me" is fajr's own alert made insistent, so it turns that on too.
+  const wake = useAlertSwitch(wakeForFajr && fajrAlert, (on) =>
+    dispatch(changeSettings(on ? { wakeForFajr: true, fajrAlert: true } : { wakeForFajr: false })),
+  );
+
+  const choosePattern = (prayer: Prayer) => {
+    setPreviewed(prayer);
+    setChoosing(true);
+  };
+
   return (
-    <Screen title="AlertSettings">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.title} testID="alert-settings">
+      <AlertPreview prayer={previewed} />
+      <AlertProblems />
+      <SettingCard
+        icon="vibrate"
+        title={words.prayers}
+        hint={onIos ? words.patternsOnIos : words.prayersHint}
+      >
+        {PRAYERS.map((prayer) => (
+          <PrayerAlertRow key={prayer} prayer={prayer} onPress={() => choosePattern(prayer)} />
+        ))}
+      </SettingCard>
+      <Card>
+        <LinkRow
+          icon="shield-check"
+          title={check.title}
+          hint={check.hint}
+          onPress={() => navigation.navigate('AlertCheck')}
+        />
+      </Card>
+      <Card>
+        <ToggleRow
+          {...wake}
+          icon="bed-clock"
+          title={words.wake}
+          hint={onIos ? words.wakeHintIos : words.wakeHint}
+        />
+      </Card>
+      <ReminderCard field="reminderMinutes" icon="water" />
+      <ReminderCard field="fridayMinutes" icon="mosque" />
+      <ReminderCard field="suhoorMinutes" icon="silverware-fork-knife" />
+      <DeviceCards />
+      {choosing && <PatternDialog prayer={previewed} onClose={() => setChoosing(false)} />}
     </Screen>
   );
 }

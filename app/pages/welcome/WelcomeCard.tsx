@@ -1,2 +1,38 @@
-// The WelcomeCard part.
-export const WelcomeCard = () => null;
+// A small card above the surah list that invites a new user to set up alerts. It can be closed for good.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { alertsChanged, selectWelcomed } from '../../store/alerts';
+import { welcomeStrings } from '../../strings/welcome';
+import { SPACE } from '../../theme/metrics';
+import { Card } from '../components/Card';
+import { IconButton } from '../components/IconButton';
+import { useStrings } from '../components/look';
+import { PrayerPicture } from '../components/PrayerPicture';
+import { Tappable } from '../components/Tappable';
+import { Titled } from '../components/Titled';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+
+export function WelcomeCard() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const words = useStrings(welcomeStrings);
+  if (useAppSelector(selectWelcomed)) return null;
+  return (
+    <Card tone="paper" style={styles.card}>
+      <Tappable onPress={() => navigation.navigate('Welcome')} testID="welcome-card" style={styles.open}>
+        <Titled icon={<PrayerPicture name="fajr" />} title={words.card} hint={words.cardHint} />
+      </Tappable>
+      <IconButton
+        icon="close"
+        label={words.hideCard}
+        onPress={() => dispatch(alertsChanged({ welcomed: true }))}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: SPACE.sm, paddingStart: SPACE.md },
+  open: { flex: 1 },
+});

@@ -1,0 +1,117 @@
+// The adhan as a whole screen: the prayer's colour, picture, name, time and place, and two answers.
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { canSnooze, staleAt, type WordedAlert } from '@deaf-quran/core/alerts/alert';
+import { PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
+
+import { alertMessages } from '../../strings/alertMessages';
+import { alerts } from '../../tasks/alerts/live';
+import { SPACE } from '../../theme/metrics';
+import { PRAYER_COLOURS } from '../../theme/prayerColours';
+import { Button } from '../components/Button';
+import { Directed } from '../components/Directed';
+import { Label } from '../components/Label';
+import { PaletteContext, ToneContext, usePalette, useStrings } from '../components/look';
+import { PatternPicture } from '../components/PatternPicture';
+import { PrayerPicture } from '../components/PrayerPicture';
+import { useMoment } from '../components/useAlertProblems';
+import { useTicking } from '../components/useTicking';
+
+import { Pulse } from './Pulse';
+
+export function useHeadline({ kind, prayer }: WordedAlert): string {
+  const words = useStrings(alertMessages);
+  const name = useStrings(PRAYER_NAMES)[prayer];
+  if (kind === 'test') return words.test;
+  return kind === 'suhoor' ? words.timeForSuhoor : words.timeFor(name);
+}
+
+export function AlertBanner({ alert }: { alert: WordedAlert }) {
+  const words = useStrings(alertMessages);
+  const headline = useHeadline(alert);
+  const time = useMoment()(alert.prayerAt)?.time;
+  const { top, bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const { deep, glow } = PRAYER_COLOURS[alert.prayer];
+  const palette = { ...usePalette(), sheet: deep };
+  const size = Math.min(width * 0.8, height * 0.38, 340);
+
+  const now = useTicking(staleAt(alert));
+  const stale = now >= staleAt(alert);
+  useEffect(() => {
+    if (stale) void alerts.answer('expired', alert);
+  }, [stale, alert]);
+  if (stale) return null;
+
+  return (
+    <PaletteContext value={palette}>
+      <ToneContext value="colour">
+        <Directed
+          testID="alert-banner"
+          accessibilityViewIsModal
+          style={[styles.fill, { backgroundColor: deep, paddingTop: top, paddingBottom: bottom }]}
+        >
+          <ScrollView contentContainerStyle={styles.column}>
+            <View style={styles.news}>
+              <Pulse size={size} colour={glow}>
+                <PrayerPicture name={alert.prayer} size={size * 0.66} />
+              </Pulse>
+              <Label level={1} size="title" center style={styles.headline}>
+                {headline}
+              </Label>
+              {alert.kind === 'suhoor' && <Label center>{words.fajrAt}</Label>}
+              {alert.kind !== 'test' && (
+                <Label size="display" center>
+                  {time}
+                </Label>
+              )}
+              <Label center>{alert.body}</Label>
+              <PatternPicture vibration={alert.vibration} width={120} colour={glow} />
+            </View>
+            <Button
+              icon="check-bold"
+              label={words.dismiss}
+              onPress={() => void alerts.answer('dismissed', alert)}
+              testID="alert-dismiss"
+              style={styles.answer}
+            />
+            {canSnooze(alert, now) && (
+              <Button
+                kind="outline"
+                icon="alarm-snooze"
+                label={words.snooze}
+                onPress={() => void alerts.answer('snoozed', alert)}
+                testID="alert-snooze"
+                style={styles.answer}
+              />
+            )}
+          </ScrollView>
+        </Directed>
+      </ToneContext>
+    </PaletteContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 480,
+    alignSelf: 'center',
+    padding: SPACE.xl,
+    gap: SPACE.md,
+  },
+  news: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingBottom: SPACE.md,
+  },
+  headline: { fontSize: 28, lineHeight: 42 },
+  // Large enough for someone half asleep.
+  answer: { minHeight: 60, borderRadius: 30 },
+});

@@ -1,0 +1,2 @@
+// A browser has no lock screen to draw on.
+export const registerLockScreen = (): void => undefined;

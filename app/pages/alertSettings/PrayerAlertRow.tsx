@@ -1,0 +1,61 @@
+// One prayer in the settings: its picture, its vibration and its switch.
+import { StyleSheet, View } from 'react-native';
+
+import { type Prayer, PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
+
+import { selectSettings } from '../../store/library';
+import { alertMessages } from '../../strings/alertMessages';
+import { alertStrings } from '../../strings/alerts';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { AlertToggle } from '../components/AlertToggle';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { useInks, useStrings } from '../components/look';
+import { PatternPicture } from '../components/PatternPicture';
+import { PrayerPicture } from '../components/PrayerPicture';
+import { Row } from '../components/Row';
+import { Tappable } from '../components/Tappable';
+import { useAppSelector } from '../components/useStore';
+
+export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress(): void }) {
+  const name = useStrings(PRAYER_NAMES)[prayer];
+  const vibration = useAppSelector((state) => selectSettings(state)[`${prayer}Pattern`]);
+  const pattern = useStrings(alertMessages).patterns[vibration];
+  const label = `${useStrings(alertStrings).patternOf(name)}: ${pattern}`;
+  const { well } = useInks();
+  return (
+    <Row>
+      <Tappable
+        aria-label={label}
+        onPress={onPress}
+        testID={`pattern-${prayer}`}
+        style={[styles.button, { backgroundColor: well }]}
+      >
+        <PrayerPicture name={prayer} size={40} />
+        <View style={styles.words}>
+          <Label bold>{name}</Label>
+          <Row wrap>
+            <PatternPicture vibration={vibration} width={52} />
+            <Label size="small" soft>
+              {pattern}
+            </Label>
+          </Row>
+        </View>
+        <Icon name="chevron-down" size={20} />
+      </Tappable>
+      <AlertToggle prayer={prayer} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    borderRadius: RADIUS.bar,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+// The banner for whatever would stop an alert, and the note that a browser alerts only while it is open.
+import { useNavigation } from '@react-navigation/native';
+
+import type { Problem } from '@deaf-quran/core/alerts/problems';
+
+import { selectAlertHealth } from '../../store/alerts';
+import { problemStrings } from '../../strings/alertProblems';
+import { alerts } from '../../tasks/alerts/live';
+
+import { Button } from './Button';
+import { Caption } from './Caption';
+import { useStrings } from './look';
+import { useAlertProblems } from './useAlertProblems';
+import { useAppSelector } from './useStore';
+
+/** The switches are in view beside this banner, and an alert still arrives without the full screen. */
+const SHOWN_ELSEWHERE: Problem[] = ['allOff', 'fullScreen'];
+
+export function BrowserNote() {
+  const health = useAppSelector(selectAlertHealth);
+  const words = useStrings(problemStrings);
+  if (health?.platform !== 'web' || health.permission === 'denied') return null;
+  const offer = health.permission === 'unasked' && {
+    hint: words.browserUnasked,
+    action: { label: words.problems.unasked.fix, onPress: () => void alerts.allow() },
+  };
+  return <Caption icon="web" text={words.browser} testID="browser-note" {...offer} />;
+}
+
+/** Shows the gravest problem, with the way to the rest. */
+export function AlertProblems({ except = [] }: { except?: Problem[] }) {
+  const navigation = useNavigation();
+  const words = useStrings(problemStrings);
+  const hidden = [...SHOWN_ELSEWHERE, ...except];
+  const [first, ...rest] = useAlertProblems().filter(({ name }) => !hidden.includes(name));
+  if (!first) return <BrowserNote />;
+  const { name, ...caption } = first;
+  return (
+    <>
+      <Caption kind="warning" testID="alert-problem" {...caption} />
+      {rest.length > 0 && (
+        <Button
+          kind="plain"
+          icon="alert"
+          label={words.more(rest.length)}
+          onPress={() => navigation.navigate('AlertCheck')}
+        />
+      )}
+    </>
+  );
+}

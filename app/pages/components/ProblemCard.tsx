@@ -1,0 +1,15 @@
+// One thing that would stop an alert: a picture, a sentence, and the button that fixes it.
+import { Button } from './Button';
+import { Card } from './Card';
+import { PhonePicture } from './PhonePicture';
+import { Titled } from './Titled';
+import type { ShownProblem } from './useAlertProblems';
+
+export function ProblemCard({ problem: { name, icon, text, hint, action } }: { problem: ShownProblem }) {
+  return (
+    <Card tone="gold" testID={`problem-${name}`}>
+      <Titled heading icon={<PhonePicture icon={icon} />} title={text} hint={hint} />
+      <Button {...action} aria-label={`${action.label}: ${text}`} />
+    </Card>
+  );
+}

@@ -1,0 +1,127 @@
+// Adds to the native projects what prayer alerts need, and removes what their libraries add unused.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const {
+  AndroidConfig,
+  IOSConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  withPlugins,
+  withProjectBuildGradle,
+  withXcodeProject,
+} = require('expo/config-plugins');
+
+const PERMISSIONS = [
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_FULL_SCREEN_INTENT',
+  'VIBRATE',
+  'WAKE_LOCK',
+].map((name) => `android.permission.${name}`);
+
+/** Its own task, so closing it never reveals the app. The main activity stays behind the lock. */
+const ALERT_ACTIVITY = {
+  'android:name': 'app.deafquran.prayeralarm.AlertActivity',
+  'android:showWhenLocked': 'true',
+  'android:turnScreenOn': 'true',
+  'android:exported': 'false',
+  'android:excludeFromRecents': 'true',
+  'android:launchMode': 'singleInstance',
+  'android:taskAffinity': '',
+  'android:theme': '@style/AppTheme',
+  'android:configChanges': 'keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode',
+};
+const UNUSED_SERVICE = { 'android:name': 'app.notifee.core.ForegroundService', 'tools:node': 'remove' };
+
+/** Node finds notifee wherever npm has hoisted it. */
+const NOTIFEE_REPOSITORY = `
+allprojects {
+  repositories {
+    maven {
+      def notifee = providers.exec {
+        workingDir(rootDir)
+        commandLine("node", "--print", "require.resolve('@notifee/react-native/package.json')")
+      }.standardOutput.asText.get().trim()
+      url = new File(new File(notifee).parentFile, "android/libs").toURI()
+    }
+  }
+}
+`;
+
+const SOUND_FILE = 'silence.wav';
+
+/** One second of silence as 16-bit mono PCM. */
+function silentWav() {
+  const rate = 22050;
+  const bytes = rate * 2;
+  const wav = Buffer.alloc(44 + bytes);
+  wav.write('RIFF', 0);
+  wav.writeUInt32LE(36 + bytes, 4);
+  wav.write('WAVEfmt ', 8);
+  wav.writeUInt32LE(16, 16); // length of the format block
+  wav.writeUInt16LE(1, 20); // PCM
+  wav.writeUInt16LE(1, 22); // channels
+  wav.writeUInt32LE(rate, 24);
+  wav.writeUInt32LE(rate * 2, 28); // bytes a second
+  wav.writeUInt16LE(2, 32); // bytes a sample
+  wav.writeUInt16LE(16, 34); // bits a sample
+  wav.write('data', 36);
+  wav.writeUInt32LE(bytes, 40);
+  return wav;
+}
+
+/** Prebuild can run again over its own output. */
+const replacing = (elements = [], attributes) => [
+  ...elements.filter(({ $ }) => $['android:name'] !== attributes['android:name']),
+  { $: attributes },
+];
+
+const withAlertActivity = (config) =>
+  withAndroidManifest(config, (mod) => {
+    AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.activity = replacing(application.activity, ALERT_ACTIVITY);
+    application.service = replacing(application.service, UNUSED_SERVICE);
+    return mod;
+  });
+
+const withNotifeeRepository = (config) =>
+  withProjectBuildGradle(config, (mod) => {
+    if (!mod.modResults.contents.includes(NOTIFEE_REPOSITORY)) mod.modResults.contents += NOTIFEE_REPOSITORY;
+    return mod;
+  });
+
+const withTimeSensitiveDelivery = (config) =>
+  withEntitlementsPlist(config, (mod) => {
+    mod.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
+    return mod;
+  });
+
+const withSilentSound = (config) =>
+  withXcodeProject(config, (mod) => {
+    const { platformProjectRoot, projectName } = mod.modRequest;
+    const filepath = `${projectName}/${SOUND_FILE}`;
+    fs.writeFileSync(path.join(platformProjectRoot, filepath), silentWav());
+    if (!mod.modResults.hasFile(filepath)) {
+      const project = mod.modResults;
+      IOSConfig.XcodeUtils.addResourceFileToGroup({
+        filepath,
+        groupName: projectName,
+        isBuildFile: true,
+        project,
+      });
+    }
+    return mod;
+  });
+
+module.exports = (config) =>
+  withPlugins(config, [
+    [AndroidConfig.Permissions.withPermissions, PERMISSIONS],
+    [AndroidConfig.Permissions.withBlockedPermissions, ['android.permission.FOREGROUND_SERVICE']],
+    withAlertActivity,
+    withNotifeeRepository,
+    withTimeSensitiveDelivery,
+    withSilentSound,
+  ]);

@@ -1,0 +1,4 @@
+// The phone's notifications.
+import { createNotifeeService } from './notifee';
+
+export const notifications = createNotifeeService();

@@ -1,0 +1,13 @@
+// The app's own Android module, for the few things that notifee cannot do. Null on iOS.
+import { requireOptionalNativeModule } from 'expo';
+
+export interface PrayerAlarm {
+  /** Plays wait, vibrate, wait, vibrate as an alarm, which the ringer's Silent mode does not stop. */
+  vibrate(waveform: number[]): void;
+  stopVibrating(): void;
+  canUseFullScreen(): boolean;
+  openFullScreenSettings(): void;
+  closeAlertScreen(): void;
+}
+
+export const prayerAlarm = requireOptionalNativeModule<PrayerAlarm>('PrayerAlarm');

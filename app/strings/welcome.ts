@@ -1,0 +1,48 @@
+// The words of the first launch's card and steps.
+import { formatNumber } from '@deaf-quran/core/text/format';
+import { defineStrings } from '@deaf-quran/core/text/language';
+
+export const welcomeStrings = defineStrings({
+  ar: {
+    card: 'اشعر بالأذان',
+    cardHint: 'جهّز التنبيهات في ٤ خطوات',
+    hideCard: 'إخفاء بطاقة البداية',
+    title: 'أهلًا بك',
+    step: (step: number, count: number) =>
+      `الخطوة ${formatNumber(step, 'ar')} من ${formatNumber(count, 'ar')}`,
+    steps: {
+      language: { title: 'اختر لغتك', hint: 'يمكنك تغييرها لاحقًا.' },
+      place: { title: 'أين أنت؟', hint: 'لنعرف مواقيت الصلاة عندك.' },
+      permission: { title: 'اسمح بالإشعارات', hint: 'بها يصلك الأذان: اهتزاز وصورة، بلا صوت.' },
+      test: { title: 'اشعر بالتنبيه', hint: 'لكل صلاة لون وصورة واهتزاز.' },
+    },
+    changePlace: 'غيّر المكان',
+    allowed: 'الإشعارات مسموحة',
+    previous: 'السابق',
+    next: 'التالي',
+    skip: 'تخطَّ',
+    finish: 'تم',
+  },
+  en: {
+    card: 'Feel the adhan',
+    cardHint: 'Set up alerts in 4 steps',
+    hideCard: 'Hide the welcome card',
+    title: 'Welcome',
+    step: (step, count) => `Step ${step} of ${count}`,
+    steps: {
+      language: { title: 'Choose your language', hint: 'You can change it later.' },
+      place: { title: 'Where are you?', hint: 'So we know your prayer times.' },
+      permission: {
+        title: 'Allow notifications',
+        hint: 'They bring the adhan: vibration and a picture, no sound.',
+      },
+      test: { title: 'Feel an alert', hint: 'Each prayer has its own colour, picture and vibration.' },
+    },
+    changePlace: 'Change place',
+    allowed: 'Notifications are allowed',
+    previous: 'Previous',
+    next: 'Next',
+    skip: 'Skip',
+    finish: 'Done',
+  },
+});

@@ -1,0 +1,119 @@
+// Keeps the alerts armed whatever changes, and does what the alert screens ask.
+import { type Alert, staleAt, TEST_DELAY_MS, type WordedAlert } from '@deaf-quran/core/alerts/alert';
+import type { Vibration } from '@deaf-quran/core/alerts/patterns';
+import { canAlert, type SystemProblem } from '@deaf-quran/core/alerts/problems';
+import { type AlertSettings, DEFAULT_ALERT_SETTINGS } from '@deaf-quran/core/alerts/settings';
+
+import type { NotificationEvent } from '../../services/notifications/types';
+import { alertsChanged, selectAlerts } from '../../store/alerts';
+import { selectLanguage } from '../../store/device';
+import { selectSettings } from '../../store/library';
+import { selectPrayerSetup } from '../../store/place';
+import type { RootState } from '../../store/store';
+import type { TaskContext } from '../context';
+
+import { type ArrivalServices, createArrivals, wholeSecond } from './arrivals';
+import { createReconciler, type ReconcilerServices } from './reconciler';
+
+const SETTING_FIELDS = Object.keys(DEFAULT_ALERT_SETTINGS) as (keyof AlertSettings)[];
+
+/** Everything in the store that the user, or another of their devices, can change about the plan. */
+function choicesIn(state: RootState): unknown[] {
+  const { enabled, pausedUntil, snooze, test, wokeFor } = selectAlerts(state);
+  const settings = selectSettings(state);
+  const own = [enabled, pausedUntil, snooze, test, wokeFor, selectLanguage(state)];
+  return [selectPrayerSetup(state), ...own, ...SETTING_FIELDS.map((field) => settings[field])];
+}
+
+export function createAlerts(context: TaskContext, services: ReconcilerServices & ArrivalServices) {
+  const { store, loaded, clock, lifecycle } = context;
+  const { notifications, vibrator, report } = services;
+  let started = false;
+  let listening = false;
+  const reconcile = createReconciler(context, services, () => started && lifecycle.isInFront());
+  const arrivals = createArrivals(context, services);
+  const saved = () => selectAlerts(store.getState());
+
+  async function handle(event: NotificationEvent): Promise<void> {
+    await loaded;
+    if (event.type !== 'settingsChanged') await arrivals[event.type](event.alert).catch(report);
+    await reconcile();
+  }
+
+  /** A banner set in the background may have waited hours to be seen. */
+  function onOpen(): Promise<void> {
+    const alert = saved().ringing?.alert;
+    if (alert && clock.now() >= staleAt(alert)) void arrivals.expired(alert);
+    return reconcile();
+  }
+
+  function listen(): void {
+    if (!listening) notifications.listen(handle);
+    listening = true;
+  }
+
+  /** Asks the system if it has not been asked. Gives whether alerts can now arrive. */
+  async function allow(): Promise<boolean> {
+    // Nothing is awaited before the request: browsers allow one only straight from a tap.
+    if ((saved().health?.permission ?? 'unasked') === 'unasked') {
+      await notifications.requestPermission().catch(report);
+      store.dispatch(alertsChanged({ asked: true }));
+    }
+    await reconcile();
+    const { health } = saved();
+    return health !== null && canAlert(health);
+  }
+
+  return {
+    listen,
+    reconcile,
+    allow,
+
+    /** For an open app. A background run only listens and reconciles. */
+    async start(): Promise<void> {
+      if (started) return onOpen();
+      started = true;
+      listen();
+      await loaded;
+      let choices = choicesIn(store.getState());
+      store.subscribe(() => {
+        const next = choicesIn(store.getState());
+        if (next.every((value, index) => value === choices[index])) return;
+        choices = next;
+        void reconcile();
+      });
+      lifecycle.subscribe((inFront) => {
+        if (inFront) void onOpen();
+      });
+      await onOpen();
+    },
+
+    async openSettings(problem: SystemProblem): Promise<void> {
+      const channel = problem === 'channel' ? saved().health?.mutedChannels[0] : undefined;
+      await notifications.openSettings(problem, channel).catch(report);
+      if (problem === 'powerManager') store.dispatch(alertsChanged({ powerManagerSeen: true }));
+    },
+
+    /** A real alert, planned and armed like any other, that feels like the next prayer's. */
+    async sendTest(): Promise<void> {
+      if (!(await allow())) return;
+      const prayer = saved().outlook?.next?.prayer ?? 'fajr';
+      const at = wholeSecond(clock.now() + TEST_DELAY_MS);
+      const vibration = selectSettings(store.getState())[`${prayer}Pattern`];
+      const test: Alert = { id: `test-${at}`, kind: 'test', at, prayer, prayerAt: at, vibration };
+      store.dispatch(alertsChanged({ test }));
+      await reconcile();
+    },
+
+    pause: (durationMs: number) => store.dispatch(alertsChanged({ pausedUntil: clock.now() + durationMs })),
+    feel: (vibration: Vibration) => vibrator.play(vibration, 0),
+    answer: (type: 'dismissed' | 'snoozed' | 'expired', alert: WordedAlert) => handle({ type, alert }),
+
+    async showWaiting(): Promise<void> {
+      await loaded;
+      await arrivals.showWaiting().catch(report);
+    },
+  };
+}
+
+export type Alerts = ReturnType<typeof createAlerts>;

@@ -1,0 +1,170 @@
+// Brings the system's pending alerts into line with the plan, one run at a time.
+import type { AlertTimes, WordedAlert } from '@deaf-quran/core/alerts/alert';
+import { differenceOf } from '@deaf-quran/core/alerts/difference';
+import { planAlerts } from '@deaf-quran/core/alerts/plan';
+import { canAlert, type SystemHealth } from '@deaf-quran/core/alerts/problems';
+import type { Language } from '@deaf-quran/core/text/language';
+
+import type { NotificationService, PendingAlert } from '../../services/notifications/types';
+import { alertsChanged, deliveriesNoted, type Outlook, selectAlerts } from '../../store/alerts';
+import { selectLanguage } from '../../store/device';
+import { selectSettings } from '../../store/library';
+import { selectPrayerSetup } from '../../store/place';
+import { alertMessages } from '../../strings/alertMessages';
+import type { TaskContext } from '../context';
+
+import { systemWords, wordAlert } from './wording';
+
+export interface ReconcilerServices {
+  notifications: NotificationService;
+  phoneZone(): string;
+  report(error: unknown): void;
+}
+
+const timesOf = (entries: { id: string; at: number }[]): AlertTimes =>
+  Object.fromEntries(entries.map(({ id, at }) => [id, at]));
+
+function outlookOf(armed: WordedAlert[], now: number, failed: boolean): Outlook {
+  const ahead = armed
+    .filter(({ kind, at }) => kind !== 'closing' && kind !== 'test' && at > now)
+    .sort((one, other) => one.at - other.at);
+  return { next: ahead[0] ?? null, coveredUntil: ahead.at(-1)?.at ?? null, failed };
+}
+
+/** `isWatched` tells whether the user has the app itself before them, and so sees its warnings. */
+export function createReconciler(
+  { store, loaded, flush, clock }: TaskContext,
+  { notifications, phoneZone, report }: ReconcilerServices,
+  isWatched: () => boolean,
+) {
+  /** The permissions under which this process last armed everything. */
+  let armedUnder: string | undefined;
+  let preparedIn: Language | undefined;
+  const saved = () => selectAlerts(store.getState());
+
+  /** Leaves equal values alone, so a run that changes nothing writes and redraws nothing. */
+  function record(values: Partial<ReturnType<typeof saved>>): void {
+    const current: Record<string, unknown> = { ...saved() };
+    const changed = Object.entries(values).filter(
+      ([key, value]) => JSON.stringify(value) !== JSON.stringify(current[key]),
+    );
+    if (changed.length > 0) store.dispatch(alertsChanged(Object.fromEntries(changed)));
+  }
+
+  async function readHealth(): Promise<SystemHealth> {
+    const health = await notifications.readHealth();
+    if (health.permission === 'granted') record({ asked: true });
+    const neverAsked = health.platform === 'android' && health.permission === 'denied' && !saved().asked;
+    return neverAsked ? { ...health, permission: 'unasked' } : health;
+  }
+
+  /** iOS does not report a delivery in the background. A browser reports all, and forgets its list on a reload. */
+  function noteDeliveries(listed: AlertTimes, shown: WordedAlert[], now: number): void {
+    const gone = notifications.platform === 'web' ? [] : Object.entries(saved().armed);
+    const arrived = [...gone.filter(([id]) => !(id in listed)), ...Object.entries(timesOf(shown))];
+    store.dispatch(
+      deliveriesNoted({ times: Object.fromEntries(arrived.filter(([, at]) => at <= now)), now }),
+    );
+  }
+
+  /** Nobody is looking at the app's own warnings, so these two come as notifications, once each. */
+  async function warnIfAway(seen: { zone: string; exact: boolean }, hasAlerts: boolean): Promise<void> {
+    const { lastSeen } = saved();
+    if (lastSeen && hasAlerts && !isWatched()) {
+      const words = alertMessages[selectLanguage(store.getState())];
+      if (lastSeen.zone !== seen.zone) {
+        await notifications.showNotice({ id: 'new-zone', title: words.newZone, body: words.newZoneBody });
+      }
+      if (lastSeen.exact && !seen.exact) {
+        await notifications.showNotice({ id: 'late', title: words.late, body: words.lateBody });
+      }
+    }
+    record({ lastSeen: seen });
+  }
+
+  function wantedNow(listed: AlertTimes, now: number, exact: boolean, zone: string) {
+    const state = store.getState();
+    const setup = selectPrayerSetup(state);
+    const language = selectLanguage(state);
+    const { platform } = notifications;
+    const armed = { ...listed, ...saved().armed };
+    return planAlerts({ ...saved(), armed, now, platform, setup, settings: selectSettings(state) }).map(
+      (plain) => {
+        const alert = wordAlert(plain, setup, language);
+        const { at, vibration, insistent, title, body } = alert;
+        return { ...alert, fingerprint: [at, vibration, insistent, title, body, exact, zone].join('|') };
+      },
+    );
+  }
+
+  /** One refusal does not stop the rest. Gives those that the system took. */
+  async function armAll(alerts: (WordedAlert & PendingAlert)[], exact: boolean): Promise<WordedAlert[]> {
+    const results = await Promise.allSettled(
+      alerts.map(({ at, prayer, vibration, ...details }) =>
+        notifications.scheduleAdhan(new Date(at), prayer, vibration, { ...details, exact }),
+      ),
+    );
+    const refusal = results.find((result) => result.status === 'rejected');
+    if (refusal) report(refusal.reason);
+    return alerts.filter((_, index) => results[index]?.status === 'fulfilled');
+  }
+
+  async function run(): Promise<void> {
+    const language = selectLanguage(store.getState());
+    if (preparedIn !== language) await notifications.prepare(systemWords(language));
+    preparedIn = language;
+    const [health, pending, shown] = await Promise.all([
+      readHealth(),
+      notifications.listPending(),
+      notifications.listShown(),
+    ]);
+    record({ health });
+
+    const [now, zone, exact, listed] = [clock.now(), phoneZone(), health.exactAlarms, timesOf(pending)];
+    noteDeliveries(listed, shown, now);
+    const permissions = `${health.permission} ${exact}`;
+    const { cancel, arm, keep } = differenceOf(wantedNow(listed, now, exact, zone), pending, {
+      now,
+      rearm: armedUnder !== permissions,
+      mayAdd: canAlert(health),
+    });
+    // First, since iOS silently drops what goes over its limit.
+    if (cancel.length > 0) await notifications.cancel(cancel);
+    const taken = await armAll(arm, exact);
+    const failed = taken.length < arm.length;
+    armedUnder = failed ? undefined : permissions;
+
+    const armed = [...keep, ...taken].sort((one, other) => one.at - other.at);
+    const outlook = outlookOf(canAlert(health) ? armed : [], now, failed);
+    record({ armed: timesOf(armed), outlook });
+    if ((saved().pausedUntil ?? Infinity) <= now) record({ pausedUntil: null });
+
+    const answered = shown.filter(({ kind }) => kind === 'closing').map(({ id }) => id);
+    if (answered.length > 0 && !failed) await notifications.withdraw(answered);
+    await warnIfAway({ zone, exact }, outlook.next !== null);
+  }
+
+  async function guardedRun(): Promise<void> {
+    try {
+      await run();
+    } catch (error) {
+      report(error);
+      armedUnder = undefined;
+      record({ outlook: { next: null, coveredUntil: null, failed: true } });
+    }
+    // A background process may end as soon as this returns. A failed save has its own caption.
+    await flush().catch(() => undefined);
+  }
+
+  let last = loaded;
+  let waiting: Promise<void> | undefined;
+
+  /** Resolves after a run that began after this call. Calls made meanwhile share that run. Never rejects. */
+  return function reconcile(): Promise<void> {
+    waiting ??= last = last.then(() => {
+      waiting = undefined;
+      return guardedRun();
+    });
+    return waiting;
+  };
+}
