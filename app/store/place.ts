@@ -1,4 +1,127 @@
-// The place slice.
-import { createSlice } from '@reduxjs/toolkit';
+// Where this phone is, and what follows from that. None of it leaves the phone.
+import { createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
 
-export const placeSlice = createSlice({ name: 'place', initialState: {}, reducers: {} });
+import type { Place } from '@deaf-quran/core/places/place';
+import { countryCustom, type Method } from '@deaf-quran/core/prayer/methods';
+import {
+  type Offsets,
+  type PlaceOffsets,
+  withOffsets,
+  withoutOffsetsAt,
+} from '@deaf-quran/core/prayer/offsets';
+import type { PrayerSettings } from '@deaf-quran/core/prayer/settings';
+import { type PrayerSetup, resolveSetup } from '@deaf-quran/core/prayer/setup';
+import type { TimesCache } from '@deaf-quran/core/prayer/today';
+
+import { changeSettings, selectSettings } from './library';
+import type { LibraryState } from './librarySlice';
+import type { Choose } from './persistence/mergeTabs';
+import { sameJson } from './persistence/sameJson';
+import type { AppThunk } from './store';
+
+export type LocationStatus = 'idle' | 'locating' | 'refused' | 'unavailable';
+
+interface PlaceState {
+  /** The phone's last position. */
+  autoPlace: Place | null;
+  /** Offsets set at automatic places. They would give the place away, so they never sync. */
+  autoOffsets: PlaceOffsets[];
+  /** Countries whose method need not be offered again. */
+  settledCountries: string[];
+  cache: TimesCache | null;
+  /** How the last search for the position went. Never saved. */
+  locationStatus: LocationStatus;
+  /** Minutes that the phone's clock is ahead of the server's, or 0 while it is close. Never saved. */
+  clockErrorMinutes: number;
+}
+
+const initialState: PlaceState = {
+  autoPlace: null,
+  autoOffsets: [],
+  settledCountries: [],
+  cache: null,
+  locationStatus: 'idle',
+  clockErrorMinutes: 0,
+};
+
+export const placeSlice = createSlice({
+  name: 'place',
+  initialState,
+  reducers: {
+    placeStateChanged: (state, { payload }: PayloadAction<Partial<PlaceState>>) => {
+      Object.assign(state, payload);
+    },
+    countrySettled: (state, { payload }: PayloadAction<string>) => {
+      if (!state.settledCountries.includes(payload)) state.settledCountries.push(payload);
+    },
+  },
+  selectors: {
+    selectTimesCache: (state) => state.cache,
+    selectLocationStatus: (state) => state.locationStatus,
+    selectClockErrorMinutes: (state) => state.clockErrorMinutes,
+  },
+});
+
+export const { placeStateChanged, countrySettled } = placeSlice.actions;
+export const { selectTimesCache, selectLocationStatus, selectClockErrorMinutes } = placeSlice.selectors;
+
+/** Two browser tabs never mix their coordinates, nor one's days with the other's setup. */
+const wholePlaces: Choose = (mine) => ('lat' in mine || 'days' in mine ? mine : undefined);
+
+export const PLACE_SAVING = { except: ['locationStatus', 'clockErrorMinutes'], choose: wholePlaces };
+
+interface State {
+  place: PlaceState;
+  library: LibraryState;
+}
+
+/** A mode synced from another device may name a kind of place that this one lacks. The other kind then serves. */
+function placeInForce({ locationMode, manualPlace }: PrayerSettings, { autoPlace, cache }: PlaceState) {
+  const chosen = locationMode === 'manual' ? (manualPlace ?? autoPlace) : (autoPlace ?? manualPlace);
+  return chosen ?? cache?.setup.place ?? null;
+}
+
+const steadySetup = lruMemoize(
+  (settings: PrayerSettings, state: PlaceState) => {
+    const place = placeInForce(settings, state);
+    return place && resolveSetup(place, settings, state.autoOffsets);
+  },
+  { resultEqualityCheck: sameJson },
+);
+
+/** The place in force with its resolved method, or null with no place. The same object until it changes. */
+export const selectPrayerSetup = (state: State): PrayerSetup | null =>
+  steadySetup(selectSettings(state), state.place);
+
+/** False when the place in force is one that the user chose. */
+export function selectPlaceIsAutomatic(state: State): boolean {
+  const settings = selectSettings(state);
+  return placeInForce(settings, state.place) !== settings.manualPlace;
+}
+
+/** The method of a country that is new to this phone, where the user's own choice differs from it. */
+export function selectMethodOffer(state: State): Method | null {
+  const setup = selectPrayerSetup(state);
+  const { settledCountries } = state.place;
+  const country = setup?.place.country;
+  if (!country || settledCountries.length === 0 || settledCountries.includes(country)) return null;
+  const { method } = countryCustom(country);
+  return method === setup.method ? null : method;
+}
+
+export const changeOffsets =
+  (minutes: Offsets): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const place = selectPrayerSetup(state)?.place;
+    if (!place) return;
+    const { autoOffsets } = state.place;
+    if (selectPlaceIsAutomatic(state)) {
+      dispatch(placeStateChanged({ autoOffsets: withOffsets(autoOffsets, place, minutes) }));
+      return;
+    }
+    dispatch(
+      changeSettings({ manualOffsets: withOffsets(selectSettings(state).manualOffsets, place, minutes) }),
+    );
+    dispatch(placeStateChanged({ autoOffsets: withoutOffsetsAt(autoOffsets, place) }));
+  };

@@ -55,3 +55,11 @@ export function searchCities(query: string): City[] {
   }
   return [];
 }
+
+/** The largest cities on the phone's clock: a good first guess before anything is typed. */
+export function citiesInZone(timeZone: string | undefined, count: number): City[] {
+  const mark = `|${timeZone}|`;
+  return CITY_LINES.filter((line) => line.includes(mark))
+    .slice(0, count)
+    .map(cityOfLine);
+}

@@ -1,0 +1,71 @@
+// Finds a city in the offline list as its name is typed. Pasted coordinates work here too.
+import { useMemo, useState } from 'react';
+
+import { countryName } from '@deaf-quran/core/places/cities';
+import { citiesInZone, searchCities } from '@deaf-quran/core/places/citySearch';
+import { MAX_COORDINATES_LENGTH, readCoordinates } from '@deaf-quran/core/places/coordinates';
+import { formatPoint, type Place, placeName } from '@deaf-quran/core/places/place';
+import { placeAt } from '@deaf-quran/core/places/placeAt';
+
+import { locator } from '../../services/location/locator';
+import { placeStrings } from '../../strings/place';
+
+import { Caption } from './Caption';
+import { Field } from './Field';
+import { LinkRow } from './LinkRow';
+import { useLanguage, useStrings } from './look';
+import { SettingCard } from './SettingCard';
+
+const SUGGESTIONS = 3;
+
+function placesFor(query: string): { places: Place[]; typedPoint?: boolean } {
+  if (!query) return { places: citiesInZone(locator.timeZone(), SUGGESTIONS) };
+  const reading = readCoordinates(query);
+  return 'point' in reading ? { places: [placeAt(reading.point)], typedPoint: true } : { places: searchCities(query) };
+}
+
+export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
+  const words = useStrings(placeStrings);
+  const language = useLanguage();
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const { places, typedPoint } = useMemo(() => placesFor(query), [query]);
+
+  function hintOf(place: Place): string {
+    const country = place.country ? countryName(place.country, language) : '';
+    const hasNamesake = places.some(
+      (other) => other !== place && other.country === place.country && other.name?.en === place.name?.en,
+    );
+    return [country, (typedPoint || hasNamesake) && formatPoint(place, language)].filter(Boolean).join(' – ');
+  }
+
+  return (
+    <SettingCard icon="city-variant-outline" title={words.chooseCity}>
+      <Field
+        testID="city-search"
+        label={words.cityName}
+        hideLabel
+        icon="magnify"
+        placeholder={words.cityExample}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_COORDINATES_LENGTH}
+        autoCorrect={false}
+        returnKeyType="search"
+        onSubmitEditing={() => query && places[0] && onChoose(places[0])}
+      />
+      {places.map((place) => (
+        <LinkRow
+          key={`${place.lat},${place.lng},${place.name?.en}`}
+          icon="map-marker-outline"
+          title={placeName(place, language)}
+          hint={hintOf(place)}
+          onPress={() => onChoose(place)}
+        />
+      ))}
+      {query && places.length === 0 ? (
+        <Caption icon="map-search-outline" text={words.noCity} hint={words.noCityHint} />
+      ) : null}
+    </SettingCard>
+  );
+}

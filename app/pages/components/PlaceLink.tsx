@@ -1,0 +1,42 @@
+// The place in force, as a row that opens the Place screen. It says so when the place may be out of date.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { type Place, placeName } from '@deaf-quran/core/places/place';
+
+import { selectSettings } from '../../store/library';
+import { selectLocationStatus, selectPlaceIsAutomatic } from '../../store/place';
+import { placeStrings } from '../../strings/place';
+import { SPACE } from '../../theme/metrics';
+
+import { Caption } from './Caption';
+import { Card } from './Card';
+import { LinkRow } from './LinkRow';
+import { useLanguage, useStrings } from './look';
+import { useAppSelector } from './useStore';
+
+export function PlaceLink({ place, hint }: { place: Place; hint?: string }) {
+  const navigation = useNavigation();
+  const words = useStrings(placeStrings);
+  const language = useLanguage();
+  const automatic = useAppSelector(selectPlaceIsAutomatic);
+  const following = useAppSelector((state) => selectSettings(state).locationMode === 'auto');
+  const status = useAppSelector(selectLocationStatus);
+  return (
+    <>
+      <Card style={styles.card}>
+        <LinkRow
+          icon={automatic ? 'crosshairs-gps' : 'map-marker'}
+          title={placeName(place, language)}
+          hint={hint ?? (automatic ? words.automatic : words.manual)}
+          onPress={() => navigation.navigate('Place')}
+        />
+      </Card>
+      {following && (status === 'refused' || status === 'unavailable') && (
+        <Caption kind="warning" icon="map-marker-off" text={words[status]} hint={words.usingLastPlace} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.xs } });

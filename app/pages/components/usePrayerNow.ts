@@ -1,0 +1,40 @@
+// Today's times and the next prayer, kept right as time passes without drawing every second.
+import { useCallback, useMemo, useState } from 'react';
+
+import type { PrayerSetup } from '@deaf-quran/core/prayer/setup';
+import { prayerNow, type PrayerNow } from '@deaf-quran/core/prayer/today';
+
+import { clock } from '../../services/clock/clock';
+import { selectTimesCache } from '../../store/place';
+
+import { useAppSelector } from './useStore';
+import { useWhileSeen } from './useWhileSeen';
+
+/** Calls the listener at once, and then as each second of the clock begins. Returns the way to stop. */
+export function eachSecond(listener: (now: number) => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = () => {
+    const now = clock.now();
+    timer = setTimeout(tick, 1000 - (now % 1000));
+    listener(now);
+  };
+  tick();
+  return () => clearTimeout(timer);
+}
+
+export function usePrayerNow(setup: PrayerSetup): PrayerNow {
+  const cache = useAppSelector(selectTimesCache);
+  const [since, setSince] = useState(clock.now);
+  const view = useMemo(() => prayerNow(setup, since, cache), [setup, since, cache]);
+  // One long timer would miss a clock that is changed, or a phone that slept.
+  useWhileSeen(
+    useCallback(
+      () =>
+        eachSecond((now) => {
+          if (now >= view.changesAt || now < since) setSince(now);
+        }),
+      [view.changesAt, since],
+    ),
+  );
+  return view;
+}

@@ -1,0 +1,80 @@
+// What to do when the compass is poor or missing: calibrate it, or turn the dial by hand.
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+
+import { qiblaStrings } from '../../strings/qibla';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Directed } from '../components/Directed';
+import { IconButton } from '../components/IconButton';
+import { Label } from '../components/Label';
+import { usePalette, useStrings } from '../components/look';
+import { Titled } from '../components/Titled';
+
+import type { DialModel } from './dialModel';
+import { useDial } from './useDial';
+
+const STEP_DEGREES = 5;
+
+/** A phone on a figure of eight. */
+function CalibrationPicture() {
+  const { gold, onGold } = usePalette();
+  const line = { stroke: onGold, strokeWidth: 2.5, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  return (
+    <View aria-hidden>
+      <Svg width={96} height={56} viewBox="0 0 96 56">
+        <Path {...line} fill="none" d="M48 28C36 6 4 4 4 28S36 50 48 28S92 4 92 28S60 50 48 28M70 7L77 12L70 18M19 7L26 12L19 18" />
+        <Rect {...line} x={38} y={11} width={20} height={34} rx={4} fill={gold} transform="rotate(20 48 28)" />
+        <Path {...line} d="M45 40H51" transform="rotate(20 48 28)" />
+      </Svg>
+    </View>
+  );
+}
+
+export function CalibrationPrompt({ model }: { model: DialModel }) {
+  const words = useStrings(qiblaStrings);
+  if (!useDial(model, ({ sensor, byHand }) => sensor === 'unreliable' && !byHand)) return null;
+  return (
+    <Card tone="gold" role="status" aria-live="polite" testID="qibla-calibrate">
+      <Titled heading icon={<CalibrationPicture />} title={words.calibrate} hint={words.calibrateHint} />
+    </Card>
+  );
+}
+
+export function HandControls({ model, onUseSensor }: { model: DialModel; onUseSensor(): void }) {
+  const words = useStrings(qiblaStrings);
+  const well = { backgroundColor: usePalette().well };
+  const byHand = useDial(model, (state) => state.byHand);
+  const noSensor = useDial(model, ({ sensor }) => sensor === 'none');
+  const manual = byHand || noSensor;
+  return (
+    <Card>
+      {manual && (
+        <Titled heading icon="gesture-swipe" title={noSensor ? words.noSensor : words.byHand} hint={words.byHandHint} />
+      )}
+      <Directed rtl={false} style={styles.turns}>
+        <IconButton icon="rotate-left" label={words.turnLeft} onPress={() => model.turnByHand(-STEP_DEGREES)} style={well} />
+        <Directed style={styles.middle}>
+          {manual ? (
+            <Button
+              kind={noSensor ? 'outline' : 'main'}
+              icon="compass-outline"
+              label={noSensor ? words.findSensor : words.backToSensor}
+              onPress={onUseSensor}
+            />
+          ) : (
+            <Label size="small" soft center>
+              {words.dragHint}
+            </Label>
+          )}
+        </Directed>
+        <IconButton icon="rotate-right" label={words.turnRight} onPress={() => model.turnByHand(STEP_DEGREES)} style={well} />
+      </Directed>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  turns: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  middle: { flex: 1 },
+});
