@@ -16,7 +16,7 @@ import { holdUntilLoaded, timeEdits } from './middleware';
 import { noticesSlice } from './notices';
 import type { Choose } from './persistence/mergeTabs';
 import { createPersistence } from './persistence/persistence';
-import { placeSlice } from './place';
+import { PLACE_SAVING, placeSlice } from './place';
 import { proSlice } from './pro';
 import { storageStatusSlice } from './storageStatus';
 import { supportSlice } from './support';
@@ -39,7 +39,7 @@ export function createStore(storage: DeviceStorage, services: ThunkServices) {
   const reducer = {
     library: persisted(librarySlice, { choose: wholeEdits }),
     device: persisted(deviceSlice),
-    place: persisted(placeSlice),
+    place: persisted(placeSlice, PLACE_SAVING),
     alerts: persisted(alertsSlice, { except: ['health', 'ringing', 'outlook'] }),
     pro: persisted(proSlice),
     catalogue: persisted(catalogueSlice),

@@ -16,7 +16,13 @@ interface Figure {
   unit: number;
 }
 
-type Token = Figure | { kind: 'side' | 'label'; axis: Axis; negative?: boolean } | { kind: 'separator' };
+interface Word {
+  kind: 'side' | 'label';
+  axis: Axis;
+  negative?: boolean;
+}
+
+type Token = Figure | Word | { kind: 'separator' };
 
 const UNITS = ['°', "'", '"'];
 /** Two angles of a label, three figures and a side each, and a separator. */
@@ -69,7 +75,7 @@ function angleOf(tokens: Token[]): Angle | null {
   const shape = tokens.map(({ kind }) => (kind === 'separator' ? ',' : kind[0])).join('');
   if (!/^l?(sf{1,3}|f{1,3}s?)$/.test(shape)) return null;
   const figures = tokens.filter((token) => token.kind === 'figure');
-  const words = tokens.filter((token) => token.kind === 'side' || token.kind === 'label');
+  const words = tokens.filter((token) => 'axis' in token);
   const side = words.find(({ kind }) => kind === 'side');
 
   const wellFormed = figures.every(

@@ -1,11 +1,92 @@
-// The Prayer page.
+// The Prayer tab: the countdown, today's times and their alerts.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { PrayerSetup } from '@deaf-quran/core/prayer/setup';
+
+import { selectPrayerSetup } from '../../store/place';
+import { placeStrings } from '../../strings/place';
+import { prayerStrings } from '../../strings/prayer';
+import { methodNames, prayerSettingsStrings } from '../../strings/prayerSettings';
+import { SPACE } from '../../theme/metrics';
+import { AlertProblems } from '../components/AlertProblems';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { LinkRow } from '../components/LinkRow';
+import { LocateButton } from '../components/LocateButton';
+import { useStrings } from '../components/look';
+import { PlaceLink } from '../components/PlaceLink';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
+import { usePrayerNow } from '../components/usePrayerNow';
+import { useAppSelector } from '../components/useStore';
+
+import { ClockWarning } from './ClockWarning';
+import { MethodOffer } from './MethodOffer';
+import { NextPrayer } from './NextPrayer';
+import { Timetable } from './Timetable';
+
+function NoTimes() {
+  const navigation = useNavigation();
+  const words = useStrings(prayerStrings);
+  const { chooseCity } = useStrings(placeStrings);
+  const chooseByHand = () => navigation.navigate('Place');
+  return (
+    <StateView icon="mosque" title={words.noTimes} hint={words.noTimesHint}>
+      <View style={styles.ways}>
+        <LocateButton onFailed={() => navigation.isFocused() && chooseByHand()} />
+        <Button kind="outline" icon="city-variant-outline" label={chooseCity} onPress={chooseByHand} />
+      </View>
+    </StateView>
+  );
+}
+
+function Times({ setup }: { setup: PrayerSetup }) {
+  const navigation = useNavigation();
+  const words = useStrings(prayerStrings);
+  const settingsTitle = useStrings(prayerSettingsStrings).title;
+  const methodName = useStrings(methodNames)[setup.method];
+  const view = usePrayerNow(setup);
+  return (
+    <>
+      <NextPrayer setup={setup} view={view} />
+      <ClockWarning />
+      <MethodOffer country={setup.place.country} />
+      <AlertProblems />
+      <PlaceLink place={setup.place} hint={methodName} />
+      <Timetable key={view.today.date} setup={setup} view={view} />
+      <Card>
+        <LinkRow
+          icon="vibrate"
+          title={words.alertSettings}
+          hint={words.alertSettingsHint}
+          onPress={() => navigation.navigate('AlertSettings')}
+        />
+        <LinkRow
+          icon="bell-check-outline"
+          title={words.alertCheck}
+          hint={words.alertCheckHint}
+          onPress={() => navigation.navigate('AlertCheck')}
+        />
+        <LinkRow
+          icon="tune-variant"
+          title={settingsTitle}
+          hint={words.settingsHint}
+          onPress={() => navigation.navigate('PrayerSettings')}
+        />
+      </Card>
+    </>
+  );
+}
 
 export function PrayerPage() {
+  const words = useStrings(prayerStrings);
+  const setup = useAppSelector(selectPrayerSetup);
   return (
-    <Screen title="Prayer">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen tab title={words.title}>
+      {setup ? <Times setup={setup} /> : <NoTimes />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ ways: { alignSelf: 'stretch', gap: SPACE.md, marginTop: SPACE.md } });

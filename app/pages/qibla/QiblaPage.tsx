@@ -1,11 +1,77 @@
-// The Qibla page.
+// The Qibla tab: a dial whose needle points to the Kaaba from the Prayer tab's place.
+import { useCallback, useMemo } from 'react';
+
+import type { Place } from '@deaf-quran/core/places/place';
+import { declinationAt } from '@deaf-quran/core/qibla/magnetism';
+import { qiblaFrom } from '@deaf-quran/core/qibla/qibla';
+
+import { clock } from '../../services/clock/clock';
+import { compass } from '../../services/compass/compass';
+import { haptics } from '../../services/haptics/haptics';
+import { selectPrayerSetup } from '../../store/place';
+import { qiblaStrings } from '../../strings/qibla';
+import { Caption } from '../components/Caption';
+import { useStrings } from '../components/look';
+import { PlaceChooser } from '../components/PlaceChooser';
+import { PlaceLink } from '../components/PlaceLink';
 import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+import { Titled } from '../components/Titled';
+import { useAppSelector } from '../components/useStore';
+import { useWhileSeen } from '../components/useWhileSeen';
+
+import { Dial } from './Dial';
+import { CalibrationPrompt, HandControls } from './DialHelp';
+import { createDial } from './dialModel';
+import { AimBanner, Figures } from './Readings';
+
+/** Inside Makkah, the centre of the city is no guide to the direction from where the user stands. */
+const NEAR_KAABA_KM = 5;
+
+function Compass({ place }: { place: Place }) {
+  const words = useStrings(qiblaStrings);
+  const { lat, lng } = place;
+  const { bearing, distanceKm } = qiblaFrom(place);
+  const model = useMemo(
+    () =>
+      createDial({ bearing, declination: declinationAt({ lat, lng }, clock.now()), onFacing: haptics.tap }),
+    [bearing, lat, lng],
+  );
+  useWhileSeen(useCallback(() => compass.watch(model.sense), [model]));
+
+  function backToSensor() {
+    void compass.ask();
+    model.followSensor();
+  }
+
+  return (
+    <>
+      <AimBanner model={model} bearing={bearing} />
+      <Dial model={model} bearing={bearing} />
+      <CalibrationPrompt model={model} />
+      <Figures model={model} bearing={bearing} distanceKm={distanceKm} />
+      {distanceKm < NEAR_KAABA_KM && (
+        <Caption kind="warning" text={words.nearKaaba} hint={words.nearKaabaHint} />
+      )}
+      <HandControls model={model} onUseSensor={backToSensor} />
+      <PlaceLink place={place} />
+    </>
+  );
+}
 
 export function QiblaPage() {
+  const words = useStrings(qiblaStrings);
+  const place = useAppSelector(selectPrayerSetup)?.place;
+  // The key starts the dial at the top of the page, wherever the form was scrolled to.
   return (
-    <Screen title="Qibla">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen key={place ? 'dial' : 'form'} tab title={words.title}>
+      {place ? (
+        <Compass place={place} />
+      ) : (
+        <>
+          <Titled heading icon="compass-outline" title={words.noPlace} hint={words.noPlaceHint} />
+          <PlaceChooser />
+        </>
+      )}
     </Screen>
   );
 }
