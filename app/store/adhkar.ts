@@ -3,6 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Dhikr } from '@deaf-quran/core/adhkar/dhikr';
 
+import type { AppThunk } from './store';
+
 interface AdhkarState {
   changes: Dhikr[];
   /** The phone's date on which `counts` were made. On any other, every count is 0. */
@@ -34,3 +36,13 @@ export const adhkarSlice = createSlice({
 
 export const { adhkarChangesFetched, dhikrCountSet } = adhkarSlice.actions;
 export const { selectAdhkarChanges, selectDhikrCounts } = adhkarSlice.selectors;
+
+/** Adds one tap, unless the dhikr was already complete. */
+export const dhikrCounted =
+  ({ id, repeat }: Pick<Dhikr, 'id' | 'repeat'>, day: string): AppThunk<'counted' | 'finished' | 'ignored'> =>
+  (dispatch, getState) => {
+    const count = (selectDhikrCounts(getState(), day)[id] ?? 0) + 1;
+    if (count > repeat) return 'ignored';
+    dispatch(dhikrCountSet({ id, day, count }));
+    return count === repeat ? 'finished' : 'counted';
+  };

@@ -68,6 +68,9 @@ export const supportSlice = createSlice({
     ticketDiscarded: inMailbox<{ id: string }>((mailbox, { id }) => {
       mailbox.unsent = mailbox.unsent.filter((ticket) => ticket.id !== id);
     }),
+    ticketRestored: inMailbox<{ ticket: UnsentTicket }>((mailbox, { ticket }) => {
+      mailbox.unsent.push(ticket);
+    }),
     ticketSent: inMailbox<{ ticket: Ticket }>((mailbox, { ticket }) => {
       mailbox.unsent = mailbox.unsent.filter(({ id }) => id !== ticket.id);
       mailbox.tickets = [ticket, ...mailbox.tickets.filter(({ id }) => id !== ticket.id)];
@@ -110,6 +113,7 @@ export const {
   ticketQueued,
   ticketRefusalSet,
   ticketDiscarded,
+  ticketRestored,
   ticketSent,
   ticketsFetched,
   repliesSeen,

@@ -2,7 +2,6 @@
 
 /** Vowel and Quranic marks, tatweel, invisible characters and the private glyphs of Quran fonts. */
 const IGNORED =
-  // eslint-disable-next-line no-misleading-character-class -- the marks are meant to match on their own
   /[\u00ad\u034f\u0610-\u061a\u061c\u0640\u064b-\u065f\u0670\u06d6-\u06dc\u06df-\u06e8\u06ea-\u06ed\u0898-\u089f\u08ca-\u08ff\u200b-\u200f\u202a-\u202e\u2060-\u2069\ue000-\uf8ff\ufe00-\ufe0f\ufeff]+/g;
 const BETWEEN_WORDS = /[^\u0621-\u064a\u066e-\u06d3\u06d5]+/g;
 

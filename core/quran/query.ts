@@ -15,7 +15,6 @@ export interface Query {
   looksUthmani: boolean;
 }
 
-// eslint-disable-next-line no-misleading-character-class -- the marks are meant to match on their own
 const UTHMANI_SIGN = /[\u0653-\u065f\u0670\u0671\u06d6-\u06ed\u08ca-\u08ff]/;
 /** Some Quran fonts keep their ayah numbers where Unicode has ligatures. */
 const NUMBER_GLYPH = /\s[\ufc00-\ufd1d](?=\s|$)/g;

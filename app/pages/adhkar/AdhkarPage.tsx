@@ -1,11 +1,93 @@
-// The Adhkar page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// The Adhkar tab: morning, evening and supplications, each with its counter.
+import { useState } from 'react';
 
-export function AdhkarPage() {
+import { ADHKAR_CATEGORIES, type AdhkarCategory } from '@deaf-quran/core/adhkar/dhikr';
+
+import { clock } from '../../services/clock/clock';
+import { changeSettings, selectSettings } from '../../store/library';
+import { adhkarStrings } from '../../strings/adhkar';
+import { commonStrings } from '../../strings/common';
+import type { IconName } from '../../theme/icons';
+import { FontSizeControl } from '../components/FontSizeControl';
+import { IconButton } from '../components/IconButton';
+import { useStrings } from '../components/look';
+import { Pills } from '../components/Pills';
+import { Screen } from '../components/Screen';
+import { Pending } from '../components/StateView';
+import { useAdhkar } from '../components/useAdhkar';
+import { useQuranText } from '../components/useQuranText';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+import type { TabProps } from '../routes';
+
+import { DhikrList } from './DhikrList';
+
+const ICONS: Record<AdhkarCategory, IconName> = {
+  morning: 'weather-sunset-up',
+  evening: 'weather-night',
+  dua: 'book-heart-outline',
+};
+
+function categoryForNow(): AdhkarCategory {
+  const hour = new Date(clock.now()).getHours();
+  return hour >= 3 && hour < 15 ? 'morning' : 'evening';
+}
+
+export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>) {
+  const words = useStrings(adhkarStrings);
+  const { fontSize } = useStrings(commonStrings);
+  const dispatch = useAppDispatch();
+  const { value: uthmani, ...progress } = useQuranText();
+  const all = useAdhkar();
+  const size = useAppSelector((state) => selectSettings(state).adhkarFontSize);
+  const [sizing, setSizing] = useState(false);
+  const [byTheHour] = useState(categoryForNow);
+
+  const opened = all.find(({ id }) => id === params?.id);
+  const category =
+    opened?.category ?? ADHKAR_CATEGORIES.find((name) => name === params?.category) ?? byTheHour;
+  const listed = all.filter((dhikr) => dhikr.category === category && (!dhikr.retired || dhikr === opened));
+
   return (
-    <Screen title="Adhkar">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen
+      tab
+      title={words.title}
+      ground="reading"
+      scroll={false}
+      actions={
+        <IconButton
+          icon={sizing ? 'check' : 'format-size'}
+          label={fontSize}
+          aria-expanded={sizing}
+          onPress={() => setSizing(!sizing)}
+        />
+      }
+      toolbar={
+        <Pills
+          ground="reading"
+          label={words.category}
+          options={ADHKAR_CATEGORIES.map((value) => ({
+            value,
+            label: words.categories[value],
+            icon: ICONS[value],
+          }))}
+          value={category}
+          onChange={(chosen) => navigation.setParams({ category: chosen, id: undefined })}
+        />
+      }
+      footer={
+        sizing && (
+          <FontSizeControl
+            value={size}
+            onChange={(adhkarFontSize) => dispatch(changeSettings({ adhkarFontSize }))}
+          />
+        )
+      }
+    >
+      {uthmani ? (
+        <DhikrList key={category} adhkar={listed} uthmani={uthmani} size={size} opening={params} />
+      ) : (
+        <Pending {...progress} />
+      )}
     </Screen>
   );
 }

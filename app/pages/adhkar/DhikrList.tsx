@@ -1,0 +1,72 @@
+// The adhkar of one category, opened at the top or at the one that a favorite points to.
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Dhikr } from '@deaf-quran/core/adhkar/dhikr';
+import type { QuranText } from '@deaf-quran/core/quran/surahs';
+
+import { fonts } from '../../services/fonts/fonts';
+import { selectDhikrCounts } from '../../store/adhkar';
+import { adhkarStrings } from '../../strings/adhkar';
+import { COLUMN, SPACE } from '../../theme/metrics';
+import { Caption } from '../components/Caption';
+import { useStrings } from '../components/look';
+import { StateView } from '../components/StateView';
+import { useAppSelector } from '../components/useStore';
+
+import { DhikrCard } from './DhikrCard';
+import { useToday } from './useToday';
+
+const FIRST_CARDS = 3;
+
+interface DhikrListProps {
+  adhkar: Dhikr[];
+  uthmani: QuranText;
+  size: number;
+  /** A new object scrolls again, also to the same dhikr. */
+  opening: { id?: string } | undefined;
+}
+
+export function DhikrList({ adhkar, uthmani, size, opening }: DhikrListProps) {
+  const words = useStrings(adhkarStrings);
+  const day = useToday();
+  const list = useRef<ScrollView>(null);
+  const column = useRef<View>(null);
+  const opened = useRef<View>(null);
+  const allDone = useAppSelector((state) =>
+    adhkar.every(({ id, repeat }) => (selectDhikrCounts(state, day)[id] ?? 0) >= repeat),
+  );
+  // The cards in view are drawn first, and the rest without holding up the screen.
+  const drawn = useDeferredValue(
+    Infinity,
+    adhkar.findIndex(({ id }) => id === opening?.id) + 1 + FIRST_CARDS,
+  );
+  const drawnSize = useDeferredValue(size);
+
+  useEffect(() => {
+    const scrollToOpened = () =>
+      column.current &&
+      opened.current?.measureLayout(column.current, (_x, y) =>
+        list.current?.scrollTo({ y: y - SPACE.md, animated: false }),
+      );
+    // The cards above it change height when the font arrives.
+    if (opening?.id) void fonts.load().then(() => requestAnimationFrame(scrollToOpened));
+  }, [opening]);
+
+  if (adhkar.length === 0)
+    return <StateView icon="book-heart-outline" title={words.none} hint={words.noneHint} />;
+  return (
+    <ScrollView ref={list}>
+      <View ref={column} style={styles.column}>
+        {adhkar.slice(0, drawn).map((dhikr, place) => (
+          <View key={dhikr.id} ref={dhikr.id === opening?.id ? opened : undefined}>
+            <DhikrCard dhikr={dhikr} number={place + 1} uthmani={uthmani} size={drawnSize} day={day} />
+          </View>
+        ))}
+        {allDone && <Caption kind="warning" icon="check-decagram" text={words.allDone} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ column: { ...COLUMN, padding: SPACE.md, gap: SPACE.md } });

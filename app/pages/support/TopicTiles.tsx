@@ -1,0 +1,69 @@
+// The pictured topics that start a message.
+import { StyleSheet } from 'react-native';
+
+import { TICKET_TOPICS, type TicketTopic, topicNames } from '@deaf-quran/core/support/tickets';
+
+import type { IconName } from '../../theme/icons';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { useInks, useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { Tappable } from '../components/Tappable';
+
+export const TOPIC_ICONS: Record<TicketTopic, IconName> = {
+  video: 'sign-language',
+  alerts: 'vibrate',
+  prayer: 'mosque',
+  subscription: 'crown',
+  account: 'account',
+  other: 'message-text',
+};
+
+interface TopicTilesProps {
+  label: string;
+  value: TicketTopic | null;
+  onChange(topic: TicketTopic): void;
+}
+
+export function TopicTiles({ label, value, onChange }: TopicTilesProps) {
+  const inks = useInks();
+  const names = useStrings(topicNames);
+  return (
+    <Row wrap role="radiogroup" aria-label={label} style={styles.tiles}>
+      {TICKET_TOPICS.map((topic) => {
+        const chosen = topic === value;
+        const ink = chosen ? inks.onStrong : inks.text;
+        return (
+          <Tappable
+            key={topic}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(topic)}
+            style={[styles.tile, { backgroundColor: chosen ? inks.strong : inks.well }]}
+          >
+            <Icon name={TOPIC_ICONS[topic]} size={32} colour={ink} />
+            <Label size="small" center colour={ink}>
+              {names[topic]}
+            </Label>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  // A tile grows with its words, so large text makes fewer columns and breaks no word.
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,142 @@
+// Sends queued tickets, reports replies as read, and fetches the answers.
+import type { NewTicket } from '@deaf-quran/core/api/support';
+
+import type { Api } from '../../services/api/client';
+import { ApiError } from '../../services/api/error';
+import { createSupportApi } from '../../services/api/support';
+import type { Network } from '../../services/network/network';
+import { GUEST } from '../../store/librarySlice';
+import { selectIsPro, selectPro } from '../../store/pro';
+import {
+  repliesSeen,
+  selectMailbox,
+  selectMailboxOwner,
+  ticketQueued,
+  ticketRefusalSet,
+  ticketSent,
+  ticketsFetched,
+  type UnsentTicket,
+} from '../../store/support';
+import type { Login } from '../account/account';
+import type { TaskContext } from '../context';
+import { createRetrier } from '../sync/retrier';
+
+/** A guest has no change feed to announce a reply, so one who waits for it asks this often. */
+const GUEST_POLL_MS = 60_000;
+
+interface SupportServices {
+  api: Api;
+  network: Network;
+  newId(): string;
+  currentLogin(): Promise<Login | null>;
+  onTouched(topic: 'tickets', listener: () => void): () => void;
+}
+
+type Calls = ReturnType<typeof createSupportApi>;
+
+export function createSupport(context: TaskContext, services: SupportServices) {
+  const { store, loaded, clock, lifecycle } = context;
+  const { api, network, newId, currentLogin, onTouched } = services;
+  const currentOwner = () => selectMailboxOwner(store.getState());
+  const mailbox = () => selectMailbox(store.getState());
+  const isPro = () => selectIsPro(store.getState(), clock.now());
+
+  /** A guest with Pro is refused only while the pass is still being read from the keychain, or renewed. */
+  function isFinal(error: unknown): error is ApiError {
+    if (!(error instanceof ApiError) || error.retryable || error.code === 'signed_out') return false;
+    return error.code !== 'account_or_pro' || !isPro();
+  }
+
+  async function deliver(
+    calls: Calls,
+    owner: string,
+    unsent: UnsentTicket,
+    signal: AbortSignal,
+  ): Promise<void> {
+    try {
+      const ticket = await calls.send(unsent);
+      if (!signal.aborted) store.dispatch(ticketSent({ owner, ticket }));
+    } catch (error) {
+      if (signal.aborted || !isFinal(error)) throw error;
+      store.dispatch(ticketRefusalSet({ owner, id: unsent.id, refusal: error.code }));
+    }
+  }
+
+  // A change of user aborts `signal`, so that nothing of one user's reaches the next one's mailbox.
+  async function exchange(signal: AbortSignal): Promise<void> {
+    const login = await currentLogin();
+    const owner = login?.userId ?? GUEST;
+    const { unsent, seen } = mailbox();
+    const hasNoIdentity = !login && selectPro(store.getState()).device === null && unsent.length === 0;
+    if (signal.aborted || hasNoIdentity) return;
+
+    const calls = createSupportApi(api, login?.token ?? null, signal);
+    for (const ticket of unsent) if (!ticket.refusal) await deliver(calls, owner, ticket, signal);
+    try {
+      for (const [id, repliedAt] of Object.entries(seen)) await calls.markRead(id, repliedAt);
+      const tickets = await calls.list();
+      if (!signal.aborted) store.dispatch(ticketsFetched({ owner, tickets }));
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+    }
+  }
+
+  const retrier = createRetrier(exchange, () => {
+    const awaitsReply = currentOwner() === GUEST && mailbox().tickets.some(({ status }) => status === 'open');
+    if (awaitsReply && lifecycle.isInFront()) retrier.request(GUEST_POLL_MS);
+  });
+  const refresh = () => retrier.runNow();
+  const stoppers: (() => void)[] = [];
+
+  return {
+    async start(): Promise<void> {
+      await loaded;
+      let owner = currentOwner();
+      stoppers.push(
+        store.subscribe(() => {
+          if (owner === currentOwner()) return;
+          owner = currentOwner();
+          retrier.stop();
+          void refresh();
+        }),
+        lifecycle.subscribe((inFront) => void (inFront && refresh())),
+        network.subscribe(({ online }) => void (online && refresh())),
+        onTouched('tickets', refresh),
+      );
+      await refresh();
+    },
+
+    stop(): void {
+      for (const stop of stoppers.splice(0)) stop();
+      retrier.stop();
+    },
+
+    refresh,
+
+    /** Queues the ticket at once, and resolves after the first try at sending it. */
+    async send({ topic, message }: NewTicket): Promise<void> {
+      const ticket = {
+        id: newId(),
+        topic,
+        message,
+        createdAt: new Date(clock.now()).toISOString(),
+        refusal: null,
+      };
+      store.dispatch(ticketQueued({ owner: currentOwner(), ticket }));
+      // Saved first, or a restart could bring back the draft of a ticket that has gone. If the phone is full,
+      // sending it is the only way to keep it.
+      await context.flush().catch(() => undefined);
+      await refresh();
+    },
+
+    sendAgain(id: string): Promise<void> {
+      store.dispatch(ticketRefusalSet({ owner: currentOwner(), id, refusal: null }));
+      return refresh();
+    },
+
+    markRepliesSeen(): Promise<void> {
+      store.dispatch(repliesSeen({ owner: currentOwner() }));
+      return refresh();
+    },
+  };
+}
