@@ -51,6 +51,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     'expo-background-task',
+    './plugins/withAlerts',
   ],
 };
 

@@ -2,7 +2,9 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
+import { registerLockScreen } from './pages/alertBanner/registerLockScreen';
 import { registerBackgroundHandlers } from './tasks/alerts/background';
 
 registerBackgroundHandlers();
+registerLockScreen();
 registerRootComponent(App);

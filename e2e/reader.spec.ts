@@ -1,0 +1,133 @@
+// The index and the reader, as a person uses them in a browser.
+import type { Page } from '@playwright/test';
+
+import uthmani from '../core/quran/data/uthmani.json' with { type: 'json' };
+
+import { keepForOffline } from './support/offline';
+import { expect, test } from './support/test';
+
+const ayah = (page: Page, ref: string) => page.getByTestId(`ayah-${ref.replace(':', '-')}`);
+
+/** How far the ayah's first line is below the top of the reader. */
+async function depthOf(page: Page, ref: string) {
+  const [text, reader] = await Promise.all([
+    ayah(page, ref).boundingBox(),
+    page.getByTestId('reader').boundingBox(),
+  ]);
+  return Math.abs(text.y - reader.y);
+}
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance check 1: offline after install, surah 1 shows its Uthmani text', async ({
+    page,
+    context,
+  }) => {
+    await keepForOffline(page);
+    await context.setOffline(true);
+    await page.goto('/');
+    await page.getByTestId('surah-1').click();
+    await expect.poll(() => ayah(page, '1:2').textContent()).toBe(`${uthmani[0][1]}\u00a0\u06dd٢`);
+    await expect(page.getByTestId('basmala')).toHaveCount(0);
+    expect(await page.evaluate(async () => (await document.fonts.load('20px AmiriQuran')).length)).toBe(1);
+
+    await page.goto('/quran/9/1');
+    await expect(ayah(page, '9:1')).toBeVisible();
+    await expect(page.getByTestId('basmala')).toHaveCount(0);
+  });
+
+  test("the worker leaves the server's own pages to the server", async ({ page }) => {
+    await keepForOffline(page);
+    for (const path of ['/api/health', '/admin', '/delete-account']) {
+      expect((await page.goto(path)).fromServiceWorker(), path).toBe(false);
+    }
+    expect((await page.goto('/adhkar/morning')).fromServiceWorker()).toBe(true);
+  });
+});
+
+test('acceptance check 2: after closing the app at 2:255, "Continue reading" opens 2:255', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/quran/2/255');
+  await expect(ayah(page, '2:249')).toBeAttached();
+  expect(await depthOf(page, '2:255')).toBeLessThan(30);
+  await page.close();
+
+  const reopened = await context.newPage();
+  await reopened.goto('/');
+  await expect(reopened.getByTestId('continue-reading')).toContainText('2:255');
+  await reopened.getByTestId('continue-reading').click();
+  await expect(ayah(reopened, '2:249')).toBeAttached();
+  expect(await depthOf(reopened, '2:255')).toBeLessThan(30);
+});
+
+test('scrolling reaches both ends of a surah, and the place survives a reload and leaving', async ({
+  page,
+}) => {
+  const scrollUntil = (ref: string, by: number) =>
+    expect(async () => {
+      await page.getByTestId('reader').evaluate((list, pixels) => list.scrollBy(0, pixels), by);
+      await expect(ayah(page, ref)).toBeInViewport({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+
+  await page.goto('/quran/93/11');
+  await expect(ayah(page, '93:5')).toBeAttached();
+  expect(await depthOf(page, '93:11')).toBeLessThan(30);
+  await scrollUntil('93:1', -500);
+  await ayah(page, '93:4').evaluate((text) => text.scrollIntoView());
+  await expect(page).toHaveURL(/\/quran\/93\/4$/);
+  await page.reload();
+  await expect(ayah(page, '93:1')).toBeAttached();
+  expect(await depthOf(page, '93:4')).toBeLessThan(30);
+
+  await scrollUntil('93:11', 500);
+  await page.getByRole('button', { name: 'Surah Ash-Sharh' }).click();
+  await expect(page.getByTestId('basmala')).toBeInViewport();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('continue-reading')).toContainText('94:1');
+});
+
+test('page mode turns through the mushaf, and keeps the ayah when the mode or the font size changes', async ({
+  page,
+}) => {
+  await page.goto('/quran/2/255');
+  await page.getByRole('button', { name: 'Show pages' }).click();
+  await expect(page.getByTestId('page-number')).toContainText('Page 42');
+  await expect(ayah(page, '2:255')).toBeInViewport();
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await expect(ayah(page, '2:257')).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Show ayah by ayah' }).click();
+  await page.getByRole('button', { name: 'Font size' }).click();
+  await page.getByRole('button', { name: 'Increase Font size' }).click();
+  await expect(ayah(page, '2:257')).toHaveCSS('font-size', '29px');
+  await expect(ayah(page, '2:251')).toBeAttached();
+  expect(await depthOf(page, '2:257')).toBeLessThan(30);
+});
+
+test('the juz list opens a juz at its first ayah, and the bar copies the exact text', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Juz' }).click();
+  await page.getByTestId('juz-2').click();
+  await page.getByRole('button', { name: 'Copy Al-Baqara 2:142' }).click();
+  await expect(page.getByTestId('notice')).toContainText('Copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    `${uthmani[1][141]}\n[Al-Baqara 2:142]`,
+  );
+});
+
+test('a link to an ayah or a page that does not exist gets a caption and a way back', async ({ page }) => {
+  for (const path of ['/quran/2/287', '/quran/115/1', '/quran/0/0', '/quran/x/1']) {
+    await page.goto(path);
+    await expect(page.getByText('This ayah does not exist'), path).toBeVisible();
+  }
+  await page.goto('/no/such/page');
+  await page.getByRole('button', { name: 'Go to the surah list' }).click();
+  await expect(page.getByTestId('surah-1')).toBeVisible();
+});
