@@ -1,11 +1,74 @@
-// The Favorites page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// Saved ayahs and adhkar, newest first. A tap opens one; a swipe or its star removes it, with Undo.
+import { FlatList, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-export function FavoritesPage() {
+import { FREE_FAVORITE_LIMIT } from '@deaf-quran/core/pro/entitlement';
+import { favoriteKey } from '@deaf-quran/core/sync/favorites';
+
+import { selectFavorites } from '../../store/library';
+import { selectIsPro } from '../../store/pro';
+import { commonStrings } from '../../strings/common';
+import { quranStrings } from '../../strings/quran';
+import { COLUMN, SPACE } from '../../theme/metrics';
+import { Label } from '../components/Label';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import { Pending, StateView } from '../components/StateView';
+import { useQuranText } from '../components/useQuranText';
+import { useAppSelector } from '../components/useStore';
+import type { PageProps } from '../routes';
+
+import { FavoriteRow } from './FavoriteRow';
+
+export function FavoritesPage({ navigation }: PageProps<'Favorites'>) {
+  const words = useStrings(quranStrings);
+  const { goHome } = useStrings(commonStrings);
+  const favorites = useAppSelector(selectFavorites);
+  const pro = useAppSelector((state) => selectIsPro(state));
+  const { value: text, ...progress } = useQuranText();
+
+  if (favorites.length === 0) {
+    return (
+      <Screen title={words.favorites}>
+        <StateView
+          icon="star-outline"
+          title={words.noFavorites}
+          hint={words.noFavoritesHint}
+          action={{
+            label: goHome,
+            icon: 'book-open-variant',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Quran' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const count = pro ? null : (
+    <Label size="small" soft center testID="favorites-count">
+      {words.freeFavorites(favorites.length, FREE_FAVORITE_LIMIT)}
+    </Label>
+  );
   return (
-    <Screen title="Favorites">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.favorites} scroll={false}>
+      {text ? (
+        <GestureHandlerRootView>
+          <FlatList
+            data={favorites}
+            keyExtractor={favoriteKey}
+            renderItem={({ item }) => <FavoriteRow kind={item.kind} target={item.ref} text={text} />}
+            ListHeaderComponent={count}
+            initialNumToRender={3}
+            maxToRenderPerBatch={4}
+            windowSize={15}
+            contentContainerStyle={styles.list}
+          />
+        </GestureHandlerRootView>
+      ) : (
+        <Pending {...progress} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { ...COLUMN, padding: SPACE.md, gap: SPACE.md } });

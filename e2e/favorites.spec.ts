@@ -1,0 +1,44 @@
+// Saving, opening and deleting favorites on one device.
+import { expect, test } from './support/test';
+
+test('a long press saves an ayah, which then opens from Favorites', async ({ page }) => {
+  await page.goto('/quran/2/255');
+  await page.getByTestId('ayah-2-255').click({ delay: 700 });
+  await expect(page.getByTestId('notice')).toContainText('Saved to favorites');
+
+  await page.getByRole('button', { name: 'Show pages' }).click();
+  await page.getByTestId('ayah-2-256').click({ delay: 700 });
+  await expect(page.getByRole('button', { name: 'Remove Al-Baqara 2:256 from favorites' })).toBeVisible();
+
+  await page.goto('/favorites');
+  await expect(page.getByTestId('favorites-count')).toContainText('2 saved');
+  await page.getByTestId('ayah-2-256').click();
+  await expect(page).toHaveURL(/\/quran\/2\/256$/);
+});
+
+for (const locale of ['en', 'ar']) {
+  test.describe(locale, () => {
+    test.use({ locale, hasTouch: true });
+
+    test('a swipe or the star deletes a favorite, and Undo brings it back', async ({ page, context }) => {
+      await page.goto('/quran/112/1');
+      await page.getByTestId('favorite-112-1').click();
+      await expect(page.getByTestId('notice')).toBeVisible();
+      await page.goto('/favorites');
+
+      const { y, height } = await page.getByTestId('ayah-112-1').boundingBox();
+      const devtools = await context.newCDPSession(page);
+      const touch = (type, x) =>
+        devtools.send('Input.dispatchTouchEvent', { type, touchPoints: x ? [{ x, y: y + height / 2 }] : [] });
+      await touch('touchStart', 320);
+      for (let x = 300; x >= 100; x -= 20) await touch('touchMove', x);
+      await touch('touchEnd', 0);
+      await expect(page.getByTestId('ayah-112-1')).toHaveCount(0);
+      await expect(page).toHaveURL(/\/favorites$/);
+
+      await page.getByRole('button', { name: /^(Undo|تراجع)$/ }).click();
+      await page.getByTestId('favorite-112-1').click();
+      await expect(page.getByText(/^(No favorites yet|المفضلة فارغة)$/)).toBeVisible();
+    });
+  });
+}
