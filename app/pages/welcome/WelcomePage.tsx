@@ -1,11 +1,99 @@
-// The Welcome page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// A first launch in four pictured steps, each of which can be skipped.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function WelcomePage() {
+import { alertsChanged, selectAlerts } from '../../store/alerts';
+import { selectPrayerSetup } from '../../store/place';
+import { welcomeStrings } from '../../strings/welcome';
+import { SPACE } from '../../theme/metrics';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { useInks, useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { Star } from '../components/Star';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+import type { PageProps } from '../routes';
+
+import { LanguageStep, PermissionStep, PlaceStep, TestStep } from './steps';
+
+const STEPS = [
+  { name: 'language', icon: 'translate', Content: LanguageStep },
+  { name: 'place', icon: 'map-marker-radius', Content: PlaceStep },
+  { name: 'permission', icon: 'bell-ring', Content: PermissionStep },
+  { name: 'test', icon: 'vibrate', Content: TestStep },
+] as const;
+
+export function WelcomePage({ navigation }: PageProps<'Welcome'>) {
+  const dispatch = useAppDispatch();
+  const words = useStrings(welcomeStrings);
+  const inks = useInks();
+  const [position, setPosition] = useState(0);
+  const hasPlace = useAppSelector(selectPrayerSetup) !== null;
+  const unasked = useAppSelector(selectAlerts).health?.permission === 'unasked';
+  const { name, icon, Content } = STEPS[position] ?? STEPS[0];
+  const isLast = position === STEPS.length - 1;
+  const undone = (name === 'place' && !hasPlace) || (name === 'permission' && unasked);
+
+  const advance = () => {
+    if (!isLast) return setPosition(position + 1);
+    dispatch(alertsChanged({ welcomed: true }));
+    navigation.popTo('Tabs', { screen: hasPlace ? 'Prayer' : 'Quran' });
+  };
+
+  const footer = (
+    <Row wrap>
+      {position > 0 && (
+        <Button
+          kind="plain"
+          icon="chevron-left"
+          label={words.previous}
+          onPress={() => setPosition(position - 1)}
+        />
+      )}
+      <Button
+        kind={undone ? 'outline' : 'main'}
+        label={isLast ? words.finish : undone ? words.skip : words.next}
+        onPress={advance}
+        testID="welcome-next"
+        style={styles.next}
+      />
+    </Row>
+  );
+
   return (
-    <Screen title="Welcome">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.title} footer={footer} testID="welcome">
+      <Row aria-hidden style={styles.progress}>
+        {STEPS.map((step, index) => (
+          <View
+            key={step.name}
+            style={[styles.segment, { backgroundColor: index <= position ? inks.strong : inks.well }]}
+          />
+        ))}
+      </Row>
+      <View role="status" aria-live="polite" style={styles.head}>
+        <Label size="small" soft>
+          {words.step(position + 1, STEPS.length)}
+        </Label>
+        <Star size={120} fill={inks.well}>
+          <Icon name={icon} size={50} />
+        </Star>
+        <Label size="title" level={2} center>
+          {words.steps[name].title}
+        </Label>
+        <Label soft center>
+          {words.steps[name].hint}
+        </Label>
+      </View>
+      <Content />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACE.xs },
+  segment: { flex: 1, height: 6, borderRadius: 3 },
+  head: { alignItems: 'center', gap: SPACE.xs, paddingBottom: SPACE.sm },
+  next: { flexGrow: 1 },
+});

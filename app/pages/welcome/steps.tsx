@@ -1,0 +1,105 @@
+// The four steps from a first launch to working alerts.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { placeName } from '@deaf-quran/core/places/place';
+import { PRAYER_NAMES, PRAYERS } from '@deaf-quran/core/prayer/prayers';
+
+import { selectAlertHealth } from '../../store/alerts';
+import { deviceChanged } from '../../store/device';
+import { selectSettings } from '../../store/library';
+import { selectPrayerSetup } from '../../store/place';
+import { problemStrings } from '../../strings/alertProblems';
+import { alertStrings } from '../../strings/alerts';
+import { appearanceStrings, LANGUAGE_NAMES } from '../../strings/appearance';
+import { welcomeStrings } from '../../strings/welcome';
+import { alerts } from '../../tasks/alerts/live';
+import { SPACE } from '../../theme/metrics';
+import { AlertProblems, BrowserNote } from '../components/AlertProblems';
+import { Button } from '../components/Button';
+import { Caption } from '../components/Caption';
+import { Choices } from '../components/Choices';
+import { Label } from '../components/Label';
+import { useLanguage, useStrings } from '../components/look';
+import { PatternPicture } from '../components/PatternPicture';
+import { PlaceChooser } from '../components/PlaceChooser';
+import { PrayerPicture } from '../components/PrayerPicture';
+import { ProblemCard } from '../components/ProblemCard';
+import { Row } from '../components/Row';
+import { Tappable } from '../components/Tappable';
+import { TestAlert } from '../components/TestAlert';
+import { useAlertProblems } from '../components/useAlertProblems';
+import { useAppDispatch, useAppSelector } from '../components/useStore';
+
+export function LanguageStep() {
+  const dispatch = useAppDispatch();
+  return (
+    <Choices
+      label={useStrings(appearanceStrings).language}
+      options={(['ar', 'en'] as const).map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+      value={useLanguage()}
+      onChange={(language) => dispatch(deviceChanged({ language }))}
+    />
+  );
+}
+
+export function PlaceStep() {
+  const words = useStrings(welcomeStrings);
+  const language = useLanguage();
+  const place = useAppSelector(selectPrayerSetup)?.place;
+  const [changing, setChanging] = useState(false);
+  if (!place || changing) return <PlaceChooser onChosen={() => setChanging(false)} />;
+  const action = { label: words.changePlace, onPress: () => setChanging(true) };
+  return <Caption kind="success" text={placeName(place, language)} action={action} />;
+}
+
+/** Also offers the system's other permissions, such as exact alarms, once notifications are allowed. */
+export function PermissionStep() {
+  const words = useStrings(welcomeStrings);
+  const { fix } = useStrings(problemStrings).problems.unasked;
+  const permission = useAppSelector(selectAlertHealth)?.permission ?? 'unasked';
+  const problems = useAlertProblems().filter(({ name }) => name !== 'noPlace');
+  if (permission === 'unasked') {
+    return <Button kind="gold" icon="bell-ring" label={fix} onPress={() => void alerts.allow()} />;
+  }
+  return (
+    <>
+      {permission === 'granted' && <Caption kind="success" text={words.allowed} />}
+      {problems.map((problem) => (
+        <ProblemCard key={problem.name} problem={problem} />
+      ))}
+      <BrowserNote />
+    </>
+  );
+}
+
+export function TestStep() {
+  const names = useStrings(PRAYER_NAMES);
+  const { feel, patternOf } = useStrings(alertStrings);
+  const settings = useAppSelector(selectSettings);
+  return (
+    <>
+      <Row wrap style={styles.prayers}>
+        {PRAYERS.map((prayer) => (
+          <Tappable
+            key={prayer}
+            aria-label={`${feel}: ${patternOf(names[prayer])}`}
+            onPress={() => alerts.feel(settings[`${prayer}Pattern`])}
+            style={styles.prayer}
+          >
+            <PrayerPicture name={prayer} size={48} />
+            <Label size="small">{names[prayer]}</Label>
+            <PatternPicture vibration={settings[`${prayer}Pattern`]} width={48} />
+          </Tappable>
+        ))}
+      </Row>
+      <TestAlert />
+      <AlertProblems />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prayers: { justifyContent: 'space-evenly', paddingBottom: SPACE.sm },
+  prayer: { alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,326 @@
+// The alerts task with the notifee adapter, on a fake of each phone.
+import { afterEach, describe, expect, it, vi } from 'vitest';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@deaf-quran/core/prayer/dates';
+
+import { alertsChanged } from '../../store/alerts';
+import { deviceChanged } from '../../store/device';
+import { selectNotice } from '../../store/notices';
+import { createPhone, type Phone } from '../../testing/alerts/phone';
+import { JAKARTA, LONDON, RIYADH } from '../../testing/alerts/places';
+import { EVENT, type Os } from '../../testing/alerts/system';
+
+/** 03:00 in Riyadh, on a Monday. */
+const START = Date.parse('2027-05-03T00:00:00Z');
+const FAJR = '2027-05-03-fajr';
+const DHUHR = '2027-05-03-dhuhr';
+
+async function readyPhone(os: Os, ...settings: Parameters<Phone['setUp']>): Promise<Phone> {
+  const phone = await createPhone(os, START, RIYADH);
+  await phone.setUp(...settings);
+  return phone;
+}
+
+const timeOf = (phone: Phone, id: string) => phone.system.stored.get(id)?.trigger.timestamp ?? NaN;
+const seen = (phone: Phone) => phone.system.sightings.map(({ id }) => id);
+const armedPrayers = (phone: Phone) =>
+  [...phone.system.stored].filter(([id, { firesAt }]) => firesAt && /^[\d-]+[a-z]+$/.test(id));
+
+afterEach(() => void vi.useRealTimers());
+
+describe.each(['android', 'ios'] as const)('on %s', (os) => {
+  it('arms nothing before permission, then a week that names prayer, time and place', async () => {
+    const phone = await createPhone(os, START, RIYADH);
+    await phone.open();
+    await phone.change({ manualPlace: RIYADH });
+    expect([phone.problems(), phone.system.stored.size]).toEqual([['unasked'], 0]);
+
+    await phone.setUp();
+    expect([phone.problems(), armedPrayers(phone).length]).toEqual([[], 35]);
+    phone.leave();
+    await phone.passUntil(START + 2 * HOUR_MS);
+    expect(phone.system.sightings).toMatchObject([
+      { title: expect.stringMatching(/^Fajr prayer · 03:5\d$/), body: 'Riyadh · Monday 3 May', felt: true },
+    ]);
+    expect(phone.errors).toEqual([]);
+  });
+
+  it('reports a refusal', async () => {
+    const phone = await createPhone(os, START, RIYADH);
+    phone.system.answer = 'denied';
+    await phone.setUp();
+    expect([phone.problems(), phone.state().outlook?.next, phone.errors]).toEqual([['denied'], null, []]);
+  });
+
+  it('makes no scheduling call on a return with nothing changed, and only the needed ones after a change', async () => {
+    const phone = await readyPhone(os, { reminderMinutes: 10, wakeForFajr: true });
+    phone.system.calls = 0;
+    phone.leave();
+    await phone.open();
+    await phone.change({ fontSize: 30 });
+    expect(phone.system.calls).toBe(0);
+
+    await phone.change({ asrPattern: 'rising' });
+    expect(phone.system.calls).toBe(7);
+  });
+
+  it('leaves nothing on an old place, language or switch', async () => {
+    const phone = await readyPhone(os);
+    phone.app().store.dispatch(deviceChanged({ language: 'ar' }));
+    await phone.change({ manualPlace: LONDON, ishaAlert: false });
+    const notifications = armedPrayers(phone).map(([, { notification }]) => notification);
+    expect(notifications).toHaveLength(28);
+    for (const { title, body } of notifications)
+      expect(`${title} ${body}`).toMatch(/^صلاة (?!العشاء).* London/);
+
+    phone.app().store.dispatch(alertsChanged({ enabled: false }));
+    await phone.quiet();
+    expect([phone.system.stored.size, phone.problems()]).toEqual([0, ['deviceOff']]);
+  });
+
+  it('never brings back a delivered alert when its time is moved later', async () => {
+    const phone = await readyPhone(os);
+    phone.leave();
+    await phone.passUntil(timeOf(phone, FAJR) + MINUTE_MS);
+    phone.system.tray.clear();
+    phone.kill();
+    await phone.open();
+    const minutes = { fajr: 20, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 };
+    await phone.change({ manualOffsets: [{ lat: RIYADH.lat, lng: RIYADH.lng, minutes }] });
+    await phone.passUntil(START + 3 * HOUR_MS);
+    expect(seen(phone)).toEqual([FAJR]);
+  });
+
+  it('shows at once an alert whose time is moved into the last half hour', async () => {
+    const phone = await readyPhone(os);
+    await phone.passUntil(timeOf(phone, FAJR) - 5 * MINUTE_MS);
+    const minutes = { fajr: -20, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 };
+    await phone.change({ manualOffsets: [{ lat: RIYADH.lat, lng: RIYADH.lng, minutes }] });
+    expect(phone.state().ringing?.alert.id).toBe(FAJR);
+    await phone.passUntil(START + 3 * HOUR_MS);
+    expect(seen(phone)).toEqual([FAJR]);
+  });
+
+  it('rings in the open app, and returns five minutes after a snooze even if the app is closed', async () => {
+    const phone = await readyPhone(os);
+    await phone.passUntil(timeOf(phone, FAJR));
+    expect(phone.vibrations).toMatchObject([{ vibration: 'long', durationMs: 30_000 }]);
+    phone.kill();
+    await phone.press(FAJR, 'snooze');
+    phone.kill();
+    const snoozedAt = Date.now();
+    await phone.passUntil(START + 3 * HOUR_MS);
+    const [first, second, ...more] = phone.system.sightings;
+    expect([second?.title, second?.at, more]).toEqual([first?.title, snoozedAt + 5 * MINUTE_MS, []]);
+  });
+
+  it('keeps waking a sleeper, and stops once they answer', async () => {
+    const phone = await readyPhone(os, { wakeForFajr: true });
+    phone.leave();
+    await phone.passUntil(START + 3 * HOUR_MS);
+    expect(seen(phone)).toEqual([
+      FAJR,
+      ...(os === 'ios' ? [1, 2, 3] : [1, 2]).map((n) => `${FAJR}-wake${n}`),
+    ]);
+
+    await phone.passUntil(timeOf(phone, '2027-05-04-fajr'));
+    await phone.press('2027-05-04-fajr', 'dismiss');
+    await phone.passUntil(Date.now() + HOUR_MS);
+    expect(seen(phone).at(-1)).toBe('2027-05-04-fajr');
+  });
+
+  it('sends a test through the same path in ten seconds, even during a pause', async () => {
+    const phone = await readyPhone(os);
+    phone.app().alerts.pause(HOUR_MS);
+    await phone.app().alerts.sendTest();
+    phone.leave();
+    await phone.passUntil(START + HOUR_MS);
+    expect(phone.system.sightings).toMatchObject([{ title: 'Test alert', at: START + 10_000, felt: true }]);
+  });
+
+  it('comes back from a week’s pause without being opened', async () => {
+    const phone = await readyPhone(os);
+    phone.app().alerts.pause(7 * DAY_MS);
+    await phone.quiet();
+    expect(phone.problems()).toEqual(['paused']);
+    phone.kill();
+    await phone.passUntil(START + 7 * DAY_MS + 2 * HOUR_MS);
+    expect(seen(phone)).toEqual(['2027-05-10-fajr']);
+  });
+
+  it('shows a reminder as a caption in the open app', async () => {
+    const phone = await readyPhone(os, { reminderMinutes: 10 });
+    await phone.passUntil(timeOf(phone, `${FAJR}-before`));
+    expect(selectNotice(phone.app().store.getState())?.text).toMatch(/^Reminder: Fajr is at/);
+    expect([phone.state().ringing, phone.vibrations.map(({ vibration }) => vibration)]).toEqual([
+      null,
+      ['nudge'],
+    ]);
+  });
+
+  it('asks once for the app to be opened when a background run finds a new zone', async () => {
+    const phone = await readyPhone(os);
+    const dhuhr = timeOf(phone, DHUHR);
+    phone.kill();
+    phone.travelTo(JAKARTA);
+    await phone.runInBackground();
+    await phone.runInBackground();
+    expect([seen(phone), phone.system.stored.get(DHUHR)?.firesAt]).toEqual([['new-zone'], dhuhr]);
+  });
+
+  it('arms the rest when the system refuses one, says so, and heals', async () => {
+    const phone = await createPhone(os, START, RIYADH);
+    phone.system.refuses = (id) => id === DHUHR;
+    await phone.setUp();
+    expect([phone.problems(), armedPrayers(phone).length]).toEqual([['failed'], 34]);
+    phone.system.refuses = () => false;
+    await phone.runInBackground();
+    expect([phone.problems(), armedPrayers(phone).length]).toEqual([[], 35]);
+  });
+
+  it('still delivers an alert that fired while the clock was set days ahead', async () => {
+    const phone = await readyPhone(os);
+    const dhuhr = timeOf(phone, '2027-05-05-dhuhr');
+    vi.setSystemTime(dhuhr + MINUTE_MS);
+    await phone.passUntil(Date.now());
+    vi.setSystemTime(START);
+    phone.system.sightings.length = 0;
+    await phone.runInBackground();
+    await phone.passUntil(dhuhr);
+    expect(seen(phone)).toHaveLength(12);
+  });
+
+  it('refuses an invalid date, and cancels everything without erasing what comes next', async () => {
+    const phone = await readyPhone(os);
+    const { notifications } = phone.app();
+    const details = {
+      id: 'x',
+      kind: 'prayer',
+      prayerAt: 1,
+      title: 't',
+      body: 'b',
+      colour: '#000000',
+    } as const;
+    const schedule = (at: number) =>
+      notifications.scheduleAdhan(new Date(at), 'asr', 'long', { ...details, exact: true, fingerprint: '' });
+    await expect(schedule(NaN)).rejects.toThrow('no valid time');
+    await notifications.cancelAll();
+    await schedule(START + HOUR_MS);
+    await phone.quiet();
+    expect([[...phone.system.stored.keys()], await notifications.registerToken()]).toEqual([['x'], null]);
+  });
+});
+
+describe('only on Android', () => {
+  it('uses an alarm clock, the alarm category, the lock-screen activity and a channel for each pattern', async () => {
+    const { system } = await readyPhone('android');
+    expect(system.stored.get(DHUHR)).toMatchObject({
+      trigger: { alarmManager: { type: 4 } },
+      notification: {
+        android: {
+          channelId: 'double-v1',
+          category: 'alarm',
+          pressAction: { id: 'default' },
+          fullScreenAction: { launchActivity: 'app.deafquran.prayeralarm.AlertActivity' },
+        },
+      },
+    });
+    const channel = system.channels.get('double-v1');
+    expect([channel?.importance, channel?.sound, channel?.vibrationPattern?.slice(0, 4)]).toEqual([
+      4,
+      undefined,
+      [1, 700, 300, 700],
+    ]);
+  });
+
+  it('falls back to inexact alarms with a warning, and returns to exact ones', async () => {
+    const phone = await readyPhone('android');
+    const fajr = timeOf(phone, FAJR);
+    phone.system.exactAllowed = false;
+    phone.system.dropAlarms();
+    phone.kill();
+    await phone.runInBackground();
+    await phone.passUntil(START + 2 * HOUR_MS);
+    expect(phone.system.sightings).toMatchObject([
+      { id: 'late' },
+      { id: FAJR, at: fajr + phone.system.dozeMs },
+    ]);
+    expect(phone.problems()).toEqual(['inexact']);
+
+    phone.system.exactAllowed = true;
+    await phone.open();
+    expect(phone.system.stored.get(DHUHR)?.firesAt).toBe(timeOf(phone, DHUHR));
+  });
+
+  it('arms everything again after a force stop, and shows the alert that has just been lost', async () => {
+    const phone = await readyPhone('android');
+    phone.kill();
+    phone.system.dropAlarms();
+    await phone.passUntil(timeOf(phone, FAJR) + 20 * MINUTE_MS);
+    await phone.open();
+    expect([seen(phone), armedPrayers(phone).length]).toEqual([[FAJR], 35]);
+  });
+
+  it('replaces the old alerts that a restart brings with one plain notice', async () => {
+    const phone = await readyPhone('android');
+    await phone.restartAt(START + 14 * HOUR_MS);
+    await phone.app().alerts.showWaiting();
+    expect([[...phone.system.tray.keys()], phone.vibrations, phone.state().ringing]).toEqual([
+      ['missed'],
+      [],
+      null,
+    ]);
+    expect(phone.system.tray.get('missed')?.notification.body).toMatch(/^Asr prayer/);
+  });
+
+  it('stays still while notifications are refused, and is ready when they are allowed again', async () => {
+    const phone = await readyPhone('android');
+    phone.system.permission = 'denied';
+    phone.kill();
+    await phone.passUntil(START + 9 * DAY_MS);
+    expect([phone.vibrations, phone.problems()]).toEqual([[], ['denied']]);
+    phone.system.permission = 'granted';
+    phone.system.events.push({ type: EVENT.appBlocked, detail: { blocked: false } });
+    await phone.quiet();
+    expect(armedPrayers(phone)).toHaveLength(35);
+  });
+
+  it('names each restriction and opens its own settings page', async () => {
+    const phone = await readyPhone('android');
+    Object.assign(phone.system, { exactAllowed: false, batterySaving: true, powerManager: 'AutoStart' });
+    Object.assign(phone.system.channels.get('triple-v1') ?? {}, { importance: 2 });
+    await phone.open();
+    const problems = ['channel', 'inexact', 'powerManager', 'battery'] as const;
+    expect(phone.problems()).toEqual(problems);
+    for (const problem of problems) await phone.app().alerts.openSettings(problem);
+    expect(phone.system.opened).toEqual(['triple-v1', 'alarms', 'power manager', 'battery']);
+    expect(phone.problems()).not.toContain('powerManager');
+  });
+
+  it('keeps a place’s name as text', async () => {
+    const { system } = await readyPhone('android', {
+      manualPlace: { ...RIYADH, name: { en: '<b>A&B', ar: 'س' } },
+    });
+    expect(system.stored.get(FAJR)?.notification.body).toMatch(/^&lt;b>A&amp;B/);
+  });
+});
+
+describe('only on iOS', () => {
+  it('names the silent sound, is time-sensitive, and reports sounds being off', async () => {
+    const phone = await readyPhone('ios');
+    expect(phone.system.stored.get(FAJR)?.notification.ios).toMatchObject({
+      sound: 'silence.wav',
+      interruptionLevel: 'timeSensitive',
+    });
+    phone.system.soundsAllowed = false;
+    await phone.open();
+    expect(phone.problems()).toEqual(['noVibration']);
+  });
+
+  it('ends an unopened week by asking for the app to be opened', async () => {
+    const phone = await readyPhone('ios');
+    phone.kill();
+    await phone.passUntil(START + 10 * DAY_MS);
+    expect([seen(phone).length, phone.system.sightings.at(-1)?.title]).toEqual([36, 'Open the app']);
+  });
+});
