@@ -98,6 +98,9 @@ export const downloadsSlice = createSlice({
     selectSaved: (state) => state.saved,
     selectJobs: (state) => state.jobs,
     selectJob: jobOf,
+    selectBytesUsed: ({ saved, jobs, progress }) =>
+      Object.values(saved).reduce((total, { media }) => total + media.sizeBytes, 0) +
+      jobs.reduce((total, { media, bytes }) => total + (progress[media.id] ?? bytes), 0),
     selectBytesSoFar: (state, id: string) => state.progress[id] ?? jobOf(state, id)?.bytes ?? 0,
   },
 });
@@ -113,5 +116,5 @@ export const {
   savedLost,
   downloadsDeleted,
 } = downloadsSlice.actions;
-export const { selectWifiOnly, selectSaved, selectJobs, selectJob, selectBytesSoFar } =
+export const { selectWifiOnly, selectSaved, selectJobs, selectJob, selectBytesUsed, selectBytesSoFar } =
   downloadsSlice.selectors;

@@ -1,5 +1,5 @@
 // Which videos a request for "this juz" or "everything" means.
-import type { SignVideo } from '../api/content';
+import type { Media, SignVideo } from '../api/content';
 import { juzOf } from '../quran/divisions';
 import { SURAHS } from '../quran/surahs';
 
@@ -27,4 +27,8 @@ export function oneForEachSurah(
         isOnPhone,
       ) ?? [],
   );
+}
+
+export function totalBytes(all: Media[]): number {
+  return all.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }

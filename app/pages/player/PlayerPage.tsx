@@ -1,11 +1,83 @@
-// The Player page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// A surah's sign video, in the viewer's sign language where there is one, with the ayah text following it.
+import { useRef } from 'react';
 
-export function PlayerPage() {
+import { ayahExists, surahOf } from '@deaf-quran/core/quran/surahs';
+
+import { selectSaved } from '../../store/downloads';
+import { selectProfile } from '../../store/library';
+import { selectIsPro } from '../../store/pro';
+import { selectIsLocked, selectSurahVideo, selectSurahVideos } from '../../store/watchable';
+import { commonStrings } from '../../strings/common';
+import { quranStrings } from '../../strings/quran';
+import { videoStrings } from '../../strings/videos';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import { Pending, StateView } from '../components/StateView';
+import { useAppSelector } from '../components/useStore';
+import type { PageProps } from '../routes';
+
+import { PassageText } from './PassageText';
+import { useCatalogue } from './useCatalogue';
+import { useProGate } from './useProGate';
+import { VideoDetails } from './VideoDetails';
+import { Viewer } from './Viewer';
+
+export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'>) {
+  const words = useStrings(videoStrings);
+  const quran = useStrings(quranStrings);
+  const common = useStrings(commonStrings);
+  const surah = surahOf(params.surah);
+  const ayah = params.ayah && ayahExists(params.surah, params.ayah) ? params.ayah : undefined;
+  const catalogue = useCatalogue();
+  const videos = useAppSelector((state) => selectSurahVideos(state, params.surah));
+  const picked = useAppSelector((state) => selectSurahVideo(state, params.surah, selectProfile(state).signDialect));
+  const video = videos.find(({ id }) => id === params.video) ?? picked;
+  const kept = useAppSelector((state) =>
+    videos.find((other) => other !== video && other.id in selectSaved(state) && selectIsPro(state)),
+  );
+  const locked = useAppSelector((state) => video !== undefined && selectIsLocked(state, video));
+  useProGate(locked, { want: 'watch', ref: String(params.surah), ayah: ayah?.toString() });
+  const shownAyah = useRef(ayah);
+
+  if (!surah) {
+    const action = { label: common.goHome, onPress: () => navigation.popTo('Tabs') };
+    return (
+      <Screen title={quran.signVideo}>
+        <StateView icon="book-remove-outline" title={words.noSurah} hint={quran.surahRange} action={action} />
+      </Screen>
+    );
+  }
+
+  const title = quran.surahTitle(surah.number);
+  if (!video || locked) {
+    const read = () => navigation.popTo('Reader', { surah: surah.number, ayah });
+    return (
+      <Screen title={title}>
+        {catalogue.settled && !locked ? (
+          <StateView
+            icon="video-off-outline"
+            title={words.noVideo}
+            hint={words.noVideoHint}
+            action={{ label: words.read, icon: 'book-open-page-variant', onPress: read }}
+          />
+        ) : (
+          <Pending {...catalogue} />
+        )}
+      </Screen>
+    );
+  }
+
+  const switchTo = ({ id }: { id: string }) => navigation.setParams({ video: id, ayah: shownAyah.current });
   return (
-    <Screen title="Player">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
-    </Screen>
+    <Viewer
+      key={`${video.id} ${ayah}`}
+      title={title}
+      media={video}
+      startAyah={ayah}
+      details={<VideoDetails media={video} choices={videos} onChoose={switchTo} />}
+      onWatchKept={kept && (() => switchTo(kept))}
+    >
+      {(passage) => <PassageText surah={surah} passage={passage} onShown={(shown) => void (shownAyah.current = shown)} />}
+    </Viewer>
   );
 }

@@ -1,5 +1,5 @@
 // Finds where a video plays from: the phone's own copy first, and else the server.
-import type { Cue } from '@deaf-quran/core/api/content';
+import type { Cue, Media } from '@deaf-quran/core/api/content';
 
 import type { Network } from '../../services/network/network';
 import { selectIsPro } from '../../store/pro';
@@ -10,7 +10,8 @@ import type { LinkRefusal, RequestLink } from '../catalogue/links';
 
 export interface Source {
   uri: string;
-  /** Of the version at `uri`, which for a download may be an older one. */
+  /** The version at `uri`, which for a download may be an older one, and its cues. */
+  media: Media;
   cues: Cue[];
   onPhone: boolean;
   close(): void;
@@ -31,13 +32,13 @@ export function createSources(
 ) {
   return async function findSource(id: string, mobileDataAccepted: boolean): Promise<Source | NoSource> {
     const kept = selectIsPro(store.getState(), clock.now()) && (await downloads.open(id).catch(() => null));
-    if (kept) return { uri: kept.uri, cues: kept.cues, onPhone: true, close: kept.close };
+    if (kept) return { ...kept, onPhone: true };
 
     // Asked even when the network seems down, since that news can be stale.
     const link = await requestLink(id);
     const { online, metered } = await network.refresh();
     if (typeof link === 'string') return link === 'connection' && !online ? 'offline' : link;
     if (metered && !mobileDataAccepted) return 'mobileData';
-    return { uri: link.url, cues: link.ayahCues, onPhone: false, close: () => undefined };
+    return { uri: link.url, media: link.media, cues: link.ayahCues, onPhone: false, close: () => undefined };
   };
 }

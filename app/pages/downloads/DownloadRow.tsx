@@ -1,0 +1,81 @@
+// One video in the Downloads list: its name and size, the way to play or delete it, and how it stands.
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Media } from '@deaf-quran/core/api/content';
+import { signLanguageName, VIDEO_KIND_NAMES } from '@deaf-quran/core/signs/languages';
+import { isSurahVideo } from '@deaf-quran/core/signs/media';
+import { formatBytes } from '@deaf-quran/core/text/format';
+
+import { commonStrings } from '../../strings/common';
+import { downloadStrings } from '../../strings/downloads';
+import { SPACE } from '../../theme/metrics';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Label } from '../components/Label';
+import { useLanguage, useNumber, useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { Star } from '../components/Star';
+import { Titled } from '../components/Titled';
+
+import { DownloadStatus } from './DownloadStatus';
+import { useDownload, useMediaName } from './useDownload';
+import { useStartDownloads } from './useStartDownloads';
+
+function Download({ media, onDelete }: { media: Media; onDelete(media: Media): void }) {
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const number = useNumber();
+  const words = useStrings(downloadStrings);
+  const { remove } = useStrings(commonStrings);
+  const name = useMediaName()(media);
+  const startDownloads = useStartDownloads();
+  const { standing, saved, conditions } = useDownload(media.id);
+  const video = isSurahVideo(media) ? media : undefined;
+
+  const play = () =>
+    video
+      ? navigation.navigate('Player', { surah: video.surah, video: video.id })
+      : navigation.navigate('Lesson', { id: media.id });
+  const about = [
+    signLanguageName(media.signLanguage)[language],
+    video?.kind === 'fingerspelling' && VIDEO_KIND_NAMES[video.kind][language],
+    saved && formatBytes(saved.media.sizeBytes, language),
+  ];
+  const star = (
+    <Star size={44}>
+      {video ? (
+        <Label size="small" bold maxFontSizeMultiplier={1.2}>
+          {number(video.surah)}
+        </Label>
+      ) : (
+        <Icon name="school" size={20} />
+      )}
+    </Star>
+  );
+  return (
+    <Card testID={`download-${media.id}`} style={styles.card}>
+      <Titled icon={star} title={name} hint={about.filter(Boolean).join('\n')}>
+        {saved && (
+          <Row style={styles.buttons}>
+            <IconButton
+              icon={conditions.pro ? 'play-circle' : 'lock'}
+              label={words.named(conditions.pro ? words.play : words.states.locked, name)}
+              onPress={play}
+            />
+            <IconButton icon="delete-outline" label={words.named(remove, name)} onPress={() => onDelete(media)} />
+          </Row>
+        )}
+      </Titled>
+      {standing !== 'done' && standing !== 'locked' && (
+        <DownloadStatus media={media} onStart={() => startDownloads([media.id])} />
+      )}
+    </Card>
+  );
+}
+
+export const DownloadRow = memo(Download);
+
+const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.sm }, buttons: { gap: 0 } });

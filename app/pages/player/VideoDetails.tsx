@@ -1,0 +1,99 @@
+// Says which sign language and kind is showing, offers the surah's other videos, and holds the download button.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Media, SignVideo } from '@deaf-quran/core/api/content';
+import { signLanguageName, VIDEO_KIND_NAMES } from '@deaf-quran/core/signs/languages';
+import { isSurahVideo } from '@deaf-quran/core/signs/media';
+
+import { selectSaved } from '../../store/downloads';
+import { selectProfile } from '../../store/library';
+import { downloadStrings } from '../../strings/downloads';
+import { videoStrings } from '../../strings/videos';
+import { SPACE } from '../../theme/metrics';
+import { Dialog } from '../components/Dialog';
+import { Icon } from '../components/Icon';
+import { Label } from '../components/Label';
+import { useLanguage, useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { Tappable } from '../components/Tappable';
+import { Titled } from '../components/Titled';
+import { useAppSelector } from '../components/useStore';
+import { DownloadButton } from '../downloads/DownloadButton';
+
+interface VideoDetailsProps {
+  media: Media;
+  /** All of the surah's videos, this one among them. */
+  choices?: SignVideo[];
+  onChoose?(video: SignVideo): void;
+}
+
+export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProps) {
+  const language = useLanguage();
+  const words = useStrings(videoStrings);
+  const { onPhone } = useStrings(downloadStrings);
+  const { signDialect } = useAppSelector(selectProfile);
+  const saved = useAppSelector(selectSaved);
+  const [choosing, setChoosing] = useState(false);
+  const nameOf = ({ signLanguage }: Media) => signLanguageName(signLanguage)[language];
+  const kindOf = (item: Media) => (isSurahVideo(item) ? VIDEO_KIND_NAMES[item.kind][language] : words.lesson);
+  const lacksTheirs = signDialect && [media, ...choices].every(({ signLanguage }) => signLanguage !== signDialect);
+
+  const showing = (
+    <Row style={styles.showing}>
+      <Icon name="sign-language" />
+      <View style={styles.words}>
+        <Label size="small" bold>
+          {nameOf(media)}
+        </Label>
+        <Label size="small" soft>
+          {lacksTheirs ? `${kindOf(media)} · ${words.notInYours}` : kindOf(media)}
+        </Label>
+      </View>
+      {choices.length > 1 && <Icon name="chevron-down" />}
+    </Row>
+  );
+  return (
+    <Row wrap style={styles.details}>
+      <View testID="video-language" style={styles.language}>
+        {choices.length > 1 ? (
+          <Tappable accessibilityHint={words.chooseVideo} onPress={() => setChoosing(true)}>
+            {showing}
+          </Tappable>
+        ) : (
+          showing
+        )}
+      </View>
+      <DownloadButton media={media} />
+      <Dialog visible={choosing} icon="sign-language" title={words.chooseVideo} onClose={() => setChoosing(false)}>
+        <View role="radiogroup" aria-label={words.chooseVideo} style={styles.choices}>
+          {choices.map((video) => (
+            <Tappable
+              key={video.id}
+              role="radio"
+              aria-checked={video.id === media.id}
+              onPress={() => {
+                setChoosing(false);
+                if (video.id !== media.id) onChoose?.(video);
+              }}
+            >
+              <Titled
+                icon={video.id === media.id ? 'check-circle' : 'circle-outline'}
+                title={nameOf(video)}
+                hint={video.id in saved ? `${kindOf(video)} · ${onPhone}` : kindOf(video)}
+              />
+            </Tappable>
+          ))}
+        </View>
+      </Dialog>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { justifyContent: 'space-between' },
+  language: { flexGrow: 1, flexBasis: 170 },
+  showing: { gap: SPACE.sm },
+  words: { flexShrink: 1 },
+  choices: { gap: SPACE.sm },
+});

@@ -1,0 +1,156 @@
+// Drives one expo-video player: where it starts, which passage is showing, speed, repeat and failure.
+import type { VideoPlayer } from 'expo-video';
+
+import { OPENING, type Passage, passageAt } from '@deaf-quran/core/signs/timeline';
+
+export interface PlaybackState {
+  /** False until the first frame can be shown. */
+  started: boolean;
+  buffering: boolean;
+  playing: boolean;
+  ended: boolean;
+  repeat: boolean;
+  speed: number;
+  /** An index into the passages, or OPENING. */
+  passage: number;
+  /** In quarters, so that the seek bar redraws four times a second and not at every tick. */
+  seconds: number;
+}
+
+export interface PlaybackFailure {
+  message: string;
+  atMs: number;
+  /** It got well past where it started, so trying again by itself cannot go round in a circle. */
+  hadPlayed: boolean;
+}
+
+export interface PlaybackPlan {
+  passages: Passage[];
+  startMs: number;
+  durationMs: number;
+}
+
+/** A repeated ayah runs on into the next by at most this much. */
+const TICK_SECONDS = 0.05;
+const GIVE_UP_MS = 30_000;
+const PLAYED_MS = 2000;
+
+export function createPlayback(player: VideoPlayer, { passages, startMs, durationMs }: PlaybackPlan) {
+  const listeners = new Set<() => void>();
+  const placeAt = (ms: number) => ({ passage: passageAt(passages, ms), seconds: Math.floor(ms / 250) / 4 });
+  let state: PlaybackState = {
+    ...{ started: false, buffering: true, playing: false, ended: false, repeat: false, speed: 1 },
+    ...placeAt(startMs),
+  };
+  let playWhenReady = true;
+
+  function set(change: Partial<PlaybackState>): void {
+    if (Object.entries(change).every(([key, value]) => state[key as keyof PlaybackState] === value)) return;
+    state = { ...state, ...change };
+    listeners.forEach((listener) => listener());
+  }
+
+  function seek(ms: number): void {
+    const target = Math.min(Math.max(ms, 0), durationMs);
+    player.currentTime = target / 1000;
+    set({ ...placeAt(target), ended: false });
+  }
+
+  const startOf = (passage: number) => passages[passage]?.startMs ?? 0;
+
+  function tick(reportedSeconds: number): void {
+    if (!state.started) return;
+    let place = placeAt(reportedSeconds * 1000);
+    // An event may have been sent before the last seek, so a change is confirmed with the player itself.
+    if (place.passage !== state.passage) place = placeAt(player.currentTime * 1000);
+    if (state.repeat && state.passage !== OPENING && place.passage === state.passage + 1) seek(startOf(state.passage));
+    else set(place);
+  }
+
+  function play(): void {
+    playWhenReady = true;
+    if (state.ended) seek(state.repeat ? startOf(state.passage) : 0);
+    if (state.started) player.play();
+  }
+
+  function pause(): void {
+    playWhenReady = false;
+    player.pause();
+  }
+
+  function setSpeed(speed: number): void {
+    const { playing } = player;
+    player.playbackRate = speed;
+    // On iOS, setting the rate also starts a paused player.
+    if (!playing && !state.buffering) player.pause();
+    set({ speed });
+  }
+
+  function ready(): void {
+    const first = !state.started;
+    set({ started: true, buffering: false });
+    if (!first) return;
+    if (startMs > 0) seek(startMs);
+    setSpeed(state.speed);
+    if (playWhenReady) player.play();
+  }
+
+  /** Starts listening to the player, and gives the way to stop. */
+  function attach(onFailure: (failure: PlaybackFailure) => void): () => void {
+    let patience: ReturnType<typeof setTimeout> | undefined;
+    function fail(message: string): void {
+      const atMs = state.seconds * 1000;
+      onFailure({ message, atMs, hadPlayed: Math.abs(atMs - startMs) > PLAYED_MS });
+    }
+    function follow({ status, error }: { status: VideoPlayer['status']; error?: { message: string } }): void {
+      clearTimeout(patience);
+      if (status === 'readyToPlay') ready();
+      else if (status === 'error') fail(error?.message ?? 'unknown');
+      // Android also calls a video that has ended "idle".
+      else if (status === 'loading' || !state.started) {
+        set({ buffering: true });
+        patience = setTimeout(() => fail('no data arrived'), GIVE_UP_MS);
+      }
+    }
+
+    // Someone who cannot hear it would not know that the phone is making a noise.
+    player.muted = true;
+    player.audioMixingMode = 'mixWithOthers';
+    player.timeUpdateEventInterval = TICK_SECONDS;
+    const subscriptions = [
+      player.addListener('statusChange', follow),
+      player.addListener('timeUpdate', ({ currentTime }) => tick(currentTime)),
+      player.addListener('playingChange', ({ isPlaying }) => set({ playing: isPlaying })),
+      player.addListener('playToEnd', () => {
+        set({ ended: true });
+        if (state.repeat) play();
+        else pause();
+      }),
+    ];
+    follow({ status: player.status });
+    return () => {
+      clearTimeout(patience);
+      subscriptions.forEach((subscription) => subscription.remove());
+      // In the browser the player's timer would otherwise run for good.
+      player.timeUpdateEventInterval = 0;
+    };
+  }
+
+  return {
+    attach,
+    seek,
+    play,
+    pause,
+    setSpeed,
+    setRepeat: (repeat: boolean) => set({ repeat }),
+    goToPassage: (passage: number) => seek(startOf(passage)),
+    seekBy: (seconds: number) => seek((state.seconds + seconds) * 1000),
+    current: () => state,
+    subscribe(listener: () => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export type Playback = ReturnType<typeof createPlayback>;

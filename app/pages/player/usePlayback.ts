@@ -1,0 +1,27 @@
+// Gives a page a playing video, which pauses and lets the screen sleep when another page covers it.
+import { useIsFocused } from '@react-navigation/native';
+import { useVideoPlayer } from 'expo-video';
+import { useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+
+import { deviceScreen } from '../../services/screen/screen';
+
+import { createPlayback, type Playback, type PlaybackFailure, type PlaybackPlan, type PlaybackState } from './playback';
+
+/** One source for the life of the component. Mount it again for another. */
+export function usePlayback(uri: string, plan: PlaybackPlan, onFailure: (failure: PlaybackFailure) => void) {
+  const player = useVideoPlayer(uri);
+  const [playback] = useState(() => createPlayback(player, plan));
+  const fail = useEffectEvent(onFailure);
+  // A layout effect, because its clean-up must come before expo-video releases the player.
+  useLayoutEffect(() => playback.attach((failure) => fail(failure)), [playback]);
+
+  const focused = useIsFocused();
+  useEffect(() => (focused ? deviceScreen.keepAwake() : playback.pause()), [focused, playback]);
+
+  return { player, playback };
+}
+
+/** Redraws the caller only when this one field changes. */
+export function usePlaybackField<Field extends keyof PlaybackState>(playback: Playback, field: Field) {
+  return useSyncExternalStore(playback.subscribe, () => playback.current()[field]);
+}

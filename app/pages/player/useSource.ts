@@ -1,0 +1,54 @@
+// Finds where a video plays from, finds it again after a failure, and lets go of it on leaving.
+import { useEffect, useState } from 'react';
+
+import { crashes } from '../../services/crashes/crashes';
+import { network } from '../../services/network/network';
+import { catalogue } from '../../tasks/catalogue/live';
+import { downloads, findSource } from '../../tasks/downloads/live';
+import type { NoSource, Source } from '../../tasks/downloads/sources';
+
+import type { PlaybackFailure } from './playback';
+
+export function useSource(id: string) {
+  const [attempt, setAttempt] = useState({ mobileDataAccepted: false });
+  /** Null while it is being looked for. */
+  const [found, setFound] = useState<Source | NoSource | null>(null);
+  const [brokeAtMs, setBrokeAtMs] = useState<number>();
+
+  function retry(change?: typeof attempt): void {
+    setFound(null);
+    setAttempt((last) => ({ ...last, ...change }));
+  }
+
+  useEffect(() => {
+    let wanted = true;
+    const finding = findSource(id, attempt.mobileDataAccepted);
+    void finding.then((result) => {
+      if (!wanted) return;
+      setFound(result);
+      if (result === 'connection') crashes.report(new Error(`No link for video ${id}`), 'video');
+      if (result === 'needsPro' || result === 'withdrawn') void catalogue.refresh();
+    });
+    return () => {
+      wanted = false;
+      void finding.then((result) => typeof result === 'object' && result.close());
+    };
+  }, [id, attempt]);
+
+  const stuck = typeof found === 'string';
+  useEffect(() => (stuck ? network.subscribe(() => retry()) : undefined), [stuck]);
+
+  async function fail({ message, atMs, hadPlayed }: PlaybackFailure): Promise<void> {
+    const onPhone = typeof found === 'object' && found?.onPhone;
+    setFound(null);
+    setBrokeAtMs(atMs);
+    if (onPhone) await downloads.examine(id).catch(() => undefined);
+    // A link that ended during a long pause, or a download that was just replaced, needs no caption.
+    if (hadPlayed) return retry();
+    if (!onPhone && !network.current().online) return setFound('offline');
+    crashes.report(new Error(`Video ${id} failed ${onPhone ? 'on the phone' : 'to stream'}: ${message}`), 'video');
+    setFound('connection');
+  }
+
+  return { found, brokeAtMs, retry, fail };
+}
