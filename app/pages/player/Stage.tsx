@@ -43,19 +43,32 @@ interface Playing {
   onFailure(failure: PlaybackFailure): void;
 }
 
-export function Stage({ title, media, details, children, uri, passages, startMs, onFailure }: StageProps & Playing) {
+export function Stage({
+  title,
+  media,
+  details,
+  children,
+  uri,
+  passages,
+  startMs,
+  onFailure,
+}: StageProps & Playing) {
   const words = useStrings(videoStrings);
   const number = useNumber();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const { player, playback } = usePlayback(uri, { passages, startMs, durationMs: media.durationSec * 1000 }, onFailure);
+  const { player, playback } = usePlayback(
+    uri,
+    { passages, startMs, durationMs: media.durationSec * 1000 },
+    onFailure,
+  );
   const passage = usePlaybackField(playback, 'passage');
   const started = usePlaybackField(playback, 'started');
   const speed = usePlaybackField(playback, 'speed');
 
   const text = useRef<ScrollView>(null);
-  useEffect(() => text.current?.scrollTo({ y: 0, animated: false }), [passage]);
+  useEffect(() => void text.current?.scrollTo({ y: 0, animated: false }), [passage]);
 
   const [fullScreen, setFullScreen] = useState(false);
   const landscape = media.width > media.height;
@@ -69,7 +82,12 @@ export function Stage({ title, media, details, children, uri, passages, startMs,
   const margin = Math.max(insets.left, insets.right);
   const shape = media.width / media.height;
   const picture = sideBySide
-    ? { width: Math.min(window.width * (fullScreen ? 0.72 : 0.56), window.width - 2 * margin - NARROWEST_PANEL) }
+    ? {
+        width: Math.min(
+          window.width * (fullScreen ? 0.72 : 0.56),
+          window.width - 2 * margin - NARROWEST_PANEL,
+        ),
+      }
     : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : 0.4)) };
   const speeds = (
     <Directed rtl={false}>

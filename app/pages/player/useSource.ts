@@ -1,5 +1,5 @@
 // Finds where a video plays from, finds it again after a failure, and lets go of it on leaving.
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { crashes } from '../../services/crashes/crashes';
 import { network } from '../../services/network/network';
@@ -36,7 +36,8 @@ export function useSource(id: string) {
   }, [id, attempt]);
 
   const stuck = typeof found === 'string';
-  useEffect(() => (stuck ? network.subscribe(() => retry()) : undefined), [stuck]);
+  const networkChanged = useEffectEvent(() => retry());
+  useEffect(() => (stuck ? network.subscribe(() => networkChanged()) : undefined), [stuck]);
 
   async function fail({ message, atMs, hadPlayed }: PlaybackFailure): Promise<void> {
     const onPhone = typeof found === 'object' && found?.onPhone;
@@ -46,7 +47,10 @@ export function useSource(id: string) {
     // A link that ended during a long pause, or a download that was just replaced, needs no caption.
     if (hadPlayed) return retry();
     if (!onPhone && !network.current().online) return setFound('offline');
-    crashes.report(new Error(`Video ${id} failed ${onPhone ? 'on the phone' : 'to stream'}: ${message}`), 'video');
+    crashes.report(
+      new Error(`Video ${id} failed ${onPhone ? 'on the phone' : 'to stream'}: ${message}`),
+      'video',
+    );
     setFound('connection');
   }
 

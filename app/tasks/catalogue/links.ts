@@ -1,8 +1,8 @@
 // Asks the server for a video's link, and sorts its refusals into the few that the app acts on.
 import type { MediaLink } from '@deaf-quran/core/api/content';
 
-import { ApiError } from '../../services/api/error';
 import type { ContentApi } from '../../services/api/content';
+import { ApiError } from '../../services/api/error';
 import { mediaReceived, selectPublished } from '../../store/catalogue';
 import type { TaskContext } from '../context';
 

@@ -3,10 +3,10 @@ import type { Cue, Media } from '@deaf-quran/core/api/content';
 
 import type { Network } from '../../services/network/network';
 import { selectIsPro } from '../../store/pro';
-import type { TaskContext } from '../context';
-import type { Downloads } from './downloads';
-
 import type { LinkRefusal, RequestLink } from '../catalogue/links';
+import type { TaskContext } from '../context';
+
+import type { Downloads } from './downloads';
 
 export interface Source {
   uri: string;
