@@ -3,6 +3,7 @@ import type { Clock } from '../services/clock/clock';
 import type { Lifecycle } from '../services/lifecycle/lifecycle';
 import type { Network, NetworkState } from '../services/network/network';
 import type { Secrets } from '../services/secrets/types';
+import { fitsAndroidEntry } from '../services/storage/androidLimit';
 import type { DeviceStorage } from '../services/storage/types';
 
 /** Stands still at `start`. Without one it follows Date.now(), and so also a test's fake timers. */
@@ -43,9 +44,16 @@ export function fakeLifecycle(inFront = true): Lifecycle & { setInFront(inFront:
   return { isInFront: get, setInFront: set, subscribe };
 }
 
-export function fakeNetwork(start: Partial<NetworkState> = {}): Network & { set(change: Partial<NetworkState>): void } {
+export function fakeNetwork(
+  start: Partial<NetworkState> = {},
+): Network & { set(change: Partial<NetworkState>): void } {
   const { get, set, subscribe } = observable<NetworkState>({ online: true, metered: false, ...start });
-  return { current: get, refresh: async () => get(), subscribe, set: (change) => set({ ...get(), ...change }) };
+  return {
+    current: get,
+    refresh: async () => get(),
+    subscribe,
+    set: (change) => set({ ...get(), ...change }),
+  };
 }
 
 export function fakeStorage(entries = new Map<string, string>()) {
@@ -73,4 +81,16 @@ export function fakeSecrets(): Secrets & { entries: Map<string, string> } {
     set: async (key, value) => void entries.set(key, value),
     remove: async (key) => void entries.delete(key),
   };
+}
+
+/** Takes what Android's AsyncStorage takes: 6 MB in all, and no entry that it could not read back. */
+export function androidStorage() {
+  const storage = fakeStorage();
+  const { setItem, entries } = storage;
+  storage.setItem = async (key, value) => {
+    const total = [...new Map(entries).set(key, value).values()].reduce((sum, text) => sum + text.length, 0);
+    if (!fitsAndroidEntry(value) || total > 6_000_000) throw new Error('Too large for Android');
+    await setItem(key, value);
+  };
+  return storage;
 }
