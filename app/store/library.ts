@@ -34,6 +34,8 @@ function steady<Result>(select: (library: LibraryState) => Result): (state: Stat
 
 /** Null for a guest. */
 export const selectSession = (state: State) => state.library.session;
+/** The address of the user whose session the server ended, until someone signs in. */
+export const selectExpiredEmail = (state: State) => state.library.expiredEmail;
 export const selectSettings = steady((library) => fieldsOf(library, 'settings', DEFAULT_SETTINGS));
 export const selectProfile = steady((library) => fieldsOf(library, 'profile', DEFAULT_PROFILE));
 
@@ -76,9 +78,13 @@ export const addFavorite =
   (dispatch, getState, { clock, newId }) => {
     const state = getState();
     if (selectIsFavorite(state, kind, ref)) return 'saved';
-    if (!selectIsPro(state, clock.now()) && selectFavorites(state).length >= FREE_FAVORITE_LIMIT) return 'limit';
+    if (!selectIsPro(state, clock.now()) && selectFavorites(state).length >= FREE_FAVORITE_LIMIT)
+      return 'limit';
     // A clock set to before 1970 or past 9999 must not make a date that the server refuses.
-    const createdAt = Math.min(Math.max(0, clock.now() + (state.library.clockOffset ?? 0)), Date.UTC(9999, 0));
+    const createdAt = Math.min(
+      Math.max(0, clock.now() + (state.library.clockOffset ?? 0)),
+      Date.UTC(9999, 0),
+    );
     dispatch(favoriteSaved({ kind, ref, id: newId(), createdAt }));
     return 'saved';
   };

@@ -1,11 +1,65 @@
-// The Account page.
+// The Account tab: who is signed in and how sync is going, then the way to everything that is the user's own.
+import { selectSession } from '../../store/library';
+import { selectHasUnreadReply } from '../../store/support';
+import { accountStrings } from '../../strings/account';
+import { commonStrings } from '../../strings/common';
+import { Card } from '../components/Card';
+import { LinkRow } from '../components/LinkRow';
+import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+import { useAppSelector } from '../components/useStore';
+import type { TabProps } from '../routes';
 
-export function AccountPage() {
+import { ExportRow } from './ExportRow';
+import { GuestCard } from './GuestCard';
+import { MemberCard } from './MemberCard';
+import { SignLanguageRow } from './SignLanguageRow';
+import { SignOutButton } from './SignOutButton';
+
+export function AccountPage({ navigation: { navigate } }: TabProps<'Account'>) {
+  const words = useStrings(accountStrings);
+  const { unreadReply } = useStrings(commonStrings);
+  const session = useAppSelector(selectSession);
+  const hasReply = useAppSelector(selectHasUnreadReply);
   return (
-    <Screen title="Account">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen tab title={words.title}>
+      {session ? <MemberCard email={session.email} /> : <GuestCard />}
+      <Card>
+        <LinkRow icon="crown-outline" title="Pro" onPress={() => navigate('Subscription')} />
+      </Card>
+      <Card>
+        <LinkRow icon="download-outline" title={words.downloads} onPress={() => navigate('Downloads')} />
+        <LinkRow icon="school-outline" title={words.lessons} onPress={() => navigate('Lessons')} />
+      </Card>
+      <Card>
+        <LinkRow icon="vibrate" title={words.alerts} onPress={() => navigate('AlertSettings')} />
+        <SignLanguageRow />
+        <LinkRow icon="palette-outline" title={words.appearance} onPress={() => navigate('Appearance')} />
+      </Card>
+      <Card>
+        <LinkRow
+          icon="message-text-outline"
+          title={words.support}
+          badge={hasReply ? unreadReply : undefined}
+          onPress={() => navigate('Support')}
+        />
+        <LinkRow icon="information-outline" title={words.about} onPress={() => navigate('About')} />
+      </Card>
+      {session && (
+        <>
+          <Card>
+            <LinkRow icon="lock-outline" title={words.changePassword} onPress={() => navigate('Password')} />
+            <LinkRow icon="cellphone-link" title={words.devices} onPress={() => navigate('Devices')} />
+            <ExportRow />
+            <LinkRow
+              icon="account-remove-outline"
+              title={words.deleteAccount}
+              onPress={() => navigate('DeleteAccount')}
+            />
+          </Card>
+          <SignOutButton />
+        </>
+      )}
     </Screen>
   );
 }

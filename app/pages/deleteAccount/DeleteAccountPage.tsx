@@ -1,11 +1,92 @@
-// The DeleteAccount page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// Deleting the account: what goes, what stays, that a store goes on billing, and the password to confirm.
+import { useState } from 'react';
 
-export function DeleteAccountPage() {
+import { deleteAccountSchema } from '@deaf-quran/core/api/accounts';
+
+import { accountStrings } from '../../strings/account';
+import { account } from '../../tasks/account/live';
+import { FormCard } from '../account/FormCard';
+import { FormField } from '../account/FormField';
+import { MemberScreen } from '../account/MemberScreen';
+import { useAccountForm } from '../account/useAccountForm';
+import { useFinish } from '../account/useFinish';
+import { Caption } from '../components/Caption';
+import { Card } from '../components/Card';
+import { Dialog } from '../components/Dialog';
+import { Label } from '../components/Label';
+import { useStrings } from '../components/look';
+import { Titled } from '../components/Titled';
+import type { PageProps } from '../routes';
+
+function Outcome({
+  title,
+  icon,
+  items,
+}: {
+  title: string;
+  icon: 'close-circle' | 'check-circle-outline';
+  items: object;
+}) {
   return (
-    <Screen title="DeleteAccount">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
-    </Screen>
+    <Card>
+      <Label bold level={2}>
+        {title}
+      </Label>
+      {Object.values(items).map((item: string) => (
+        <Titled key={item} icon={icon} title={item} />
+      ))}
+    </Card>
+  );
+}
+
+function DeleteForm({ onForgot }: { onForgot(): void }) {
+  const words = useStrings(accountStrings);
+  const finish = useFinish();
+  const [asking, setAsking] = useState(false);
+  const form = useAccountForm(deleteAccountSchema, { password: '' }, { wrong_password: 'password' });
+  const ask = form.submitTo(() => setAsking(true));
+  const send = form.submitTo(async ({ password }) => {
+    setAsking(false);
+    await account.deleteAccount(password);
+    finish(words.accountDeleted);
+  });
+  return (
+    <FormCard
+      failure={form.failure}
+      send={{
+        label: words.deleteAccount,
+        icon: 'delete-forever',
+        kind: 'danger',
+        busy: form.busy,
+        onPress: ask,
+      }}
+      links={[{ label: words.forgot, icon: 'lock-question', onPress: onForgot }]}
+    >
+      <FormField control={form.control} name="password" kind="password" onSend={ask} />
+      <Dialog
+        visible={asking}
+        icon="delete-forever"
+        title={words.deleteSure}
+        text={words.deleteSureHint}
+        confirm={{ label: words.deleteForever, icon: 'delete-forever', kind: 'danger', onPress: send }}
+        onClose={() => setAsking(false)}
+      />
+    </FormCard>
+  );
+}
+
+export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>) {
+  const words = useStrings(accountStrings);
+  return (
+    <MemberScreen title={words.deleteAccount}>
+      {() => (
+        <>
+          <Caption kind="warning" text={words.billingGoesOn} />
+          <Outcome title={words.deleted} icon="close-circle" items={words.deletedItems} />
+          <Outcome title={words.kept} icon="check-circle-outline" items={words.keptItems} />
+          <DeleteForm onForgot={() => navigation.navigate('ResetPassword')} />
+        </>
+      )}
+    </MemberScreen>
   );
 }

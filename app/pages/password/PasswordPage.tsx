@@ -1,11 +1,55 @@
-// The Password page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// Changing the password, which signs the other devices out.
+import { changePasswordSchema } from '@deaf-quran/core/api/accounts';
 
-export function PasswordPage() {
+import { accountStrings } from '../../strings/account';
+import { account } from '../../tasks/account/live';
+import { FormCard } from '../account/FormCard';
+import { FormField } from '../account/FormField';
+import { MemberScreen } from '../account/MemberScreen';
+import { useAccountForm } from '../account/useAccountForm';
+import { useFinish } from '../account/useFinish';
+import { Field } from '../components/Field';
+import { useStrings } from '../components/look';
+import type { PageProps } from '../routes';
+
+function PasswordForm({ email, onForgot }: { email: string; onForgot(): void }) {
+  const words = useStrings(accountStrings);
+  const finish = useFinish();
+  const form = useAccountForm(
+    changePasswordSchema,
+    { currentPassword: '', password: '' },
+    { wrong_password: 'currentPassword' },
+  );
+  const send = form.submitTo(async (values) => {
+    await account.changePassword(values);
+    finish(words.passwordChanged);
+  });
   return (
-    <Screen title="Password">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
-    </Screen>
+    <FormCard
+      icon="lock-outline"
+      text={words.othersSignOut}
+      failure={form.failure}
+      send={{ label: words.savePassword, icon: 'check', busy: form.busy, onPress: send }}
+      links={[{ label: words.forgot, icon: 'lock-question', onPress: onForgot }]}
+    >
+      {/* Tells a password manager which entry to update. */}
+      <Field label={words.email} icon="email-outline" value={email} autoComplete="username" readOnly />
+      <FormField
+        control={form.control}
+        name="currentPassword"
+        kind="password"
+        label={words.currentPassword}
+        onNext={() => form.setFocus('password')}
+      />
+      <FormField control={form.control} name="password" kind="newPassword" onSend={send} />
+    </FormCard>
+  );
+}
+
+export function PasswordPage({ navigation }: PageProps<'Password'>) {
+  return (
+    <MemberScreen title={useStrings(accountStrings).changePassword}>
+      {({ email }) => <PasswordForm email={email} onForgot={() => navigation.navigate('ResetPassword')} />}
+    </MemberScreen>
   );
 }

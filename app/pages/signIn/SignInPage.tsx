@@ -1,11 +1,63 @@
-// The SignIn page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// Signing in with an email and a password.
+import { signInSchema } from '@deaf-quran/core/api/accounts';
 
-export function SignInPage() {
+import { selectExpiredEmail } from '../../store/library';
+import { accountStrings } from '../../strings/account';
+import { account } from '../../tasks/account/live';
+import { FormCard } from '../account/FormCard';
+import { FormField } from '../account/FormField';
+import { useAccountForm } from '../account/useAccountForm';
+import { useFinish } from '../account/useFinish';
+import { Button } from '../components/Button';
+import { Label } from '../components/Label';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import { useAppSelector } from '../components/useStore';
+import type { PageProps } from '../routes';
+
+export function SignInPage({ navigation, route }: PageProps<'SignIn'>) {
+  const words = useStrings(accountStrings);
+  const finish = useFinish();
+  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const form = useAccountForm(signInSchema, {
+    email: route.params?.email ?? expiredEmail ?? '',
+    password: '',
+  });
+  const send = form.submitTo(async (values) => {
+    await account.signIn(values);
+    finish(words.signedIn);
+  });
+  const typed = () => ({ email: form.getValues('email') || undefined });
   return (
-    <Screen title="SignIn">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.signIn}>
+      <FormCard
+        icon="account-key-outline"
+        text={words.guestKept}
+        failure={form.failure}
+        send={{ label: words.signIn, icon: 'login', busy: form.busy, onPress: send }}
+        links={[
+          {
+            label: words.forgot,
+            icon: 'lock-question',
+            onPress: () => navigation.navigate('ResetPassword', typed()),
+          },
+        ]}
+      >
+        <FormField
+          control={form.control}
+          name="email"
+          kind="email"
+          onNext={() => form.setFocus('password')}
+        />
+        <FormField control={form.control} name="password" kind="password" onSend={send} />
+      </FormCard>
+      <Label center>{words.noAccount}</Label>
+      <Button
+        kind="outline"
+        label={words.signUp}
+        icon="account-plus-outline"
+        onPress={() => navigation.replace('SignUp', typed())}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,65 @@
-// The SignUp page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// Making an account.
+import { signUpSchema } from '@deaf-quran/core/api/accounts';
 
-export function SignUpPage() {
+import { accountStrings } from '../../strings/account';
+import { account } from '../../tasks/account/live';
+import { FormCard } from '../account/FormCard';
+import { FormField } from '../account/FormField';
+import { useAccountForm } from '../account/useAccountForm';
+import { useFinish } from '../account/useFinish';
+import { Button } from '../components/Button';
+import { Label } from '../components/Label';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import type { PageProps } from '../routes';
+
+export function SignUpPage({ navigation, route }: PageProps<'SignUp'>) {
+  const words = useStrings(accountStrings);
+  const finish = useFinish();
+  const form = useAccountForm(
+    signUpSchema,
+    { displayName: '', email: route.params?.email ?? '', password: '' },
+    { email_taken: 'email' },
+  );
+  const send = form.submitTo(async (values) => {
+    await account.signUp(values);
+    finish(words.signedIn);
+  });
   return (
-    <Screen title="SignUp">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.signUp}>
+      <FormCard
+        icon="account-plus-outline"
+        text={words.guestKept}
+        failure={form.failure}
+        send={{ label: words.signUp, icon: 'check', busy: form.busy, onPress: send }}
+      >
+        <FormField
+          control={form.control}
+          name="displayName"
+          kind="displayName"
+          onNext={() => form.setFocus('email')}
+        />
+        <FormField
+          control={form.control}
+          name="email"
+          kind="email"
+          onNext={() => form.setFocus('password')}
+        />
+        <FormField
+          control={form.control}
+          name="password"
+          kind="newPassword"
+          label={words.password}
+          onSend={send}
+        />
+      </FormCard>
+      <Label center>{words.haveAccount}</Label>
+      <Button
+        kind="outline"
+        label={words.signIn}
+        icon="login"
+        onPress={() => navigation.replace('SignIn', { email: form.getValues('email') || undefined })}
+      />
     </Screen>
   );
 }

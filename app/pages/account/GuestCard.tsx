@@ -1,0 +1,57 @@
+// Tells a guest what an account is for, or that their session ended, with the ways in.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { selectExpiredEmail } from '../../store/library';
+import { accountStrings } from '../../strings/account';
+import { RADIUS } from '../../theme/metrics';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { Label } from '../components/Label';
+import { useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { useAppSelector } from '../components/useStore';
+
+import { Emblem } from './Emblem';
+
+export function GuestCard() {
+  const words = useStrings(accountStrings);
+  const navigation = useNavigation();
+  const expired = useAppSelector(selectExpiredEmail) !== null;
+  return (
+    <Card tone="paper" style={styles.card}>
+      <Row>
+        <Emblem icon={expired ? 'account-alert' : 'cellphone-link'} size={64} />
+        <View style={styles.words}>
+          <Label size="heading" level={2}>
+            {expired ? words.expired : words.guestTitle}
+          </Label>
+          <Label size="small" soft>
+            {expired ? words.expiredHint : words.guestHint}
+          </Label>
+        </View>
+      </Row>
+      <Row wrap>
+        <Button
+          label={words.signIn}
+          icon="login"
+          onPress={() => navigation.navigate('SignIn')}
+          style={styles.button}
+        />
+        <Button
+          kind="outline"
+          label={words.signUp}
+          icon="account-plus-outline"
+          onPress={() => navigation.navigate('SignUp')}
+          style={styles.button}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.frame },
+  words: { flex: 1 },
+  button: { flexGrow: 1 },
+});
