@@ -1,11 +1,71 @@
-// The Paywall page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// The Paywall: what Pro really gives and costs. Once Pro is on, it finishes what the user came to do.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-export function PaywallPage() {
+import { paywallStrings } from '../../strings/paywall';
+import { catalogue } from '../../tasks/catalogue/live';
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import type { PageProps } from '../routes';
+import { DemoStore } from '../subscription/DemoStore';
+import { MoveDialog } from '../subscription/MoveDialog';
+import { useCheckout, useOffer } from '../subscription/useCheckout';
+import { useStatus } from '../subscription/useStatus';
+
+import { Benefits } from './Benefits';
+import { BuyPanel } from './BuyPanel';
+import { Coverage } from './Coverage';
+import { Hero } from './Hero';
+import { useWant } from './useWant';
+
+/** With less height than this, counted in lines of text, a pinned panel would hide the benefits. */
+const ROOM_TO_PIN = 640;
+
+export function PaywallPage(props: PageProps<'Paywall'>) {
+  const words = useStrings(paywallStrings);
+  const want = useWant(props);
+  const status = useStatus();
+  const selling = useOffer();
+  const checkout = useCheckout();
+  const { height, fontScale } = useWindowDimensions();
+  const hasOffer = selling.offer !== undefined;
+
+  // Again when the price arrives, since that may be the end of an outage.
+  useEffect(() => void catalogue.refresh(), [hasOffer]);
+
+  // Someone who arrives with Pro is not sent on unasked: a player that was refused would send them back.
+  const [arrivedWithPro, setArrivedWithPro] = useState(status.pro);
+  if (arrivedWithPro && !status.pro) setArrivedWithPro(false);
+  const done = useIsFocused() && status.pro && !arrivedWithPro && !checkout.running && !checkout.askingToMove;
+  const finished = useRef(false);
+  useEffect(() => {
+    if (!done || finished.current) return;
+    finished.current = true;
+    want.finish();
+  }, [done, want]);
+
+  const panel = arrivedWithPro ? (
+    <Button kind="gold" icon="check" label={words.proceed} onPress={want.finish} />
+  ) : (
+    <BuyPanel {...selling} checkout={checkout} media={want.media} />
+  );
+  const pinned = height / fontScale >= ROOM_TO_PIN;
+
   return (
-    <Screen title="Paywall">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.title} testID="paywall" footer={pinned && panel}>
+      {arrivedWithPro ? (
+        <Hero icon={status.icon} title={status.text} hint={status.hint} />
+      ) : (
+        <Hero icon={want.icon} title={want.title} hint={[want.reason, words.staysFree].filter(Boolean).join('\n')} />
+      )}
+      <Coverage />
+      <Benefits />
+      {!pinned && <Card>{panel}</Card>}
+      {selling.offer?.store === 'local' && <DemoStore />}
+      <MoveDialog checkout={checkout} />
     </Screen>
   );
 }

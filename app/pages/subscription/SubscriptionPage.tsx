@@ -1,11 +1,75 @@
-// The Subscription page.
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
+// The subscription: its status and date, any payment problem, managing it in the store, and Restore.
+import { useMutation } from '@tanstack/react-query';
 
-export function SubscriptionPage() {
+import { selectSession } from '../../store/library';
+import { selectPro } from '../../store/pro';
+import { subscriptionStrings } from '../../strings/subscription';
+import { purchases } from '../../tasks/purchases/live';
+import { Button } from '../components/Button';
+import { Caption } from '../components/Caption';
+import { Card } from '../components/Card';
+import { LinkRow } from '../components/LinkRow';
+import { useStrings } from '../components/look';
+import { Screen } from '../components/Screen';
+import { SettingCard } from '../components/SettingCard';
+import { useAppSelector } from '../components/useStore';
+import { Hero } from '../paywall/Hero';
+import type { PageProps } from '../routes';
+
+import { DemoStore } from './DemoStore';
+import { MoveDialog } from './MoveDialog';
+import { OutcomeCaption } from './OutcomeCaption';
+import { useCheckout, useOffer } from './useCheckout';
+import { useManageButton } from './useLinks';
+import { useStatus } from './useStatus';
+
+export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
+  const words = useStrings(subscriptionStrings);
+  const { status, pro, entitlement, needsAttention, icon, text, hint } = useStatus();
+  const heldElsewhere = useAppSelector((state) => selectPro(state).heldElsewhere);
+  const isGuest = useAppSelector(selectSession) === null;
+  const manage = useManageButton(entitlement);
+  const { offer, problem } = useOffer();
+  const checkout = useCheckout();
+  const recheck = useMutation({ mutationFn: purchases.refresh });
+
   return (
-    <Screen title="Subscription">
-      <StateView icon="progress-wrench" title="This screen is not built yet." />
+    <Screen title={words.title} testID="subscription">
+      <Hero icon={icon} title={text} hint={hint} />
+      {!pro && !needsAttention && (
+        <Button
+          kind="gold"
+          icon="crown"
+          label={status === 'free' ? words.seePro : words.renew}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+      )}
+      {needsAttention && (
+        <Button kind="outline" icon="refresh" label={words.checkNow} busy={recheck.isPending} onPress={() => recheck.mutate()} />
+      )}
+      {needsAttention && recheck.data === false && <OutcomeCaption outcome="offline" />}
+      {manage && (
+        <SettingCard icon="credit-card-outline" title={words.manageTitle} hint={words.manageHint}>
+          <Button kind={needsAttention ? 'gold' : 'outline'} {...manage} />
+        </SettingCard>
+      )}
+      {heldElsewhere && <Caption kind="warning" icon="account-switch" text={words.elsewhere} hint={words.elsewhereHint} />}
+      {status !== 'free' && (
+        <Card>
+          {pro && isGuest && !entitlement.test && (
+            <LinkRow icon="devices" title={words.signIn} hint={words.signInHint} onPress={() => navigation.navigate('SignIn')} />
+          )}
+          <LinkRow icon="download" title={words.downloads} onPress={() => navigation.navigate('Downloads')} />
+        </Card>
+      )}
+      {problem !== 'phoneOnly' && (
+        <SettingCard icon="restore" title={words.restoreTitle} hint={words.restoreHint}>
+          <Button kind="outline" label={words.restore} busy={checkout.running !== undefined} onPress={() => checkout.run('restore')} />
+          {checkout.outcome && <OutcomeCaption outcome={checkout.outcome} />}
+        </SettingCard>
+      )}
+      {offer?.store === 'local' && <DemoStore />}
+      <MoveDialog checkout={checkout} />
     </Screen>
   );
 }

@@ -42,7 +42,8 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
     },
     () => {},
   );
-  const refresh = () => void retrier.runNow();
+  /** Tells whether the store and the server answered. If not, it tries again by itself. */
+  const refresh = () => retrier.runNow().then(() => retrier.failure() === null);
   const timekeeper = createTimekeeper(context, () => lifecycle.isInFront() && retrier.request(0));
   let passLoaded: Promise<unknown> | undefined;
   let underWay: Promise<Outcome> | undefined;
@@ -55,7 +56,7 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
     return (underWay ??= loaded.then(work).then((outcome) => {
       underWay = undefined;
       // A sheet can fail after the store has taken the money.
-      if (['confirming', 'pending', 'failed', 'unreachable'].includes(outcome)) refresh();
+      if (['confirming', 'pending', 'failed', 'unreachable'].includes(outcome)) void refresh();
       return outcome;
     }));
   }
@@ -67,19 +68,19 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
       const before = { userId, entitlement };
       userId = selectSession(store.getState())?.userId;
       entitlement = selectEntitlement(store.getState());
-      if (userId && userId !== before.userId) refresh();
+      if (userId && userId !== before.userId) void refresh();
       if (entitlement !== before.entitlement) timekeeper.keep();
     });
     lifecycle.subscribe((inFront) => {
       timekeeper.keep();
-      if (inFront) refresh();
+      if (inFront) void refresh();
     });
     network.subscribe(({ online }) => online && refresh());
     api.onServerTime(timekeeper.heardServer);
     fronts.subscribe(refresh);
     onTouched(refresh);
     timekeeper.keep();
-    refresh();
+    void refresh();
   }
 
   return {
@@ -96,9 +97,7 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
     purchase: () => alone(billing.purchase),
     restore: (move = false) => alone(() => billing.restore(move)),
     /** Silently asks the store and the server again. True when they have just agreed on Pro. */
-    async recheck(): Promise<boolean> {
-      await retrier.runNow();
-      return retrier.failure() === null && selectIsPro(store.getState(), clock.now());
-    },
+    recheck: async () => (await refresh()) && selectIsPro(store.getState(), clock.now()),
+    refresh,
   };
 }

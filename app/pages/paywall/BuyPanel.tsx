@@ -1,0 +1,109 @@
+// The store's yearly price, the renewal terms, Subscribe, Restore and the legal links.
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import type { Media } from '@deaf-quran/core/api/content';
+
+import { selectSession } from '../../store/library';
+import { selectPro } from '../../store/pro';
+import { commonStrings } from '../../strings/common';
+import { paywallStrings } from '../../strings/paywall';
+import { subscriptionStrings } from '../../strings/subscription';
+import { SPACE } from '../../theme/metrics';
+import { Button, type ButtonProps } from '../components/Button';
+import { Caption } from '../components/Caption';
+import { Label } from '../components/Label';
+import { usePalette, useStrings } from '../components/look';
+import { Row } from '../components/Row';
+import { useAppSelector } from '../components/useStore';
+import { OutcomeCaption } from '../subscription/OutcomeCaption';
+import type { Checkout, useOffer } from '../subscription/useCheckout';
+import { useManageButton, useOpenLink } from '../subscription/useLinks';
+import { useStatus } from '../subscription/useStatus';
+
+import { LanguageNote } from './LanguageNote';
+
+interface BuyPanelProps extends ReturnType<typeof useOffer> {
+  checkout: Checkout;
+  media: Media[];
+}
+
+export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }: BuyPanelProps) {
+  const words = useStrings(paywallStrings);
+  const { restore } = useStrings(subscriptionStrings);
+  const common = useStrings(commonStrings);
+  const navigation = useNavigation();
+  const { onColour } = usePalette();
+  const open = useOpenLink();
+  const { termsUrl, privacyUrl } = useAppSelector((state) => selectPro(state).info) ?? {};
+  const isGuest = useAppSelector(selectSession) === null;
+  const { status, entitlement, needsAttention, icon, text, hint } = useStatus();
+  const manage = useManageButton(entitlement);
+  const { running, run } = checkout;
+  // The status tells of a purchase under way for as long as it lasts, and no longer.
+  const outcome = checkout.outcome === 'pending' || checkout.outcome === 'confirming' ? undefined : checkout.outcome;
+  const underWay = status === 'pending' || status === 'confirming';
+
+  const signIn: ButtonProps = { label: words.signIn, icon: 'login', onPress: () => navigation.navigate('SignIn') };
+  const tryAgain: ButtonProps = { label: common.retry, icon: 'refresh', busy: isFetching, onPress: retry };
+
+  return (
+    <>
+      {outcome && outcome !== problem ? (
+        <OutcomeCaption outcome={outcome} />
+      ) : (
+        needsAttention && (
+          <Caption testID={`status-${status}`} kind="warning" icon={icon} text={text} hint={hint} action={underWay ? undefined : manage} />
+        )
+      )}
+      <LanguageNote media={media} />
+      {problem && (
+        <OutcomeCaption outcome={problem} action={problem !== 'phoneOnly' ? tryAgain : isGuest ? signIn : undefined} />
+      )}
+      {!offer && !problem && (
+        <Row role="status" style={styles.waiting}>
+          <ActivityIndicator aria-hidden color={onColour} />
+          <Label>{words.loadingPrice}</Label>
+        </Row>
+      )}
+      {offer && (
+        <>
+          <Row wrap style={styles.price}>
+            <Label testID="price" size="display" maxFontSizeMultiplier={1.4} style={styles.amount}>
+              {offer.price}
+            </Label>
+            <Label size="heading">{words.perYear}</Label>
+          </Row>
+          <Button
+            testID="subscribe"
+            kind="gold"
+            icon="crown"
+            label={words.subscribe}
+            busy={running === 'purchase'}
+            disabled={running !== undefined || status === 'confirming'}
+            onPress={() => run('purchase')}
+            style={styles.subscribe}
+          />
+          <Label size="small" center>
+            {words.renewal[offer.store]}
+          </Label>
+        </>
+      )}
+      <Row wrap style={styles.links}>
+        {problem !== 'phoneOnly' && (
+          <Button kind="plain" label={restore} busy={running === 'restore'} disabled={running !== undefined} onPress={() => run('restore')} />
+        )}
+        {termsUrl ? <Button kind="plain" role="link" label={words.terms} onPress={() => open(termsUrl)} /> : null}
+        {privacyUrl ? <Button kind="plain" role="link" label={words.privacy} onPress={() => open(privacyUrl)} /> : null}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { justifyContent: 'center', minHeight: 140 },
+  price: { justifyContent: 'center', alignItems: 'baseline' },
+  amount: { fontSize: 32, lineHeight: 44 },
+  subscribe: { minHeight: 52 },
+  links: { justifyContent: 'center', gap: 0, marginVertical: -SPACE.xs },
+});

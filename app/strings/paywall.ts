@@ -1,0 +1,112 @@
+// Words for the Paywall.
+import type { StoreName } from '@deaf-quran/core/pro/entitlement';
+import { countArabic, countEnglish, formatNumber } from '@deaf-quran/core/text/format';
+import { defineStrings } from '@deaf-quran/core/text/language';
+
+const ar = (value: number) => formatNumber(value, 'ar');
+const LESSONS = { one: 'درس واحد', two: 'درسان', few: 'دروس', many: 'درسًا' };
+
+export const paywallStrings = defineStrings({
+  ar: {
+    title: 'برو',
+    reasons: {
+      none: 'المزيد من القرآن بلغة الإشارة',
+      watch: (surah: string) => `شاهد سورة ${surah} بلغة الإشارة`,
+      lesson: (title: string) => `شاهد الدرس: ${title}`,
+      lessons: 'افتح دروس لغة الإشارة',
+      favorite: 'احفظ ما تحب بلا حدّ',
+      download: 'نزّل وشاهد بدون إنترنت',
+    },
+    needsPro: 'هذا يحتاج برو.',
+    favoritesFull: (limit: number) => `المفضلة المجانية تتّسع لـ ${ar(limit)} فقط.`,
+    staysFree: 'القراءة والصلاة والتنبيهات والقبلة والأذكار تبقى مجانية.',
+
+    coverage: (surahs: number, all: number) => `${ar(surahs)} من ${ar(all)} سورة لها فيديو اليوم`,
+    inLanguage: (name: string) => `بـ${name}`,
+    inAnyLanguage: 'في كل لغات الإشارة معًا',
+    noCoverage: (name: string) => `لا توجد فيديوهات بـ${name} بعد`,
+    noVideos: 'لا توجد فيديوهات بعد',
+    coverageUnknown: 'عدد الفيديوهات غير معروف بعد',
+    coverageUnknownHint: 'اتصل بالإنترنت لتراه قبل الاشتراك.',
+    otherLanguages: (list: string) => `توجد فيديوهات بهذه اللغات: ${list}`,
+    comma: '، ',
+    legend: { pro: 'مع برو', free: 'مجانًا', none: 'ليس بعد' },
+    askLanguage: 'ما لغة إشارتك؟',
+    yourLanguage: 'لغة إشارتك',
+
+    lessons: (count: number) => countArabic(count, LESSONS),
+    offline: 'بدون إنترنت',
+    offlineHint: 'نزّل الفيديو وشاهده في أي مكان.',
+    favorites: 'مفضلة بلا حدّ',
+    favoritesHint: (limit: number) => `بدون برو: ${ar(limit)} فقط.`,
+    support: 'دعم بأولوية',
+    supportHint: 'نردّ على رسائلك أولًا.',
+
+    videoIsIn: (name: string) => `هذا الفيديو بـ${name}.`,
+    includesVideoIn: (name: string) => `في هذا التنزيل فيديو بـ${name}.`,
+    notYours: (name: string) => `أنت اخترت ${name}.`,
+    perYear: 'في السنة',
+    loadingPrice: 'جارٍ جلب السعر…',
+    renewal: {
+      apple: 'يتجدد كل سنة تلقائيًا. ألغِه في App Store قبل التجديد بيوم على الأقل.',
+      google: 'يتجدد كل سنة تلقائيًا. ألغِه متى شئت في Google Play.',
+      local: 'يتجدد كل سنة حتى تلغيه. هذا متجر تجريبي: لن تدفع شيئًا.',
+    } satisfies Record<StoreName, string>,
+    subscribe: 'اشترك',
+    signIn: 'تسجيل الدخول',
+    terms: 'الشروط',
+    privacy: 'الخصوصية',
+    proceed: 'متابعة',
+  },
+  en: {
+    title: 'Pro',
+    reasons: {
+      none: 'More of the Quran in sign language',
+      watch: (surah) => `Watch ${surah} in sign language`,
+      lesson: (title) => `Watch the lesson: ${title}`,
+      lessons: 'Open the sign-language lessons',
+      favorite: 'Save every favorite',
+      download: 'Download and watch offline',
+    },
+    needsPro: 'This needs Pro.',
+    favoritesFull: (limit) => `Free use keeps ${limit} favorites.`,
+    staysFree: 'Reading, prayer times, alerts, qibla and adhkar stay free.',
+
+    coverage: (surahs, all) => `${surahs} of ${all} surahs ${surahs === 1 ? 'has' : 'have'} video today`,
+    inLanguage: (name) => `In ${name}`,
+    inAnyLanguage: 'In all sign languages together',
+    noCoverage: (name) => `No video in ${name} yet`,
+    noVideos: 'There are no videos yet',
+    coverageUnknown: 'The number of videos is not known yet',
+    coverageUnknownHint: 'Connect to see it before you subscribe.',
+    otherLanguages: (list) => `There is video in: ${list}`,
+    comma: ', ',
+    legend: { pro: 'with Pro', free: 'free', none: 'not yet' },
+    askLanguage: 'Which sign language do you use?',
+    yourLanguage: 'Your sign language',
+
+    lessons: (count) => countEnglish(count, 'lesson'),
+    offline: 'Watch offline',
+    offlineHint: 'Download videos for anywhere.',
+    favorites: 'Unlimited favorites',
+    favoritesHint: (limit) => `Without Pro: ${limit}.`,
+    support: 'Priority support',
+    supportHint: 'We answer you first.',
+
+    videoIsIn: (name) => `This video is in ${name}.`,
+    includesVideoIn: (name) => `This download has video in ${name}.`,
+    notYours: (name) => `You chose ${name}.`,
+    perYear: 'a year',
+    loadingPrice: 'Getting the price…',
+    renewal: {
+      apple: 'Renews each year by itself. Cancel in the App Store at least a day before.',
+      google: 'Renews each year by itself. Cancel any time in Google Play.',
+      local: 'Renews each year until you cancel. This is a demo store: you pay nothing.',
+    },
+    subscribe: 'Subscribe',
+    signIn: 'Sign in',
+    terms: 'Terms',
+    privacy: 'Privacy',
+    proceed: 'Continue',
+  },
+});

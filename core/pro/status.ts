@@ -1,0 +1,31 @@
+// What to tell a user about their subscription, and where they manage it.
+import type { BillingInfo } from '../api/billing';
+
+import type { Entitlement, SubscriptionState } from './entitlement';
+
+export type ProStatus = SubscriptionState | 'free' | 'test' | 'confirming' | 'unconfirmed';
+
+export function statusOf(
+  { state, test, source }: Entitlement,
+  pro: boolean,
+  waiting: 'pending' | 'confirming' | null,
+): ProStatus {
+  if (pro) return test ? 'test' : state === 'none' ? 'active' : state;
+  if (waiting) return waiting;
+  if (state === 'none') return 'free';
+  if (state === 'cancelled' || test) return 'expired';
+  // It ran out on this device, and the store may have renewed it since.
+  if (state === 'active' || state === 'grace') return source === 'local' ? 'expired' : 'unconfirmed';
+  return state;
+}
+
+/** Whether the store will try to take more money. */
+export const goesOnBilling = ({ state, test }: Entitlement) =>
+  !test && ['active', 'grace', 'hold', 'paused'].includes(state);
+
+/** Opens the store's own app on its phones, and its site elsewhere. */
+export function manageUrl(store: 'apple' | 'google', info: BillingInfo | null): string {
+  if (store === 'apple') return 'https://apps.apple.com/account/subscriptions';
+  const product = info?.androidPackage ? `?sku=${info.productId}&package=${info.androidPackage}` : '';
+  return `https://play.google.com/store/account/subscriptions${product}`;
+}
