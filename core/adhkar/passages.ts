@@ -3,7 +3,7 @@ import { basmalaOf, bindSigns, displayAyah, opensWithBasmala } from '../quran/di
 import { ayahExists, ayahText, type QuranText } from '../quran/surahs';
 import { toLatinDigits } from '../text/digits';
 
-export interface Passage {
+interface Passage {
   surah: number;
   firstAyah: number;
   lastAyah: number;
@@ -36,10 +36,6 @@ function parsePassage(braced: string): Passage | undefined {
 /** The first thing in braces, or stray brace, that is not a reference to ayahs that exist. */
 export function findBadReference(text: string): string | undefined {
   return text.split(BRACED).find((piece) => /[{}]/.test(piece) && !parsePassage(piece));
-}
-
-export function passagesIn(text: string): Passage[] {
-  return text.split(BRACED).flatMap((piece) => parsePassage(piece) ?? []);
 }
 
 function drawPassage({ surah, firstAyah, lastAyah, words }: Passage, quran: QuranText): string {

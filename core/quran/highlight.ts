@@ -13,8 +13,10 @@ export interface Excerpt {
   cutAtEnd: boolean;
 }
 
-const WORDS_AROUND = 9;
-const SHOWN_WHOLE = 26;
+const WORDS_AROUND = 4;
+const SHOWN_WHOLE = 30;
+/** The marks at which a reader may stop. An excerpt cut anywhere else could change the meaning. */
+const ENDS_AT_PAUSE = /\u00a0[\u06d6-\u06d8\u06da]$/;
 
 /** Whether Uthmani writes this word of ordinary spelling as one with the next. */
 function joinsNext(words: string[], index: number): boolean {
@@ -42,7 +44,7 @@ export function matchedWords(folded: string, spelling: 'ordinary' | 'uthmani', p
   return places;
 }
 
-/** A short ayah whole, or the words around a long one's first match. */
+/** A short ayah whole, or the sentences around a long one's first match. */
 export function excerptOf(uthmani: string, matched: ReadonlySet<number>): Excerpt {
   // Binding makes each sign part of a word, so that only words are counted.
   const words = bindSigns(uthmani).split(' ');
@@ -57,6 +59,8 @@ export function excerptOf(uthmani: string, matched: ReadonlySet<number>): Excerp
     while (matched.has(after)) after++;
     from = Math.max(first - WORDS_AROUND, 0);
     to = Math.min(after + WORDS_AROUND, words.length);
+    while (from > 0 && !ENDS_AT_PAUSE.test(words[from - 1] ?? '')) from--;
+    while (to < words.length && !ENDS_AT_PAUSE.test(words[to - 1] ?? '')) to++;
   }
 
   const stretches: Stretch[] = [];

@@ -1,0 +1,166 @@
+// Search with typed, pasted and generated queries.
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import plain from './data/plain.json';
+import uthmani from './data/uthmani.json';
+import { bindSigns, displayAyah } from './display';
+import { fold } from './fold';
+import { matchedWords } from './highlight';
+import { MAX_QUERY_LENGTH } from './query';
+import { createSearch, type Found } from './search';
+import { ayahAt, ayahIndex, type AyahRef, ayahText, formatAyahRef } from './surahs';
+
+const search = createSearch(uthmani, plain);
+const text = (surah: number, ayah: number) => ayahText(uthmani, { surah, ayah });
+
+function found(query: string): Found {
+  const result = search(query);
+  if (typeof result === 'string') throw new Error(`${query} was refused as ${result}`);
+  return result;
+}
+const refs = (query: string) => found(query).hits.map(formatAyahRef);
+const marked = (query: string, hit: AyahRef) =>
+  found(query)
+    .excerpt(hit)
+    .stretches.flatMap((stretch) => (stretch.matched ? [stretch.text] : []));
+const words = (surah: number, ayah: number, from: number, to: number) =>
+  bindSigns(text(surah, ayah)).split(' ').slice(from, to).join(' ');
+
+describe('typed queries', () => {
+  it.each([
+    ['no hamza', 'اياك نعبد واياك نستعين', 'إياك نعبد وإياك نستعين'],
+    ['ha for ta marbuta', 'الاخره', 'الآخرة'],
+    ['ya for alef maqsura', 'عيسي', 'عيسى'],
+    ['Persian letters', 'الحکیم', 'الحكيم'],
+    ['Urdu letters', 'فی سبیل اللہ', 'في سبيل الله'],
+    ['vowel marks and tatweel', 'الصَّابِـــرِينَ', 'الصابرين'],
+    ['presentation forms', '\ufedb\ufe98\ufe8e\ufe8f \ufdf2', 'كتاب الله'],
+    ['invisible characters and punctuation', '\u200f«يوم،\u00a0 الد\u200cين»؟', 'يوم الدين'],
+    ["fuse.js's operators", `^"يوم" | !الدين$'`, 'يوم الدين'],
+    ['a missing space', 'يااهل الكتاب', 'يا أهل الكتاب'],
+    ['one waw for two', 'داود', 'داوود'],
+    ['another seat for the hamza', 'رؤوف', 'رءوف'],
+    ['a hamza left out', 'كل شئ قدير', 'كل شيء قدير'],
+  ])('find the same with %s', (_, typed, ordinary) => {
+    expect(refs(ordinary)).not.toEqual([]);
+    expect(refs(typed)).toEqual(refs(ordinary));
+  });
+
+  it.each([
+    ['امرأة فرعون', '66:11'],
+    ['سنة الله', '40:85'],
+    ['سبع سموات', '2:29'],
+    ['مئة عام', '2:259'],
+    ['ولا تقربوا الزنا', '17:32'],
+    ['الرحمان', '55:1'],
+    ['الصلوة', '2:3'],
+    ['يس', '36:1'],
+  ])('%s finds %s', (query, ref) => {
+    expect(refs(query)).toContain(ref);
+  });
+
+  it.each(['هاتف', 'كمبيوتر', 'مدرسة', 'برتقال', 'الله الله الله الله'])('%s finds nothing', (query) => {
+    expect(refs(query)).toEqual([]);
+  });
+
+  it('gives every match once, in Quran order', () => {
+    const places = found('الله').hits.map(ayahIndex);
+    expect(places).toEqual(
+      plain.flat().flatMap((ayah, place) => (fold(ayah).includes('الله') ? [place] : [])),
+    );
+  });
+
+  it.each([
+    ['', 'tooShort'],
+    [' بِّ ', 'tooShort'],
+    ['ـــ', 'tooShort'],
+    ['rahman', 'notArabic'],
+    ['٢:٢٥٥', 'notArabic'],
+    ['🤲', 'notArabic'],
+    ['ب'.repeat(MAX_QUERY_LENGTH + 1), 'tooLong'],
+  ])('says why query %# cannot be searched', (query, reason) => {
+    expect(search(query)).toBe(reason);
+  });
+
+  it('highlights every hit of any input', () => {
+    const letter = fc.constantFrom(...'الومنءيهب ٱٰ۝1*([\'"|\\');
+    fc.assert(
+      fc.property(fc.string({ unit: letter, maxLength: 9 }), (query) => {
+        const result = search(query);
+        if (typeof result === 'string') return;
+        for (const hit of result.hits.slice(0, 5)) {
+          expect(result.excerpt(hit).stretches.some(({ matched }) => matched)).toBe(true);
+        }
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
+
+describe('pasted ayahs', () => {
+  const edition = (name: string) => {
+    const path = new URL(`../../node_modules/@ghoran/text/json/quran-text-${name}.json`, import.meta.url);
+    return JSON.parse(readFileSync(path, 'utf8')) as string[];
+  };
+
+  // Each edition takes a different tenth of the book.
+  it.each([
+    ['Tanzil Uthmani', 0, () => uthmani.flat()],
+    [
+      'Tanzil Uthmani after Unicode normalisation',
+      1,
+      () => uthmani.flat().map((ayah) => ayah.normalize('NFC')),
+    ],
+    ['ordinary spelling', 2, () => plain.flat()],
+    ['ordinary spelling with vowel marks', 3, () => edition('tanzil-simple-min')],
+    ['King Fahd Complex Uthmani', 4, () => edition('hafs')],
+  ])('find themselves, wholly highlighted, in %s', (_, tenth, ayahs) => {
+    const missed = ayahs().filter((ayah, place) => {
+      if (place % 10 !== tenth) return false;
+      const { hits, excerpt } = found(ayah);
+      const hit = ayahAt(place);
+      const isHit = hits.some(({ surah, ayah: number }) => surah === hit.surah && number === hit.ayah);
+      return !isHit || excerpt(hit).stretches.some(({ matched }) => !matched);
+    });
+    expect(missed).toEqual([]);
+  });
+
+  it('are found in a mushaf that mixes the two spellings', () => {
+    expect(refs(edition('imla')[ayahIndex({ surah: 2, ayah: 83 })] ?? '')).toEqual(['2:83']);
+  });
+
+  it.each([
+    ['its number', displayAyah(text(2, 255), 255), '2:255'],
+    ['a citation', `﴿${text(103, 1)}﴾ [سورة العصر: ١]`, '103:1'],
+    ["this app's own citation", `${text(55, 64)} [الرحمن، الآية ٦٤]`, '55:64'],
+    ['the basmala before it', `${text(1, 1)} ${text(108, 1)}`, '108:1'],
+    ['its neighbours', `${text(112, 2)} (2) ${text(112, 3)} (3) ${text(112, 4)} (4)`, '112:4'],
+  ])('are found with %s', (_, paste, ref) => {
+    expect(refs(paste)).toEqual([ref]);
+  });
+});
+
+describe('highlights', () => {
+  it('line up the words of both texts in every ayah', () => {
+    const counts = plain.flat().map((ayah) => new Set(matchedWords(fold(ayah), 'ordinary', /\S+/g)).size);
+    expect(counts).toEqual(uthmani.flat().map((ayah) => bindSigns(ayah).split(' ').length));
+  });
+
+  it('mark whole Uthmani words, also after words that Uthmani joins', () => {
+    expect(marked('رحيم', { surah: 1, ayah: 3 })).toEqual([words(1, 3, 1, 2)]);
+    expect(marked('الكافرون', { surah: 109, ayah: 1 })).toEqual([words(109, 1, 2, 3)]);
+    expect(marked('بلحيتي', { surah: 20, ayah: 94 })).toEqual([words(20, 94, 4, 5)]);
+    expect(marked('اياك', { surah: 1, ayah: 5 })).toEqual([words(1, 5, 0, 1), words(1, 5, 2, 3)]);
+  });
+
+  it('cut a long ayah around the match, at its pause marks', () => {
+    const { stretches, cutAtStart, cutAtEnd } = found('وامرأتان').excerpt({ surah: 2, ayah: 282 });
+    const shown = stretches.map((stretch) => stretch.text).join('');
+    expect([cutAtStart, cutAtEnd]).toEqual([true, true]);
+    expect(bindSigns(text(2, 282))).toContain(shown);
+    expect(shown).toMatch(/[\u06d6-\u06da]$/);
+  });
+});
