@@ -1,0 +1,58 @@
+// The Adhkar tab: font size, counters, favorites, and the administrator's changes.
+import { signInAsDemoAdmin } from './support/demoAdmin';
+import { expect, test } from './support/test';
+
+test('acceptance check 11: the adhkar font size goes from 18 to 36, and stays', async ({ page }) => {
+  const text = page.getByTestId('dhikr-morning-praise');
+  const step = (name: string, clickCount: number) => page.getByRole('button', { name }).click({ clickCount });
+  await page.goto('/adhkar/morning');
+  await step('Font size', 1);
+  await step('Decrease Font size', 4);
+  await expect(text).toHaveCSS('font-size', '18px');
+  await step('Increase Font size', 18);
+  await expect(text).toHaveCSS('font-size', '36px');
+
+  await page.reload();
+  await expect(text).toHaveCSS('font-size', '36px');
+});
+
+test('a count is kept through the day, and is fresh the next', async ({ page }) => {
+  const counter = page.getByTestId('count-evening-three-surahs');
+  await page.clock.setFixedTime('2027-01-06T17:00+03:00');
+  await page.goto('/adhkar');
+  await counter.click({ clickCount: 2 });
+  await expect(counter).toContainText('2 of 3');
+
+  await page.clock.setFixedTime('2027-01-06T23:59+03:00');
+  await page.reload();
+  await counter.click();
+  await expect(counter).toContainText('Done 3 of 3');
+
+  await page.clock.setFixedTime('2027-01-07T00:01+03:00');
+  await page.reload();
+  await expect(counter).toContainText('0 of 3');
+});
+
+test('a favorite keeps pointing at a dhikr that is corrected and retired', async ({
+  page,
+  server,
+  request,
+}) => {
+  const headers = await signInAsDemoAdmin(server, request);
+  const draft = { category: 'dua', text: '{2:201 words 4-14}', repeat: 1, title: 'دعاء', source: 'البقرة' };
+  const { id } = await (await request.post('/api/admin/adhkar', { headers, data: draft })).json();
+  await page.goto('/adhkar/dua');
+  await page.getByTestId(`favorite-${id}`).click();
+  await expect(page.getByTestId('notice')).toContainText('Saved to favorites');
+
+  await request.put(`/api/admin/adhkar/${id}`, { headers, data: { ...draft, repeat: 7, retired: true } });
+  await page.reload();
+  await expect(page.getByTestId('dhikr-dua-stopping-on-a-journey')).toBeVisible();
+  await expect(page.getByTestId(`dhikr-${id}`)).toHaveCount(0);
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/favorites');
+  await page.getByTestId(`dhikr-${id}`).click();
+  await expect(page.getByTestId(`count-${id}`)).toBeInViewport();
+  await expect(page.getByTestId(`count-${id}`)).toContainText('0 of 7');
+});
