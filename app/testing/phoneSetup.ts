@@ -34,3 +34,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void saved.delete(key),
   };
 });
+jest.mock('expo-video', () => require('./expoVideo'));
