@@ -1,5 +1,7 @@
 // The catalogue, and that a locked video cannot be had by any address.
-import { readFileSync } from 'node:fs';
+import { randomBytes } from 'node:crypto';
+import { readFileSync, rmSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 
@@ -66,6 +68,43 @@ describe('a link', () => {
     expect(rest.status).toBe(206);
     expect(rest.bytes.equals(file.subarray(1000))).toBe(true);
     expect((await server.call('GET', url, { headers: { range: `bytes=${file.length}-` } })).status).toBe(416);
+  });
+
+  test.each([
+    ['bytes=0-1', 206, 0, 2],
+    ['bytes=100-199', 206, 100, 200],
+    ['bytes=-300', 206, -300, Infinity],
+    ['bytes=500-99999999999999999999', 206, 500, Infinity],
+    ['bytes=-99999999', 206, 0, Infinity],
+    ['bytes=0-1,5-9', 200, 0, Infinity],
+    ['bytes=-', 200, 0, Infinity],
+    ['pages=1-2', 200, 0, Infinity],
+  ])('answers the range %s with %d', async (range, status, start, end) => {
+    const answer = await server.call('GET', await urlOf(FREE), { headers: { range } });
+    expect(answer.status).toBe(status);
+    expect(answer.bytes.equals(fileOf(FREE).subarray(start, end))).toBe(true);
+  });
+
+  test('sends a large file intact to a slow reader, and outlives readers that leave', async () => {
+    const content = randomBytes(20_000_000);
+    const clip = { id: 'large', surah: 2, signLanguage: 'sdl' as const, durationMs: 9000, cues: [] };
+    await publishClip(server.context, clip, content);
+    const url = (await server.listen()) + (await urlOf('large', (await buyPro(server)).pass));
+    // More than one grant may have open at once, so each must have been let go.
+    for (let leaver = 0; leaver < 40; leaver++) {
+      const response = await fetch(url);
+      expect(response.status).toBe(200);
+      await response.body?.cancel();
+    }
+    const response = await fetch(url);
+    await setTimeout(100);
+    expect(Buffer.from(await response.arrayBuffer()).equals(content)).toBe(true);
+    expect((await fetch(url, { method: 'HEAD' })).headers.get('content-length')).toBe('20000000');
+  });
+
+  test('to a file that has been lost is a 404', async () => {
+    rmSync(mediaPath(server.context, FREE, 1));
+    expect(await statusOf(await urlOf(FREE))).toBe(404);
   });
 
   test.each([LOCKED, LESSON])('to %s is refused with 403 to a guest and a free account', async (id) => {

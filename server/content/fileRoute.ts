@@ -1,5 +1,4 @@
 // Serves a video's bytes, with HTTP Range, to whoever holds a good link.
-import fastifyStatic from '@fastify/static';
 import { z } from 'zod';
 
 import { needsPro } from '@deaf-quran/core/signs/media';
@@ -11,15 +10,15 @@ import { Refusal } from '../refusal';
 import type { Api } from '../subject';
 
 import { findPublished } from './catalogue';
-import { mediaFileName } from './files';
+import { mediaPath } from './files';
 import { grantHolds } from './grants';
 import { FREE, isSigned, type LinkTarget, previewExpiry } from './links';
+import { sendVideo } from './sendVideo';
 
 /** Enough for a classroom behind one address, each phone with a player and two downloads. */
 const OPEN_PER_ADDRESS = 300;
 /** A player opens a few at once. Many more mean that a Pro link has been passed around. */
 const OPEN_PER_GRANT = 16;
-const READ_BYTES = 256 * 1024;
 
 const ended = () => new Refusal(403, 'link_ended', 'This link has ended. Ask for it again.');
 
@@ -34,14 +33,7 @@ async function checkAccess(context: Context, { id, version, grant }: LinkTarget)
   if (needsPro(media) && !(await grantHolds(context, grant))) throw ended();
 }
 
-export async function fileRoute(api: Api, context: Context): Promise<void> {
-  await api.register(fastifyStatic, {
-    root: context.mediaDir,
-    serve: false,
-    // Leaves the API's "no-store", so that no cache answers for a link that has ended.
-    cacheControl: false,
-    highWaterMark: READ_BYTES,
-  });
+export function fileRoute(api: Api, context: Context): void {
   const countForAddress = createOpenLimit(OPEN_PER_ADDRESS);
   const countForGrant = createOpenLimit(OPEN_PER_GRANT);
   const part = z.string().max(100);
@@ -65,9 +57,7 @@ export async function fileRoute(api: Api, context: Context): Promise<void> {
       countForAddress(clientAddress(request), reply);
       if (grant !== FREE) countForGrant(`${grant} ${id}`, reply);
       await checkAccess(context, target);
-      // The web app may run on another origin in development. The link alone gives access.
-      reply.header('cross-origin-resource-policy', 'cross-origin');
-      return reply.sendFile(mediaFileName(id, target.version));
+      await sendVideo(reply, mediaPath(context, id, target.version));
     },
   );
 }

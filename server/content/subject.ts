@@ -7,9 +7,9 @@ import { dropExpiredGrants } from './grants';
 import { seedClips } from './seed';
 
 export const contentSubject: Subject = {
-  async routes(api, context) {
+  routes(api, context) {
     catalogueRoutes(api, context);
-    await fileRoute(api, context);
+    fileRoute(api, context);
     context.jobs.add('drop expired media grants', 3_600_000, () => dropExpiredGrants(context));
   },
   seedDemo: seedClips,

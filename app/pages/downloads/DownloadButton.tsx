@@ -1,6 +1,6 @@
 // The player's download button. It shows the size first, then how the download stands, and opens its controls.
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Media } from '@deaf-quran/core/api/content';
 import { formatBytes } from '@deaf-quran/core/text/format';
@@ -28,7 +28,9 @@ export function DownloadButton({ media }: { media: Media }) {
   const name = useMediaName()(media);
   const startDownloads = useStartDownloads();
   const { standing, conditions } = useDownload(media.id);
-  const percent = useAppSelector((state) => Math.floor((100 * selectBytesSoFar(state, media.id)) / media.sizeBytes));
+  const percent = useAppSelector((state) =>
+    Math.floor((100 * selectBytesSoFar(state, media.id)) / media.sizeBytes),
+  );
   const [open, setOpen] = useState(false);
 
   function start(): void {
@@ -38,7 +40,9 @@ export function DownloadButton({ media }: { media: Media }) {
     else if (holdOf({ media, status: 'queued', bytes: 0 }, conditions)) setOpen(true);
   }
 
-  const caption = standing ? words.states[standing] : words.downloadSize(formatBytes(media.sizeBytes, language));
+  const detail = !standing
+    ? formatBytes(media.sizeBytes, language)
+    : standing === 'downloading' && words.percent(number(percent));
   return (
     <>
       <Tappable
@@ -46,13 +50,27 @@ export function DownloadButton({ media }: { media: Media }) {
         onPress={standing ? () => setOpen(true) : start}
         style={[styles.button, { backgroundColor: well }]}
       >
-        <Icon name={standing ? STANDING_ICONS[standing] : conditions.pro ? 'download' : 'download-lock'} size={20} />
-        <Label size="small" bold>
-          {standing === 'downloading' ? `${caption} ${words.percent(number(percent))}` : caption}
-        </Label>
+        <Icon
+          name={standing ? STANDING_ICONS[standing] : conditions.pro ? 'download' : 'download-lock'}
+          size={20}
+        />
+        <View style={styles.words}>
+          <Label size="small" bold>
+            {standing ? words.states[standing] : words.download}
+          </Label>
+          {detail && (
+            <Label size="small" soft>
+              {detail}
+            </Label>
+          )}
+        </View>
       </Tappable>
       <Dialog visible={open} icon="download" title={name} onClose={() => setOpen(false)}>
-        {standing ? <DownloadStatus media={media} onStart={start} /> : <Label center>{words.cancelled}</Label>}
+        {standing ? (
+          <DownloadStatus media={media} onStart={start} />
+        ) : (
+          <Label center>{words.cancelled}</Label>
+        )}
       </Dialog>
     </>
   );
@@ -62,9 +80,10 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
+    gap: SPACE.sm,
     maxWidth: '100%',
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.frame,
+    borderRadius: RADIUS.bar,
   },
+  words: { flexShrink: 1 },
 });

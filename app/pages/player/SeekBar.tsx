@@ -1,6 +1,6 @@
 // The place in the video, between the time gone and the whole length.
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration } from '@deaf-quran/core/signs/duration';
@@ -14,7 +14,13 @@ import { Row } from '../components/Row';
 import type { Playback } from './playback';
 import { usePlaybackField } from './usePlayback';
 
-export function SeekBar({ playback, durationSec }: { playback: Playback; durationSec: number }) {
+interface SeekBarProps {
+  playback: Playback;
+  durationSec: number;
+  children?: ReactNode;
+}
+
+export function SeekBar({ playback, durationSec, children }: SeekBarProps) {
   const language = useLanguage();
   const words = useStrings(videoStrings);
   const { gold } = usePalette();
@@ -58,6 +64,7 @@ export function SeekBar({ playback, durationSec }: { playback: Playback; duratio
       <Label size="small" ltr center maxFontSizeMultiplier={1.3} style={styles.time}>
         {formatDuration(durationSec, language)}
       </Label>
+      {children}
     </Row>
   );
 }

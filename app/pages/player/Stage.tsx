@@ -10,19 +10,18 @@ import type { Passage } from '@deaf-quran/core/signs/timeline';
 import { deviceScreen } from '../../services/screen/screen';
 import { videoStrings } from '../../strings/videos';
 import { COLUMN, SPACE } from '../../theme/metrics';
-import { Choices } from '../components/Choices';
 import { Directed } from '../components/Directed';
 import { Header } from '../components/Header';
 import { Label } from '../components/Label';
-import { useNumber, usePalette, useStrings } from '../components/look';
+import { usePalette, useStrings } from '../components/look';
 
 import type { PlaybackFailure } from './playback';
 import { SeekBar } from './SeekBar';
+import { SpeedButton, SpeedChoices } from './Speed';
 import { Transport } from './Transport';
 import { usePlayback, usePlaybackField } from './usePlayback';
 
-const SPEEDS = [0.5, 0.75, 1];
-/** Below this height, the speeds and the video's details scroll with the text to leave it room. */
+/** Below this height, the speeds become one button and the details scroll, to leave the text room. */
 const ROOMY_HEIGHT = 720;
 /** Five buttons side by side. */
 const NARROWEST_PANEL = 270;
@@ -54,7 +53,6 @@ export function Stage({
   onFailure,
 }: StageProps & Playing) {
   const words = useStrings(videoStrings);
-  const number = useNumber();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -65,7 +63,6 @@ export function Stage({
   );
   const passage = usePlaybackField(playback, 'passage');
   const started = usePlaybackField(playback, 'started');
-  const speed = usePlaybackField(playback, 'speed');
 
   const text = useRef<ScrollView>(null);
   useEffect(() => void text.current?.scrollTo({ y: 0, animated: false }), [passage]);
@@ -89,16 +86,6 @@ export function Stage({
         ),
       }
     : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : 0.4)) };
-  const speeds = (
-    <Directed rtl={false}>
-      <Choices
-        label={words.speed}
-        options={SPEEDS.map((value) => ({ value, label: `${number(value)}×` }))}
-        value={speed}
-        onChange={playback.setSpeed}
-      />
-    </Directed>
-  );
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.base, paddingHorizontal: margin }]}>
@@ -126,22 +113,23 @@ export function Stage({
             {roomy && <View style={styles.details}>{details}</View>}
             <ScrollView ref={text} tabIndex={0} contentContainerStyle={styles.text}>
               {children(passages[passage])}
-              {!roomy && speeds}
               {!roomy && details}
             </ScrollView>
           </View>
           <View style={[styles.controls, { paddingBottom: insets.bottom + SPACE.sm }]}>
             {/* Time runs left to right in Arabic players too. */}
             <Directed rtl={false}>
-              <SeekBar playback={playback} durationSec={media.durationSec} />
+              <SeekBar playback={playback} durationSec={media.durationSec}>
+                {!roomy && <SpeedButton playback={playback} />}
+              </SeekBar>
               <Transport
                 playback={playback}
                 passageCount={passages.length}
                 fullScreen={fullScreen}
                 onFullScreen={setFullScreen}
               />
+              {roomy && <SpeedChoices playback={playback} />}
             </Directed>
-            {roomy && speeds}
           </View>
         </View>
       </View>
@@ -156,5 +144,5 @@ const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
   details: { ...COLUMN, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   text: { ...COLUMN, flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
-  controls: { ...COLUMN, paddingHorizontal: SPACE.sm, gap: SPACE.sm },
+  controls: { ...COLUMN, paddingHorizontal: SPACE.sm },
 });
