@@ -25,6 +25,13 @@
         outline-offset: -3px;
         box-shadow: inset 0 0 0 5px #14191a;
       }
+      :is(input, textarea):focus-visible {
+        outline: none !important;
+        box-shadow: none;
+      }
+      div:has(> :is(input, textarea):focus-visible) {
+        outline: 3px solid #ffdf8a;
+      }
       * {
         scrollbar-width: thin;
         scrollbar-color: #8888 transparent;

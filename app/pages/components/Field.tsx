@@ -2,6 +2,7 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { direction } from '../../services/direction/direction';
 import { commonStrings } from '../../strings/common';
 import type { IconName } from '../../theme/icons';
 import { FONTS, RADIUS, SPACE, TYPE } from '../../theme/metrics';
@@ -10,7 +11,7 @@ import { Caption } from './Caption';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Label } from './Label';
-import { usePalette, useStrings } from './look';
+import { usePalette, useRtl, useStrings } from './look';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -25,6 +26,7 @@ export interface FieldProps extends TextInputProps {
 export function Field({ label, hideLabel, icon, hint, error, secureTextEntry, style, ...props }: FieldProps) {
   const palette = usePalette();
   const words = useStrings(commonStrings);
+  const directed = direction.text(useRtl());
   const [revealed, setRevealed] = useState(false);
   return (
     <View style={styles.field}>
@@ -41,8 +43,16 @@ export function Field({ label, hideLabel, icon, hint, error, secureTextEntry, st
           aria-invalid={Boolean(error)}
           placeholderTextColor={palette.inkSoft}
           secureTextEntry={secureTextEntry && !revealed}
+          // Typed text finds its own direction; an empty field follows the language.
+          {...(!props.value && directed)}
           {...props}
-          style={[styles.input, props.multiline && styles.multiline, { color: palette.ink }, style]}
+          style={[
+            styles.input,
+            directed.style,
+            props.multiline && styles.multiline,
+            { color: palette.ink },
+            style,
+          ]}
         />
         {secureTextEntry && (
           <IconButton

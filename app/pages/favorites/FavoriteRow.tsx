@@ -48,15 +48,7 @@ function SavedDhikr({ id, text, onRemove }: { id: string; text: QuranText; onRem
       { pop: true },
     );
   const actions = <IconButton icon="book-open-variant" label={words.open(words.dhikr)} onPress={open} />;
-  // A retired dhikr stays readable here, but the Adhkar tab no longer lists it.
-  return (
-    <DhikrBlock
-      dhikr={dhikr}
-      uthmani={text}
-      size={adhkarFontSize}
-      {...(!dhikr.retired && { onPress: open, actions })}
-    />
-  );
+  return <DhikrBlock dhikr={dhikr} uthmani={text} size={adhkarFontSize} onPress={open} actions={actions} />;
 }
 
 interface FavoriteRowProps {
