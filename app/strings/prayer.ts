@@ -4,14 +4,15 @@ import { defineStrings } from '@deaf-quran/core/text/language';
 
 export const minutesInArabic = (count: number) =>
   countArabic(count, { one: 'دقيقة', two: 'دقيقتان', few: 'دقائق', many: 'دقيقة' });
-const hoursInArabic = (count: number) => countArabic(count, { one: 'ساعة', two: 'ساعتان', few: 'ساعات', many: 'ساعة' });
+const hoursInArabic = (count: number) =>
+  countArabic(count, { one: 'ساعة', two: 'ساعتان', few: 'ساعات', many: 'ساعة' });
 
 export const prayerStrings = defineStrings({
   ar: {
     title: 'مواقيت الصلاة',
     noTimes: 'اتصل مرة واحدة لتحميل مواقيت الصلاة',
     noTimesHint: 'أو اختر مدينتك الآن، بلا إنترنت.',
-    nextPrayer: 'الصلاة القادمة',
+    prayerIn: (prayer: string) => `${prayer} بعد`,
     at: (clock: string) => `الساعة ${clock}`,
     tomorrowAt: (clock: string) => `غدًا الساعة ${clock}`,
     remaining: (prayer: string, hours: number, minutes: number) =>
@@ -37,13 +38,12 @@ export const prayerStrings = defineStrings({
     alertSettingsHint: 'الاهتزاز والتذكير',
     alertCheck: 'هل ستعمل تنبيهاتي؟',
     alertCheckHint: 'افحص جهازك وجرّب تنبيهًا',
-    settingsHint: 'طريقة الحساب ومطابقة المسجد',
   },
   en: {
     title: 'Prayer times',
     noTimes: 'Connect once to load prayer times',
     noTimesHint: 'Or choose your city now, with no internet.',
-    nextPrayer: 'Next prayer',
+    prayerIn: (prayer) => `${prayer} in`,
     at: (clock) => `at ${clock}`,
     tomorrowAt: (clock) => `tomorrow at ${clock}`,
     remaining: (prayer, hours, minutes) =>
@@ -69,6 +69,5 @@ export const prayerStrings = defineStrings({
     alertSettingsHint: 'Vibrations and reminders',
     alertCheck: 'Will my alerts work?',
     alertCheckHint: 'Check this device and feel a test',
-    settingsHint: 'Method, and matching your mosque',
   },
 });

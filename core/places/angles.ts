@@ -49,7 +49,8 @@ function withDecimalPoints(text: string): string {
 
 function normalise(text: string): string {
   return withDecimalPoints(text)
-    .replace(/"(lat|lng|lon|latitude|longitude)"/g, '$1')
+    .replace(/(^|[\s,;:{])"([^"°']*)"/g, '$1$2')
+    .replace(/(lat|lng|lon|long)\./g, '$1 ')
     .replace(/[º˚]|deg(?:rees?)?|درج[ةه]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')

@@ -20,10 +20,10 @@ const SHORT_COUNTRY_NAMES: Record<string, [string, string]> = {
 /** Other ways that people write a country after its city. */
 const COUNTRY_ALIASES: Record<string, string> = {
   AE: 'UAE',
-  GB: 'UK England Britain بريطانيا',
+  GB: 'UK/England/Britain/بريطانيا',
   SA: 'KSA',
   TR: 'Turkey',
-  US: 'USA America أمريكا',
+  US: 'USA/America/أمريكا',
 };
 
 const rowsOf = (path: string | URL) =>
@@ -88,7 +88,8 @@ const countries = Object.fromEntries(
     const [en = code, ar = code] =
       SHORT_COUNTRY_NAMES[code] ??
       ['en', 'ar'].map((language) => new Intl.DisplayNames(language, { type: 'region' }).of(code));
-    return [code, { en, ar, key: cityKey(`${en} ${ar} ${COUNTRY_ALIASES[code] ?? ''}`) }];
+    const names = [en, ar, ...(COUNTRY_ALIASES[code]?.split('/') ?? [])];
+    return [code, { en, ar, keys: `/${names.map(cityKey).join('/')}/` }];
   }),
 );
 

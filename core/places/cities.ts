@@ -12,7 +12,7 @@ export interface City extends Place {
 /** Each is `search keys|English name|Arabic name|country|zone|lat|lng`, the keys parted by slashes. */
 export const CITY_LINES: string[] = data.lines;
 
-export const COUNTRIES: Record<string, Record<Language | 'key', string>> = data.countries;
+export const COUNTRIES: Record<string, Record<Language | 'keys', string>> = data.countries;
 
 export function cityOfLine(line: string): City {
   const [, en = '', ar, country = '', timeZone = '', lat, lng] = line.split('|');

@@ -38,3 +38,8 @@ export function skeletonOf(key: string): string {
     .replace(/ط/g, 'ت')
     .replace(/(.)\1+/g, '$1');
 }
+
+/** The letters of a skeleton that stand for themselves alone, so that every name which has it holds them. */
+export function unmergedLetters(skeleton: string): string[] {
+  return [...new Set(skeleton.replace(/[kجت]/g, ''))];
+}

@@ -1,9 +1,10 @@
 // Finds cities by name, in Arabic or Latin letters, with or without their country.
 import { type City, CITY_LINES, cityOfLine, COUNTRIES } from './cities';
-import { cityKey, skeletonOf } from './cityKey';
+import { cityKey, skeletonOf, unmergedLetters } from './cityKey';
 
 const MAX_RESULTS = 12;
-export const MAX_QUERY_LENGTH = 200;
+const MAX_QUERY_LENGTH = 200;
+const MAX_NAME_WORDS = 5;
 
 const keysOf = (line: string) => line.slice(0, line.indexOf('|'));
 
@@ -20,36 +21,55 @@ function byName(key: string): string[] {
   return ranks.flat();
 }
 
-/** "Tripoli, Lebanon", or a country alone. */
-function byCountry(key: string): string[] {
+/** Keeps the lines of the countries whose names hold `part`. A name begins and ends with a slash. */
+function inCountries(lines: string[], part: string): string[] {
+  const marks = Object.keys(COUNTRIES)
+    .filter((code) => COUNTRIES[code]?.keys.includes(part))
+    .map((code) => `|${code}|`);
+  return marks.length > 0 ? lines.filter((line) => marks.some((mark) => line.includes(mark))) : [];
+}
+
+/** Oman lists its cities rather than La Romana, but عمان is Amman first. */
+function byNameOrCountry(key: string): string[] {
+  const named = byName(key);
+  const country = inCountries(CITY_LINES, `/${key}/`);
+  if (country.length === 0) return named;
+  const exact = named.filter((line) => `/${keysOf(line)}/`.includes(`/${key}/`));
+  return [...new Set([...exact, ...country, ...named])];
+}
+
+/** "Tripoli, Lebanon", or the start of a country's name. */
+function byNameAndCountry(key: string): string[] {
   const words = key.split(' ');
-  for (let cut = 0; cut < words.length; cut++) {
-    const tail = ` ${words.slice(cut).join(' ')}`;
-    const marks = Object.entries(COUNTRIES)
-      .filter(([, country]) => ` ${country.key}`.includes(tail))
-      .map(([code]) => `|${code}|`);
-    if (marks.length === 0) continue;
+  for (let cut = 0; cut < Math.min(words.length, MAX_NAME_WORDS); cut++) {
     const named = cut === 0 ? CITY_LINES : byName(words.slice(0, cut).join(' '));
-    const found = named.filter((line) => marks.some((mark) => line.includes(mark)));
+    const found = inCountries(named, `/${words.slice(cut).join(' ')}`);
     if (found.length > 0) return found;
   }
   return [];
 }
 
-let skeletons: string[] | undefined;
+function byBareName(key: string): string[] {
+  const bare = key.replace(/^(مدينه|محافظه|city of) | city$/, '');
+  return bare === key ? [] : byName(bare);
+}
 
 function bySkeleton(key: string): string[] {
   const wanted = skeletonOf(key);
   if (wanted.length < 2) return [];
-  skeletons ??= skeletonOf(`/${CITY_LINES.map(keysOf).join('/|/')}/`).split('|');
-  const whole = `/${wanted}/`;
-  return CITY_LINES.filter((_, index) => skeletons?.[index]?.includes(whole));
+  // Folding every name would be too slow, so only those with the right letters are folded.
+  const letters = unmergedLetters(wanted);
+  return CITY_LINES.filter((line) => {
+    const keys = keysOf(line);
+    for (const letter of letters) if (!keys.includes(letter)) return false;
+    return skeletonOf(`/${keys}/`).includes(`/${wanted}/`);
+  });
 }
 
 export function searchCities(query: string): City[] {
   const key = cityKey(query.slice(0, MAX_QUERY_LENGTH));
   if (!key) return [];
-  for (const search of [byName, byCountry, bySkeleton]) {
+  for (const search of [byNameOrCountry, byNameAndCountry, byBareName, bySkeleton]) {
     const lines = search(key);
     if (lines.length > 0) return lines.slice(0, MAX_RESULTS).map(cityOfLine);
   }

@@ -23,7 +23,7 @@ const LINK_FORMS = [
   `geo:(?!0,0\\?)${NUMBER},${NUMBER}`,
 ];
 
-const isLink = (text: string) => /https?:|geo:|goo\.gl/.test(text);
+const isLink = (text: string) => /https?:|geo:|maps[./]/.test(text);
 
 function clean(text: string): string {
   return toLatinDigits(text)

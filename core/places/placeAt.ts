@@ -9,6 +9,8 @@ import { distanceKm, type Place, type Point } from './place';
 const BORDER_DEGREES = 0.2;
 /** Within this distance a city's own zone is surer than the lookup, and the largest city names the place. */
 const CENTRE_KM = 8;
+/** Nearer than this to a city, a larger neighbour does not take its name. */
+const OWN_STREETS_KM = 3;
 const OUTSKIRTS_KM = 25;
 const NEAR_KM = 150;
 
@@ -31,7 +33,8 @@ export function placeAt(point: Point, phoneZone?: string): Place {
   const timeZone = phoneZone && zonesAround(point).includes(phoneZone) ? phoneZone : mapZone;
 
   const inZone = ({ city }: (typeof bySize)[number]) => city.timeZone === timeZone;
-  const named = bySize.find((entry) => entry.km <= CENTRE_KM && inZone(entry)) ?? byDistance.find(inZone);
+  const largestWithin = (km: number) => bySize.find((entry) => entry.km <= km && inZone(entry));
+  const named = largestWithin(OWN_STREETS_KM) ?? largestWithin(CENTRE_KM) ?? byDistance.find(inZone);
   const country =
     (named ?? bySize.find(inZone))?.city.country ?? moment.tz.zone(timeZone)?.countries()[0] ?? null;
 

@@ -21,7 +21,9 @@ const SUGGESTIONS = 3;
 function placesFor(query: string): { places: Place[]; typedPoint?: boolean } {
   if (!query) return { places: citiesInZone(locator.timeZone(), SUGGESTIONS) };
   const reading = readCoordinates(query);
-  return 'point' in reading ? { places: [placeAt(reading.point)], typedPoint: true } : { places: searchCities(query) };
+  return 'point' in reading
+    ? { places: [placeAt(reading.point)], typedPoint: true }
+    : { places: searchCities(query) };
 }
 
 export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
@@ -46,7 +48,7 @@ export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
         label={words.cityName}
         hideLabel
         icon="magnify"
-        placeholder={words.cityExample}
+        placeholder={words.example(words.cityExample)}
         value={text}
         onChangeText={setText}
         maxLength={MAX_COORDINATES_LENGTH}

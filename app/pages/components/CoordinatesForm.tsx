@@ -40,9 +40,12 @@ export function CoordinatesForm({ onChoose }: { onChoose(place: Place): void }) 
     ({
       testID: `coordinates-${field}`,
       label: words[field],
-      placeholder: number(EXAMPLE[field]),
+      placeholder: words.example(number(EXAMPLE[field])),
       value: texts[field],
-      error: tried && 'problem' in reading && reading.field === field ? words.problems[reading.problem] : undefined,
+      error:
+        tried && 'problem' in reading && reading.field === field
+          ? words.problems[reading.problem]
+          : undefined,
       onChangeText(text: string) {
         setTexts((before) => ({ ...before, [field]: text }));
         setTried(false);

@@ -26,8 +26,8 @@ export function NextPrayer({ setup, view: { today, last, next } }: { setup: Pray
         last={last}
         next={next}
         above={
-          <Label size="title" level={2} center aria-label={`${words.nextPrayer}: ${name}`}>
-            {name}
+          <Label size="title" level={2} center>
+            {words.prayerIn(name)}
           </Label>
         }
         below={<Label center>{at(formatClock(next.at, setup, language))}</Label>}

@@ -12,6 +12,7 @@ import { SPACE } from '../../theme/metrics';
 import { AlertProblems } from '../components/AlertProblems';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { IconButton } from '../components/IconButton';
 import { LinkRow } from '../components/LinkRow';
 import { LocateButton } from '../components/LocateButton';
 import { useStrings } from '../components/look';
@@ -44,7 +45,6 @@ function NoTimes() {
 function Times({ setup }: { setup: PrayerSetup }) {
   const navigation = useNavigation();
   const words = useStrings(prayerStrings);
-  const settingsTitle = useStrings(prayerSettingsStrings).title;
   const methodName = useStrings(methodNames)[setup.method];
   const view = usePrayerNow(setup);
   return (
@@ -68,22 +68,28 @@ function Times({ setup }: { setup: PrayerSetup }) {
           hint={words.alertCheckHint}
           onPress={() => navigation.navigate('AlertCheck')}
         />
-        <LinkRow
-          icon="tune-variant"
-          title={settingsTitle}
-          hint={words.settingsHint}
-          onPress={() => navigation.navigate('PrayerSettings')}
-        />
       </Card>
     </>
   );
 }
 
 export function PrayerPage() {
+  const navigation = useNavigation();
+  const settingsTitle = useStrings(prayerSettingsStrings).title;
   const words = useStrings(prayerStrings);
   const setup = useAppSelector(selectPrayerSetup);
   return (
-    <Screen tab title={words.title}>
+    <Screen
+      tab
+      title={words.title}
+      actions={
+        <IconButton
+          icon="tune-variant"
+          label={settingsTitle}
+          onPress={() => navigation.navigate('PrayerSettings')}
+        />
+      }
+    >
       {setup ? <Times setup={setup} /> : <NoTimes />}
     </Screen>
   );

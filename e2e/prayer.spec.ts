@@ -1,0 +1,84 @@
+// The Prayer screen and its settings in the browser, on a controlled clock.
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/test';
+
+const RIYADH = { latitude: 24.71, longitude: 46.68 };
+const TIMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'];
+
+async function chooseCity(page: Page, name: string) {
+  await page.getByTestId('city-search').fill(name);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
+/** Sets the clock as a phone that slept would find it: no timer has run in between. */
+const wakeAt = (page: Page, time: string) => page.clock.setSystemTime(new Date(time));
+
+test.describe('on a phone whose own zone is a day behind', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('acceptance check 7: Riyadh has its times, its dates and a countdown that rolls over', async ({
+    page,
+  }) => {
+    await page.clock.install({ time: new Date('2027-02-07T10:00+03:00') });
+    await page.goto('/prayer');
+    await expect(page.getByText('Connect once to load prayer times')).toBeVisible();
+    await page.getByRole('button', { name: 'Choose a city' }).click();
+    await chooseCity(page, 'Riyadh');
+
+    for (const name of TIMES) await expect(page.getByTestId(`time-${name}`)).toHaveText(/^\d\d:\d\d$/);
+    await expect(page.getByTestId('time-dhuhr')).toHaveText('12:07');
+    await expect(page.getByText('Umm al-Qura')).toBeVisible();
+    await expect(page.getByTestId('hijri-date')).toHaveText('30 Shaban 1448 AH');
+    await expect(page.getByTestId('gregorian-date')).toHaveText('Sunday 7 February 2027');
+    await expect(page.getByTestId('next-prayer')).toContainText(/Dhuhr in02:0[67]:\d\dat 12:07/);
+    await expect(page.getByTestId('clock-warning')).toBeVisible();
+
+    await wakeAt(page, '2027-02-07T12:06:59+03:00');
+    await expect(page.getByTestId('next-prayer')).toContainText('Asr in');
+    await wakeAt(page, '2027-02-07T23:00+03:00');
+    await expect(page.getByTestId('next-prayer')).toContainText(/Fajr in.*tomorrow at/);
+    await wakeAt(page, '2027-02-07T23:59:59+03:00');
+    await expect(page.getByTestId('hijri-date')).toHaveText('1 Ramadan 1448 AH');
+    await expect(page.getByTestId('next-prayer')).not.toContainText('tomorrow');
+    await expect(page.getByText('Ramadan: 30 minutes later')).toBeVisible();
+  });
+});
+
+test.describe('with location allowed', () => {
+  test.use({ geolocation: RIYADH, permissions: ['geolocation'] });
+
+  test('the place follows the phone; offsets stay behind, and the new country’s method is offered', async ({
+    page,
+    context,
+  }) => {
+    await page.goto('/prayer');
+    await page.getByRole('button', { name: 'Prayer settings' }).click();
+    await page.getByRole('button', { name: /^Calculation method/ }).click();
+    await page.getByRole('radio', { name: 'Kuwait' }).click();
+    await page.getByRole('button', { name: 'Increase Isha minutes' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('listitem').getByText('1 min later')).toBeVisible();
+    await expect(page.getByTestId('clock-warning')).toBeHidden();
+
+    await context.setGeolocation({ latitude: 30.05, longitude: 31.24 });
+    await expect(page.getByTestId('method-offer')).toContainText('You are now in Egypt');
+    await expect(page.getByText('1 min later')).toBeHidden();
+    await page.getByRole('button', { name: 'Use this method' }).click();
+    await expect(page.getByRole('button', { name: /Cairo.*Egyptian Survey Authority/ })).toBeVisible();
+    await expect(page.getByTestId('method-offer')).toBeHidden();
+  });
+});
+
+test('a polar night is marked as estimated, and the place outlasts a restart', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-12-21T10:00Z') });
+  await page.goto('/prayer');
+  await page.getByRole('button', { name: 'Choose a city' }).click();
+  await chooseCity(page, 'Troms');
+  await expect(page.getByText(/latitude 62°/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/latitude 62°/)).toBeVisible();
+});
