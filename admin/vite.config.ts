@@ -6,5 +6,5 @@ export default defineConfig({
   base: '/admin/',
   plugins: [react()],
   // The content policy allows files from our own server, so nothing is inlined as a data: address.
-  build: { assetsInlineLimit: 0 },
+  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1000 },
 });

@@ -1,6 +1,14 @@
-// The publishing subject's routes, settings and part in the data export.
+// Publishing: the administrator's uploads, cues, and the step that puts a video before users.
 import type { Subject } from '../subject';
 
+import { cleanUp, CLEAN_UP_EVERY_MS } from './cleanUp';
+import { mediaRoutes } from './mediaRoutes';
+import { uploadRoutes } from './uploadRoutes';
+
 export const publishingSubject: Subject = {
-  routes() {},
+  async routes(api, context) {
+    mediaRoutes(api, context);
+    await uploadRoutes(api, context);
+    context.jobs.add('publishing clean-up', CLEAN_UP_EVERY_MS, () => cleanUp(context));
+  },
 };

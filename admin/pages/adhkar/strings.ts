@@ -1,0 +1,76 @@
+// Words of the adhkar page and its form.
+import { DHIKR_LIMITS } from '@deaf-quran/core/adhkar/dhikr';
+import { defineStrings } from '@deaf-quran/core/text/language';
+
+import { arabic } from '../../state/language';
+
+export const adhkarStrings = defineStrings({
+  ar: {
+    title: 'الأذكار',
+    lead: 'ما تحفظه هنا يصل إلى الهواتف عند اتصالها التالي.',
+    add: 'أضف ذكرًا',
+    edit: 'صحّح',
+    editTitle: 'تصحيح الذكر',
+    category: 'القسم',
+    categories: { morning: 'الصباح', evening: 'المساء', dua: 'الأدعية' },
+    none: 'لا أذكار في هذا القسم.',
+    times: (count: number) => `التكرار: ${arabic(count)}`,
+    corrected: 'مصحَّح',
+    added: 'مضاف',
+    retired: 'مخفي',
+    retire: 'أخفِ',
+    retiredNow: 'أُخفي الذكر. يبقى عند من حفظه في المفضلة.',
+    restore: 'أظهر',
+    restored: 'عاد الذكر إلى القائمة.',
+    text: 'النص',
+    textHint: 'اكتبه بالتشكيل. لا تكتب الآيات بيدك: ضع رقم السورة والآية بين قوسين، وسيظهر نص المصحف.',
+    noText: 'اكتب نص الذكر.',
+    badReference: (written: string) => `لا توجد آية بهذا الرقم: \u2066${written}\u2069`,
+    preview: 'كما يراه المستخدم',
+    sameDhikr: 'صحّح الذكر نفسه فقط، فمن حفظه في المفضلة سيرى النص الجديد. لذكر آخر، أضف ذكرًا جديدًا.',
+    repeat: 'عدد المرات',
+    badRepeat: `اكتب عددًا من ١ إلى ${arabic(DHIKR_LIMITS.repeat)}.`,
+    noSource: 'اكتب المصدر.',
+    labels: {
+      title: 'العنوان بالعربية (اختياري)',
+      source: 'المصدر بالعربية',
+      titleEn: 'العنوان بالإنجليزية (اختياري)',
+      sourceEn: 'المصدر بالإنجليزية (اختياري)',
+    },
+  },
+  en: {
+    title: 'Adhkar',
+    lead: 'What you save here reaches phones when they next connect.',
+    add: 'Add a dhikr',
+    edit: 'Correct',
+    editTitle: 'Correct the dhikr',
+    category: 'Category',
+    categories: { morning: 'Morning', evening: 'Evening', dua: 'Supplications' },
+    none: 'This category has no adhkar.',
+    times: (count) => (count === 1 ? 'Once' : `${count} times`),
+    corrected: 'Corrected',
+    added: 'Added',
+    retired: 'Retired',
+    retire: 'Retire',
+    retiredNow: 'Retired. It stays with those who made it a favorite.',
+    restore: 'Bring back',
+    restored: 'It is back in the list.',
+    text: 'Text',
+    textHint:
+      'Write it with its vowel marks. Do not type ayahs: put the surah and ayah in braces, and the Quran text appears.',
+    noText: 'Type the dhikr’s text.',
+    badReference: (written) => `This names no ayah: ${written}`,
+    preview: 'As users see it',
+    sameDhikr:
+      'Only correct it: those who made it a favorite will see the new text. For another dhikr, add a new one.',
+    repeat: 'Times to repeat',
+    badRepeat: `Type a number from 1 to ${DHIKR_LIMITS.repeat}.`,
+    noSource: 'Type the source.',
+    labels: {
+      title: 'Title in Arabic (optional)',
+      source: 'Source in Arabic',
+      titleEn: 'Title in English (optional)',
+      sourceEn: 'Source in English (optional)',
+    },
+  },
+});

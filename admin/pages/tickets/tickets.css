@@ -1,0 +1,7 @@
+/* A user's message, set apart from the administrator's own words. */
+.bubble {
+  padding: 12px 16px;
+  overflow: hidden;
+  border-radius: 14px;
+  background: var(--tint);
+}

@@ -1,0 +1,56 @@
+// The server's videos and lessons: reading them, and every change to them.
+import { useQuery } from '@tanstack/react-query';
+
+import type { Cue } from '@deaf-quran/core/api/content';
+import type { AdminLibrary, LessonDetails, VideoDetails } from '@deaf-quran/core/api/publishing';
+
+import { queryClient, request } from './http';
+
+const LIBRARY = ['library'];
+const versionPath = (id: string, version: number) => `/admin/media/${id}/versions/${version}`;
+
+export function useLibrary() {
+  return useQuery({ queryKey: LIBRARY, queryFn: () => request<AdminLibrary>('GET', '/admin/media') });
+}
+
+export const refreshLibrary = () => queryClient.invalidateQueries({ queryKey: LIBRARY });
+
+/** A refusal refreshes too: it often means that someone else changed the same thing. */
+async function change(...call: Parameters<typeof request>): Promise<void> {
+  try {
+    await request(...call);
+  } catch (error) {
+    void refreshLibrary();
+    throw error;
+  }
+  await refreshLibrary();
+}
+
+export const setSurahFree = (surah: number, free: boolean) =>
+  change('PUT', `/admin/surahs/${surah}`, { free });
+export const editVideo = (id: string, details: VideoDetails) => change('PUT', `/admin/videos/${id}`, details);
+export const editLesson = (id: string, details: LessonDetails) =>
+  change('PUT', `/admin/lessons/${id}`, details);
+export const orderLessons = (ids: string[]) => change('PUT', '/admin/lesson-order', { ids });
+export const publish = (id: string, version: number) => change('POST', `${versionPath(id, version)}/publish`);
+export const unpublish = (id: string) => change('POST', `/admin/media/${id}/unpublish`);
+export const discardDraft = (id: string, version: number) => change('DELETE', versionPath(id, version));
+export const removeMedia = (id: string) => change('DELETE', `/admin/media/${id}`);
+
+export async function fetchCues(id: string, version: number): Promise<Cue[]> {
+  return (await request<{ cues: Cue[] }>('GET', `${versionPath(id, version)}/cues`)).cues;
+}
+
+export async function saveCues(id: string, version: number, cues: Cue[], previous: Cue[]): Promise<void> {
+  await request('PUT', `${versionPath(id, version)}/cues`, { cues, previous });
+}
+
+/** Asked for once a player, since a new address would send the video back to its start. */
+export function usePreviewUrl(id: string, version: number) {
+  return useQuery({
+    queryKey: ['preview', id, version],
+    queryFn: async () => (await request<{ url: string }>('POST', `${versionPath(id, version)}/preview`)).url,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}

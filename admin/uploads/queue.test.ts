@@ -1,0 +1,67 @@
+// The queue sends one file at a time, and one file's trouble does not hold up the rest.
+import { expect, it, vi } from 'vitest';
+
+import { Refusal } from '../services/refusal';
+
+import { surahInFileName } from './fileNames';
+import { createUploadQueue } from './queue';
+
+async function queueOf(...names: string[]) {
+  const sending = new Map<string, { resolve(id: string): void; reject(error: unknown): void }>();
+  const queue = createUploadQueue({
+    inspect: async ({ name }) =>
+      name.endsWith('.avi')
+        ? 'video_not_mp4'
+        : { durationMs: 1, width: 1, height: 1, framesPerSecond: 25, streamable: true },
+    send: ({ name }, { signal }) =>
+      new Promise((resolve, reject) => {
+        sending.set(name, { resolve, reject });
+        signal.addEventListener('abort', reject);
+      }),
+    finish: async (uploadId) => uploadId,
+    forget: async () => undefined,
+  });
+  await queue.add(
+    names.map((name) => new File(['bytes'], name)),
+    ({ name }) => ({
+      type: 'video',
+      surah: surahInFileName(name) ?? 0,
+      signLanguage: 'sdl',
+      kind: 'meaning',
+    }),
+  );
+  const reaches = (...stages: string[]) =>
+    vi.waitFor(() => expect(queue.entries.get().map(({ stage }) => stage)).toEqual(stages), { interval: 1 });
+  return { queue, sending, reaches };
+}
+
+it('goes on to the next file after a pause or a failure, and resumes each', async () => {
+  const { queue, sending, reaches } = await queueOf('1.mp4', '2.mp4', '3.mp4');
+  queue.startAll();
+  await reaches('sending', 'queued', 'queued');
+  queue.pause(1);
+  await reaches('paused', 'sending', 'queued');
+  sending.get('2.mp4')?.reject(new Refusal(507));
+  await reaches('paused', 'failed', 'sending');
+  queue.startAll();
+  sending.get('3.mp4')?.resolve('third');
+  await reaches('sending', 'queued', 'done');
+});
+
+it('starts no file that is refused, has no surah, or is a second one for the same video', async () => {
+  const { queue, reaches } = await queueOf('1.avi', 'clip.mp4', '2.mp4', '002 again.mp4');
+  queue.startAll();
+  await reaches('refused', 'ready', 'sending', 'ready');
+});
+
+it.each([
+  ['036 Yasin 720p v2.mp4', 36],
+  ['surah114.mov', 114],
+  ['سورة ١١٢.mp4', 112],
+  ['18 (1).mp4', 18],
+  ['IMG_0042.MOV', undefined],
+  ['2 part 3.mp4', undefined],
+  ['115.mp4', undefined],
+])('takes %s for surah %s', (name, surah) => {
+  expect(surahInFileName(name)).toBe(surah);
+});

@@ -1,0 +1,124 @@
+// The administrator's list of videos and lessons, and changes to their details.
+import type {
+  AdminLibrary,
+  AdminVersion,
+  LessonDetails,
+  VideoDetails,
+} from '@deaf-quran/core/api/publishing';
+import { SURAHS } from '@deaf-quran/core/quran/surahs';
+
+import { readFreeSurahs } from '../content/catalogue';
+import type { Context } from '../context';
+import type { Db } from '../database/schema';
+import { Refusal } from '../refusal';
+
+import { changeItem, noSuchMedia, parseCues, versionsWithDrafts } from './versions';
+
+async function readVersions(db: Db): Promise<Map<string, AdminVersion[]>> {
+  const byItem = new Map<string, AdminVersion[]>();
+  for (const row of await versionsWithDrafts(db).execute()) {
+    const { mediaId, version, sizeBytes, durationMs, width, height, cues, draftCues } = row;
+    const cueCount = parseCues(draftCues ?? cues).length;
+    const cuesChanged = draftCues !== null && draftCues !== cues;
+    const described = { version, sizeBytes, durationMs, width, height, cueCount, cuesChanged };
+    byItem.set(mediaId, [...(byItem.get(mediaId) ?? []), described]);
+  }
+  return byItem;
+}
+
+export async function readLibrary(db: Db): Promise<AdminLibrary> {
+  const items = await db
+    .selectFrom('media')
+    .selectAll()
+    .orderBy('position')
+    .orderBy('createdAt')
+    .orderBy('id')
+    .execute();
+  const versions = await readVersions(db);
+  const isFree = await readFreeSurahs(db);
+  const library: AdminLibrary = {
+    videos: [],
+    lessons: [],
+    freeSurahs: SURAHS.map(({ number }) => number).filter(isFree),
+  };
+  for (const { id, signLanguage, surah, kind, title, proOnly, publishedVersion } of items) {
+    const own = versions.get(id) ?? [];
+    const shared = {
+      id,
+      signLanguage,
+      live: own.find(({ version }) => version === publishedVersion) ?? null,
+      draft: own.find(({ version }) => version !== publishedVersion) ?? null,
+    };
+    if (surah !== null && kind !== null) library.videos.push({ ...shared, surah, kind });
+    else library.lessons.push({ ...shared, title: title ?? '', proOnly: Boolean(proOnly) });
+  }
+  return library;
+}
+
+const UNIQUE_VIOLATION = ['SQLITE_CONSTRAINT_UNIQUE', '23505'];
+
+/** A draft filed under the wrong surah can move, and leaves its cues behind. */
+export function editVideo(context: Context, id: string, details: VideoDetails) {
+  return changeItem(context, id, async (trx, item) => {
+    if (item.surah === null) throw noSuchMedia();
+    if (item.surah !== details.surah) {
+      if (item.publishedVersion !== null) {
+        throw new Refusal(409, 'surah_fixed', 'Unpublish the video before moving it to another surah.');
+      }
+      await trx.deleteFrom('cueDrafts').where('mediaId', '=', id).execute();
+      await trx.updateTable('mediaVersions').set({ cues: '[]' }).where('mediaId', '=', id).execute();
+    }
+    try {
+      await trx.updateTable('media').set(details).where('id', '=', id).execute();
+    } catch (error) {
+      if (!UNIQUE_VIOLATION.includes((error as { code?: string }).code ?? '')) throw error;
+      throw new Refusal(409, 'video_exists', 'That surah already has a video of this language and kind.');
+    }
+  });
+}
+
+export async function editLesson(db: Db, id: string, details: LessonDetails): Promise<void> {
+  await db
+    .updateTable('media')
+    .set({ ...details, proOnly: Number(details.proOnly) })
+    .where('id', '=', id)
+    .where('surah', 'is', null)
+    .returning('id')
+    .executeTakeFirstOrThrow(noSuchMedia);
+}
+
+/** `ids` must name every lesson once, so that a list that is out of date changes nothing. */
+export function orderLessons(db: Db, ids: string[]): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const lessons = await trx
+      .updateTable('media')
+      .set({ position: 0 })
+      .where('surah', 'is', null)
+      .returning('id')
+      .execute();
+    const given = new Set(ids);
+    if (ids.length !== lessons.length || !lessons.every(({ id }) => given.has(id))) {
+      throw new Refusal(
+        409,
+        'lessons_changed',
+        'The order must name every lesson once. Load the list again.',
+      );
+    }
+    for (const [index, id] of ids.entries()) {
+      await trx
+        .updateTable('media')
+        .set({ position: index + 1 })
+        .where('id', '=', id)
+        .execute();
+    }
+  });
+}
+
+export async function setSurahFree(db: Db, surah: number, isFree: boolean): Promise<void> {
+  const free = Number(isFree);
+  await db
+    .insertInto('surahAccess')
+    .values({ surah, free })
+    .onConflict((conflict) => conflict.column('surah').doUpdateSet({ free }))
+    .execute();
+}

@@ -1,0 +1,22 @@
+// Where unfinished uploads wait: inside the media folder, so that every server sees them.
+import { statfs } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+
+// Left for the database, which may be on the same disk.
+const SPARE_BYTES = 200e6;
+
+export const uploadFolder = (context: Context) => join(context.mediaDir, 'uploads');
+
+export async function requireRoom(context: Context, bytes: number): Promise<void> {
+  const { bavail, bsize } = await statfs(context.mediaDir);
+  if (bavail * bsize < bytes + SPARE_BYTES) {
+    throw new Refusal(
+      507,
+      'disk_full',
+      'The server has no room for this video. Free some space, then resume.',
+    );
+  }
+}
