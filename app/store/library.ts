@@ -11,6 +11,7 @@ import {
   favoriteTarget,
   type FavoriteValue,
 } from '@deaf-quran/core/sync/favorites';
+import { allRows } from '@deaf-quran/core/sync/rows';
 import { DEFAULT_PROFILE, DEFAULT_SETTINGS } from '@deaf-quran/core/sync/settings';
 import { entryOf, POSITION_KEY } from '@deaf-quran/core/sync/shelf';
 
@@ -51,7 +52,7 @@ export const selectFavorites = createSelector(
     (state: State) => shelfOf(state.library).outbox.favorites,
   ],
   (rows, outbox): Favorite[] =>
-    Object.entries({ ...rows, ...outbox })
+    [...allRows(rows).filter(([key]) => !outbox[key]), ...Object.entries(outbox)]
       .filter(([, { deleted }]) => !deleted)
       .map(([key, { value }]) => ({ ...favoriteTarget(key), ...(value as FavoriteValue) }))
       .sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1)),

@@ -1,5 +1,6 @@
 // One owner's data on a device: the rows that the server confirmed, and an outbox of edits on top of them.
 import { replaces, type Version } from './merge';
+import { allRows, rowOf, type Rows, withWinners } from './rows';
 import { type Moment, stampFor } from './stamp';
 
 /** In the order that they are sent. */
@@ -17,7 +18,7 @@ export interface Edit extends Version {
 export type ByPart<Entry> = Record<Part, Record<string, Entry>>;
 
 export interface Shelf {
-  rows: ByPart<Version>;
+  rows: Record<Part, Rows>;
   outbox: ByPart<Edit>;
   /** Where the next pull starts. Only pulls move it. */
   cursor: string | null;
@@ -41,7 +42,7 @@ export interface Answer {
   verdict: Version | 'stampAhead' | 'refused';
 }
 
-export function byPart<Entry>(entries: (part: Part) => Record<string, Entry>): ByPart<Entry> {
+function byPart<Entry>(entries: (part: Part) => Record<string, Entry>): ByPart<Entry> {
   return Object.fromEntries(PARTS.map((part) => [part, entries(part)])) as ByPart<Entry>;
 }
 
@@ -55,7 +56,7 @@ export const EMPTY_SHELF: Shelf = {
 
 /** The version that the user sees. */
 export function entryOf(shelf: Shelf, part: Part, key: string): Edit | undefined {
-  return shelf.outbox[part][key] ?? shelf.rows[part][key];
+  return shelf.outbox[part][key] ?? rowOf(shelf.rows[part], key);
 }
 
 export function unsentCount({ outbox }: Shelf): number {
@@ -78,7 +79,7 @@ function patched<Entry>(
 
 export function withEdits(shelf: Shelf, part: Part, edits: [string, Omit<Edit, 'updatedAt'>][]): Shelf {
   const stampOf = (key: string) =>
-    Math.max(shelf.rows[part][key]?.updatedAt ?? 0, shelf.outbox[part][key]?.updatedAt ?? 0);
+    Math.max(rowOf(shelf.rows[part], key)?.updatedAt ?? 0, shelf.outbox[part][key]?.updatedAt ?? 0);
   const outbox = patched<Edit>(
     shelf.outbox[part],
     edits.map(([key, edit]) => [key, { ...edit, updatedAt: stampOf(key) }]),
@@ -107,13 +108,6 @@ export function withStamps(shelf: Shelf, now: Moment): Shelf {
     ),
   );
   return { ...shelf, outbox };
-}
-
-function withWinners(rows: Record<string, Version>, incoming: [string, Version][]): Record<string, Version> {
-  return patched(
-    rows,
-    incoming.filter(([key, row]) => replaces(row, rows[key])),
-  );
 }
 
 /** Whether the outbox still holds the very version that was answered, and no later edit. */
@@ -153,13 +147,14 @@ export function withPull(shelf: Shelf, { cursor, full, rows }: Pull): Shelf {
   const outbox = byPart<Edit>((part) =>
     patched<Edit>(
       shelf.outbox[part],
-      Object.entries(shelf.rows[part]).filter(([key, row]) => {
+      allRows(shelf.rows[part]).filter(([key, row]) => {
         const edit = shelf.outbox[part][key];
         return replaces(row, rows[part][key]) && (!edit || (!edit.made && replaces(row, edit)));
       }),
     ),
   );
-  return { ...shelf, cursor, round: shelf.round + 1, rows, outbox };
+  const fresh = byPart((part) => withWinners({}, Object.entries(rows[part])));
+  return { ...shelf, cursor, round: shelf.round + 1, rows: fresh, outbox };
 }
 
 /** What stays of a user who has left the device: their unsent edits, or nothing. */

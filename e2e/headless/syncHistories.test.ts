@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { replaces, type Version } from '@deaf-quran/core/sync/merge';
-import { type ByPart, entryOf, type Part, PARTS, unsentCount } from '@deaf-quran/core/sync/shelf';
+import { allRows } from '@deaf-quran/core/sync/rows';
+import { type ByPart, entryOf, type Part, PARTS, type Shelf, unsentCount } from '@deaf-quran/core/sync/shelf';
 
 import { pullChanges } from '../../app/services/api/sync';
 import {
@@ -58,6 +59,9 @@ interface Deed {
 
 const describe = (version: Version | undefined) =>
   version && JSON.stringify([version.value, !!version.deleted]);
+
+const confirmedOf = ({ rows }: Shelf) =>
+  Object.fromEntries(PARTS.map((part) => [part, Object.fromEntries(allRows(rows[part]))])) as ByPart<Version>;
 
 const slotsOf = (rows: ByPart<Version>) =>
   PARTS.flatMap((part) =>
@@ -115,11 +119,11 @@ async function play({ starts, steps }: History): Promise<void> {
   function inspect(at: number, { state }: Phone) {
     for (const [owner, shelf] of Object.entries(state().library.shelves)) {
       const own = deeds.filter((deed) => deed.owner === owner && (owner !== GUEST || deed.phone === at));
-      for (const { slot, row } of [...slotsOf(shelf.rows), ...slotsOf(shelf.outbox)]) {
+      for (const { slot, row } of [...slotsOf(confirmedOf(shelf)), ...slotsOf(shelf.outbox)]) {
         const traced = own.some((deed) => deed.slot === slot && deed.result === describe(row));
         if (!traced && row.value !== 'Maryam') throw new Error(`${slot} ${describe(row)} crossed accounts`);
       }
-      confirmed.push(...slotsOf(shelf.rows).map((held) => ({ owner, ...held })));
+      confirmed.push(...slotsOf(confirmedOf(shelf)).map((held) => ({ owner, ...held })));
     }
   }
 
@@ -176,7 +180,7 @@ async function play({ starts, steps }: History): Promise<void> {
 
     for (const [at, { app }] of phones.entries()) {
       inspect(at, app);
-      expect(shelfOf(app.state().library).rows, 'phones converge').toEqual(truth);
+      expect(confirmedOf(shelfOf(app.state().library)), 'phones converge').toEqual(truth);
       expect(unsentCount(shelfOf(app.state().library)), 'the outbox drains').toBe(0);
     }
     for (const { owner, part, key, row } of confirmed) {

@@ -2,6 +2,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { SURAHS } from '@deaf-quran/core/quran/surahs';
+import { allRows } from '@deaf-quran/core/sync/rows';
 
 import {
   addFavorite,
@@ -192,7 +193,7 @@ test("every ayah as a favorite, and as many edits waiting, fit Android's storage
   await phone.flush();
   const saved = JSON.parse(storage.entries.get(`deaf-quran:${librarySlice.name}`) ?? '');
   const { rows, outbox } = saved.state.shelves[user.id];
-  for (const [key, row] of Object.entries<object>(rows.favorites)) {
+  for (const [key, row] of allRows(rows.favorites)) {
     outbox.favorites[key] = { ...outbox.favorites['ayah:1:1'], ...row };
   }
   await storage.setItem(`deaf-quran:${librarySlice.name}`, JSON.stringify(saved));

@@ -9,6 +9,7 @@ import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
 import { useAppSelector } from '../components/useStore';
 import type { TabProps } from '../routes';
+import { SubscriptionCard } from '../subscription/SubscriptionCard';
 
 import { ExportRow } from './ExportRow';
 import { GuestCard } from './GuestCard';
@@ -24,9 +25,7 @@ export function AccountPage({ navigation: { navigate } }: TabProps<'Account'>) {
   return (
     <Screen tab title={words.title}>
       {session ? <MemberCard email={session.email} /> : <GuestCard />}
-      <Card>
-        <LinkRow icon="crown-outline" title="Pro" onPress={() => navigate('Subscription')} />
-      </Card>
+      <SubscriptionCard />
       <Card>
         <LinkRow icon="download-outline" title={words.downloads} onPress={() => navigate('Downloads')} />
         <LinkRow icon="school-outline" title={words.lessons} onPress={() => navigate('Lessons')} />

@@ -16,8 +16,8 @@ import { useAppSelector } from '../components/useStore';
 import { dayAndTimeOf } from './when';
 
 const PHASES = {
-  idle: { icon: 'cloud-check', word: 'synced', tone: 'paper' },
-  syncing: { icon: 'cloud-sync', word: 'syncing', tone: 'paper' },
+  idle: { icon: 'cloud-check-outline', word: 'synced', tone: 'paper' },
+  syncing: { icon: 'cloud-sync-outline', word: 'syncing', tone: 'paper' },
   offline: { icon: 'cloud-off-outline', word: 'offline', tone: 'gold' },
   problem: { icon: 'cloud-alert', word: 'problem', tone: 'danger' },
 } as const;

@@ -10,13 +10,13 @@ import { FormField } from '../account/FormField';
 import { MemberScreen } from '../account/MemberScreen';
 import { useAccountForm } from '../account/useAccountForm';
 import { useFinish } from '../account/useFinish';
-import { Caption } from '../components/Caption';
 import { Card } from '../components/Card';
 import { Dialog } from '../components/Dialog';
 import { Label } from '../components/Label';
 import { useStrings } from '../components/look';
 import { Titled } from '../components/Titled';
 import type { PageProps } from '../routes';
+import { BillingWarning } from '../subscription/BillingWarning';
 
 function Outcome({
   title,
@@ -81,7 +81,7 @@ export function DeleteAccountPage({ navigation }: PageProps<'DeleteAccount'>) {
     <MemberScreen title={words.deleteAccount}>
       {() => (
         <>
-          <Caption kind="warning" text={words.billingGoesOn} />
+          <BillingWarning />
           <Outcome title={words.deleted} icon="close-circle" items={words.deletedItems} />
           <Outcome title={words.kept} icon="check-circle-outline" items={words.keptItems} />
           <DeleteForm onForgot={() => navigation.navigate('ResetPassword')} />

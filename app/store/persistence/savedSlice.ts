@@ -3,6 +3,7 @@ import type { DeviceStorage } from '../../services/storage/types';
 
 import { type Choose, mergeTabs } from './mergeTabs';
 import { isRecord, type Json, sameJson } from './sameJson';
+import { toJson } from './toJson';
 
 export const STORE_VERSION = 1;
 export const KEY_PREFIX = 'deaf-quran:';
@@ -33,7 +34,12 @@ function parse(text: string): Saved | null {
   }
 }
 
-export function createSavedSlice(key: string, storage: DeviceStorage, slice: SliceAccess, newName: () => string) {
+export function createSavedSlice(
+  key: string,
+  storage: DeviceStorage,
+  slice: SliceAccess,
+  newName: () => string,
+) {
   const shared = storage.onForeignWrite !== undefined;
   let defaults: Json = {};
   let storedText: string | null = null;
@@ -71,7 +77,7 @@ export function createSavedSlice(key: string, storage: DeviceStorage, slice: Sli
     if (sameJson(state, stored.state)) return;
     const lineage = shared ? [newName(), ...stored.lineage].slice(0, LINEAGE_LENGTH) : [];
     const saved = { version: STORE_VERSION, lineage, state };
-    const text = JSON.stringify(saved);
+    const text = `{"version":${STORE_VERSION},"lineage":${JSON.stringify(lineage)},"state":${toJson(state)}}`;
     await storage.setItem(key, text);
     remember(saved, shared ? text : null);
   }
