@@ -26,8 +26,11 @@ export const favoriteSchema = z.object({
 
 export const favoritesSchema = z.object({ favorites: z.array(favoriteSchema) });
 export const pushFavoritesSchema = z.object({
-  // The length is checked first, so that a huge batch is refused before its items are read.
-  favorites: z.array(z.unknown()).max(MAX_FAVORITES_PER_PUSH).pipe(z.array(favoriteSchema)),
+  favorites: z.preprocess(
+    // Cut to one too many, so that a huge batch is refused without each of its items being checked.
+    (sent) => (Array.isArray(sent) ? sent.slice(0, MAX_FAVORITES_PER_PUSH + 1) : sent),
+    z.array(favoriteSchema).max(MAX_FAVORITES_PER_PUSH),
+  ),
 });
 /** For each item sent, in the same order: the winning row, or a refusal. */
 export const pushedFavoritesSchema = z.object({ favorites: z.array(z.union([favoriteSchema, refused])) });

@@ -6,9 +6,12 @@ import { Refusal } from '../refusal';
 import { type Allowance, forget, keyedHash, refund, spendOrRefuse } from './attempts';
 import { signedOut } from './caller';
 import { passwordMatches } from './passwords';
+import { createQueue } from './queue';
 import type { Account } from './users';
 
 const MINUTE = 60_000;
+
+const checking = createQueue(4);
 
 const forPair = (email: string, address: string): Allowance => ({
   of: ['pair', email, address],
@@ -16,9 +19,14 @@ const forPair = (email: string, address: string): Allowance => ({
   windowMs: 15 * MINUTE,
 });
 const forAccount = (email: string): Allowance => ({ of: ['account', email], max: 30, windowMs: 15 * MINUTE });
-const forAddress = (address: string): Allowance => ({ of: ['address', address], max: 100, windowMs: 5 * MINUTE });
+const forAddress = (address: string): Allowance => ({
+  of: ['address', address],
+  max: 100,
+  windowMs: 5 * MINUTE,
+});
 
-export const wrongCredentials = () => new Refusal(401, 'wrong_credentials', 'The email or the password is wrong.');
+export const wrongCredentials = () =>
+  new Refusal(401, 'wrong_credentials', 'The email or the password is wrong.');
 
 /** Not a 401, which would sign the app out. */
 export const wrongPassword = () => new Refusal(403, 'wrong_password', 'The password is wrong.');
@@ -26,7 +34,12 @@ export const wrongPassword = () => new Refusal(403, 'wrong_password', 'The passw
 export const accounts = (db: Db) => db.selectFrom('users').select(['id', 'email', 'passwordHash', 'isAdmin']);
 
 /** Notes that the user proved who they are from this address, and forgives the wrong tries made there. */
-export async function trustAddress(context: Context, trx: Db, account: Account, address: string): Promise<void> {
+export async function trustAddress(
+  context: Context,
+  trx: Db,
+  account: Account,
+  address: string,
+): Promise<void> {
   const seenAt = context.now();
   await trx
     .insertInto('knownAddresses')
@@ -51,15 +64,17 @@ export async function checkCredentials(
     .where('key', '=', keyedHash(context, [email, address]))
     .executeTakeFirst();
   const shared = known ? [] : [forAccount(email), forAddress(address)];
-  // Counted before the check and given back after, or guesses sent together would all get through.
-  await spendOrRefuse(context, [forPair(email, address), ...shared]);
-  if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
-  if (shared.length > 0) {
+  // Counted before the check and given back after, or guesses sent together would all get through. Counted
+  // only in its turn, or a class signing in together would use up its address's allowance while it queues.
+  return checking(async () => {
+    await spendOrRefuse(context, [forPair(email, address), ...shared]);
+    if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
     await db.transaction().execute(async (trx) => {
+      await forget(context, trx, forPair(email, address));
       for (const allowance of shared) await refund(context, trx, allowance);
     });
-  }
-  return account;
+    return account;
+  });
 }
 
 /** For a signed-in form. */

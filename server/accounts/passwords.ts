@@ -3,27 +3,10 @@ import { randomUUID } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 
-import { Refusal } from '../refusal';
+import { createQueue } from './queue';
 
 /** Hashing shares Node's four worker threads with file reads, so a flood of sign-ins must not take them all. */
-const AT_ONCE = 2;
-const LONGEST_QUEUE = 500;
-
-let running = 0;
-const queue: (() => void)[] = [];
-
-async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (queue.length >= LONGEST_QUEUE) throw new Refusal(503, 'unavailable', 'The server is busy. Try again.', 5);
-  if (running < AT_ONCE) running++;
-  else await new Promise<void>((resolve) => queue.push(resolve));
-  try {
-    return await work();
-  } finally {
-    const next = queue.shift();
-    if (next) next();
-    else running--;
-  }
-}
+const inTurn = createQueue(2);
 
 /** Keyboards differ in how they compose the same letters. */
 const normalised = (password: string) => password.normalize('NFKC');

@@ -1,5 +1,5 @@
 // PostgreSQL: a pool that outlives a database restart, and a listener that reconnects by itself.
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 import type { Log } from '../log';
@@ -7,7 +7,7 @@ import type { Log } from '../log';
 import type { Db } from './schema';
 
 const CONNECT_TIMEOUT_MS = 5000;
-const QUERY_TIMEOUT_MS = 30_000;
+const QUERY_TIMEOUT_MS = 15_000;
 const RECONNECT_MS = 500;
 const HEARTBEAT_MS = 15_000;
 
@@ -27,6 +27,23 @@ function connection(url: string): pg.ClientConfig {
   };
 }
 
+/**
+ * After a timeout the connection may still be inside a transaction, where a later write would be acknowledged
+ * and never committed. So any failure that is not PostgreSQL's own answer discards the connection.
+ */
+function discardedOnFailure(client: pg.PoolClient): PostgresPoolClient {
+  let failure: Error | undefined;
+  async function query(text: string, values: unknown[]) {
+    if (failure) throw failure;
+    return client.query(text, values).catch((error: Error) => {
+      if (!(error instanceof pg.DatabaseError) || error.severity === 'FATAL') failure = error;
+      throw error;
+    });
+  }
+  // Kysely's other overload is for cursors, which nothing here uses.
+  return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release(failure) };
+}
+
 export function openPostgres(url: string, log: Log): Db {
   const pool = new pg.Pool(connection(url));
   // Unheard, a lost connection's error would end the process. A query in progress fails by itself.
@@ -34,7 +51,8 @@ export function openPostgres(url: string, log: Log): Db {
   pool.on('connect', (client) =>
     client.on('error', (err) => log.warn({ err }, 'Lost a database connection')),
   );
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const connect = () => pool.connect().then(discardedOnFailure);
+  return new Kysely({ dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }) });
 }
 
 export interface Listener {

@@ -53,7 +53,7 @@ export async function registerApi(api: Api, context: Context): Promise<void> {
   });
   await api.register(compress, {
     encodings: ['br', 'gzip'],
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
     zlibOptions: { level: 4 },
     customTypes: /^application\/json/,
     globalDecompression: false,

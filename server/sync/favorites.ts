@@ -1,9 +1,9 @@
 // Merges and reads a user's favorites, tombstones included.
-import { BUNDLED_ADHKAR } from '@deaf-quran/core/adhkar/bundled';
 import type { Favorite, Refused } from '@deaf-quran/core/api/sync';
 import { parseAyahRef } from '@deaf-quran/core/quran/surahs';
 import { replaces, type Version } from '@deaf-quran/core/sync/merge';
 
+import { knownDhikrIds } from '../adhkar/queries';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
@@ -40,7 +40,7 @@ export async function readFavorites(db: Db, userId: string, range?: ChangeRange)
 
 async function checked(context: Context, favorites: Favorite[]): Promise<(Row | Refused)[]> {
   const dhikrIds = favorites.some(({ kind }) => kind === 'dhikr')
-    ? new Set(BUNDLED_ADHKAR.map(({ id }) => id))
+    ? await knownDhikrIds(context.db)
     : undefined;
   const now = context.now();
   return favorites.map(({ id, kind, ref, ...sent }) => {

@@ -1,0 +1,113 @@
+// Resetting a password by a mailed code.
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { SMTPServer } from 'smtp-server';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+
+import { toArabicDigits } from '@deaf-quran/core/text/digits';
+
+import { serverForTest } from '../testing/scratch';
+import { startTestServer, type TestServer } from '../testing/testServer';
+
+import { mailFolder } from './mail';
+
+const NEW_PASSWORD = 'the new password';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+const ask = (email: string, on = server) =>
+  on.call('POST', '/api/auth/reset', { body: { email, language: 'en' } });
+const confirm = (email: string, code: string, on = server) =>
+  on.call('POST', '/api/auth/reset/confirm', { body: { email, code, password: NEW_PASSWORD } });
+const codeIn = (mail: string) => /^\d{8}\b/m.exec(mail)?.[0] ?? '';
+const another = (code: string) => (code === '00000000' ? '11111111' : '00000000');
+
+async function mailedCode(email: string): Promise<string> {
+  const folder = mailFolder(server.context);
+  rmSync(folder, { recursive: true, force: true });
+  await ask(email);
+  const read = () => readFileSync(join(folder, readdirSync(folder)[0] ?? 'none'), 'utf8');
+  const mail = await vi.waitFor(read, { timeout: 30_000, interval: 5 });
+  expect(mail).toContain(`To: ${email}`);
+  return codeIn(mail);
+}
+
+test('the code sets a new password once, as people type it, and ends every session', async () => {
+  const user = await server.signUp();
+  const code = await mailedCode(user.email);
+  const typed = toArabicDigits(` ${code.slice(0, 4)} ${code.slice(4)}`);
+  const answers = await Promise.all([confirm(user.email, typed), confirm(user.email, typed)]);
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 400]);
+  expect((await confirm(user.email, code)).body.code).toBe('wrong_code');
+
+  const token = answers.find(({ status }) => status === 200)?.body.token;
+  expect((await server.call('GET', '/api/profile', { token })).status).toBe(200);
+  expect((await server.call('GET', '/api/profile', user)).status).toBe(401);
+  const body = { email: user.email, password: NEW_PASSWORD };
+  expect((await server.call('POST', '/api/auth/signin', { body })).status).toBe(200);
+});
+
+test('a code ends after five tries, after fifteen minutes, and when a new one is sent', async () => {
+  const { email } = await server.signUp();
+  const tried = await mailedCode(email);
+  for (let attempt = 0; attempt < 5; attempt++) await confirm(email, another(tried));
+  expect((await confirm(email, tried)).status).toBe(400);
+
+  const old = await mailedCode(email);
+  server.clock.advance(15 * 60_000);
+  expect((await confirm(email, old)).status).toBe(400);
+
+  const replaced = await mailedCode(email);
+  const latest = await mailedCode(email);
+  expect((await confirm(email, replaced)).status).toBe(400);
+  expect((await confirm(email, latest)).status).toBe(200);
+});
+
+test("one account's code is no use for another", async () => {
+  const [mine, theirs] = [await server.signUp(), await server.signUp()];
+  await mailedCode(theirs.email);
+  expect((await confirm(theirs.email, await mailedCode(mine.email))).status).toBe(400);
+});
+
+test('the answers are the same whether or not the email has an account, up to the limit on mails', async () => {
+  const answersFor = async (email: string) => {
+    const answers = [await confirm(email, '12345678')];
+    for (let count = 0; count < 6; count++) answers.push(await ask(email));
+    return answers.map(({ status, body }) => ({ status, body }));
+  };
+  const known = await answersFor((await server.signUp()).email);
+  expect(known.map(({ status }) => status)).toEqual([400, 200, 200, 200, 200, 200, 429]);
+  expect(await answersFor('nobody@example.org')).toEqual(known);
+});
+
+test('serve without SMTP says that reset is not available', async () => {
+  const answer = await ask('a@example.org', await serverForTest({ mode: 'serve' }));
+  expect(answer).toMatchObject({ status: 501, body: { code: 'reset_unavailable' } });
+});
+
+test("serve sends the code through the operator's SMTP server", async () => {
+  const mails: string[] = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, done) => void text(stream).then((mail) => done(void mails.push(mail))),
+  });
+  await new Promise<void>((resolve) => smtp.listen(0, '127.0.0.1', resolve));
+  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+  const { port } = smtp.server.address() as AddressInfo;
+  const env = { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: 'help@example.org' };
+  const real = await serverForTest({ mode: 'serve', env });
+
+  const { email } = await real.signUp();
+  await ask('nobody@example.org', real);
+  await ask(email, real);
+  await vi.waitFor(() => expect(mails).toHaveLength(1), 30_000);
+  expect(mails[0]).toMatch(new RegExp(`From: help@example.org\\s+To: ${email}`));
+  expect((await confirm(email, codeIn(mails[0] ?? ''), real)).status).toBe(200);
+});
