@@ -1,0 +1,112 @@
+// Downloads in the browser: kept across a reload with no server, resumed, and managed.
+import type { Page } from '@playwright/test';
+
+import { keepForOffline } from './support/offline';
+import { startServer } from './support/server';
+import { expect, test } from './support/test';
+import { subscribe, timeWhenShown, videoState } from './support/video';
+
+const keptFiles = (page: Page) =>
+  page.evaluate(async () => (await caches.keys()).filter((name) => name.startsWith('video:')).length);
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance check 6: a Pro user plays a download offline, with synced text', async ({
+    page,
+    context,
+  }) => {
+    const server = await startServer();
+    try {
+      await keepForOffline(page, `${server.url}/watch/103`);
+      await subscribe(page);
+      await page.getByTestId('download').click();
+      await expect(page.getByTestId('download')).toContainText('On this phone');
+    } finally {
+      await server.dispose();
+    }
+    await context.setOffline(true);
+
+    await page.reload();
+    expect(await timeWhenShown(page, '103-1')).toBeGreaterThan(1.45);
+    expect(await timeWhenShown(page, '103-2')).toBeGreaterThan(3.45);
+    expect(await videoState(page)).toMatchObject({
+      currentSrc: expect.stringMatching(/^blob:/),
+      paused: false,
+    });
+
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await page.getByTestId('surah-1').waitFor();
+    await page.goto(`${server.url}/watch/114`);
+    await expect(page.getByText('No internet')).toBeVisible();
+  });
+});
+
+test('a juz is downloaded after its size is shown, and deleted one by one or all at once', async ({
+  page,
+}) => {
+  await page.goto('/downloads');
+  await page.getByRole('button', { name: 'Download a juz' }).click();
+  await expect(page.getByText('12 videos')).toBeVisible();
+  await page.getByRole('button', { name: /^Download \(\d+ kB\)/ }).click();
+  await subscribe(page);
+  await expect(page.getByRole('heading', { name: 'On this phone (12)' })).toBeVisible();
+  await expect(page.getByTestId('space-used')).toContainText(/\d{3} kB/);
+
+  await page
+    .getByTestId('download-test-97-sdl')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'On this phone (11)' })).toBeVisible();
+  await expect.poll(() => keptFiles(page)).toBe(11);
+
+  await page.getByRole('button', { name: 'Delete all' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(page.getByText('No downloads yet')).toBeVisible();
+  await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
+test('a Wi-Fi portal is never kept as the video, and a broken download goes on after a reload', async ({
+  page,
+}) => {
+  await page.goto('/watch/97');
+  await subscribe(page);
+  await timeWhenShown(page, '97-1');
+  await page.route('**/api/media/**', (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Sign in</h1>' }),
+  );
+  await page.getByTestId('download').click();
+  await expect(page.getByTestId('download')).toContainText('The file is damaged');
+  expect(await keptFiles(page)).toBe(0);
+  await page.unroute('**/api/media/**');
+
+  // Until the reload, an answer brings 5,000 bytes and then nothing more.
+  await page.evaluate(() => {
+    const realFetch = fetch;
+    window.fetch = async (url, init) => {
+      const response = await realFetch(url, init);
+      if (!String(url).includes('/api/media/')) return response;
+      const start = new Uint8Array(await response.arrayBuffer(), 0, 5000);
+      const body = new ReadableStream({
+        start(stream) {
+          stream.enqueue(start);
+          init?.signal?.addEventListener('abort', () => stream.error(new Error('Aborted')));
+        },
+      });
+      return new Response(body);
+    };
+  });
+  await page.getByTestId('download').click();
+  await page.getByRole('button', { name: /^Try again/ }).click();
+  await expect(page.getByText(/^5 kB of/)).toBeVisible();
+  await page.getByRole('button', { name: /^Pause: / }).click();
+  await expect(page.getByRole('dialog').getByText('Paused')).toBeVisible();
+  await expect.poll(() => page.evaluate(async () => Boolean(await caches.match('/piece/0')))).toBe(true);
+
+  await page.goto('/downloads');
+  const resumed = page.waitForResponse('**/api/media/**');
+  await page.getByRole('button', { name: /^Resume: / }).click();
+  expect((await resumed).headers()['content-range']).toMatch(/^bytes 5000-/);
+  await expect(page.getByRole('heading', { name: 'On this phone (1)' })).toBeVisible();
+});
