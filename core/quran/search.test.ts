@@ -57,6 +57,7 @@ describe('typed queries', () => {
     ['ولا تقربوا الزنا', '17:32'],
     ['الرحمان', '55:1'],
     ['الصلوة', '2:3'],
+    ['إلاأن', '2:229'],
     ['يس', '36:1'],
   ])('%s finds %s', (query, ref) => {
     expect(refs(query)).toContain(ref);

@@ -43,6 +43,7 @@ interface Step {
 const MIN_SKELETON = 3;
 /** A loose match this long is no accident, so it may stop inside a word that is still being typed. */
 const SURE_SKELETON = 7;
+const LONGEST_SHORT_PAIR = 6;
 const MIN_CONSONANTS = 9;
 const WORD_START = '(?:^| )[وف]?[بكل]?ا?ل?';
 const WORD_END = '(?:ه|ها|هم|هن|ك|كم|نا|ني|ي)?(?= |$)';
@@ -91,6 +92,22 @@ function looseStep({ plain, respelled, uthmani }: SearchIndex, { folded }: Query
   return { places: ordinary.concat(matchesIn(uthmani)), copies: [plain, respelled, uthmani], pattern };
 }
 
+/** Two short words typed as one, such as إلاأن, have too small a skeleton to look for. */
+function splitStep({ plain }: SearchIndex, { folded }: Query): Step | undefined {
+  if (skeleton(folded).length >= MIN_SKELETON || folded.length > LONGEST_SHORT_PAIR) return undefined;
+  const pairs = [2, 3]
+    .filter((cut) => cut + 2 <= folded.length)
+    .map((cut) => `${folded.slice(0, cut)} ${folded.slice(cut)}`);
+  const pattern = `${WORD_START}(?:${pairs.join('|')})${WORD_END}`;
+  const expression = new RegExp(pattern);
+  const places = pairs.flatMap((pair) => placesWith(plain.folded, pair));
+  return {
+    places: places.filter((place) => expression.test(plain.folded[place] ?? '')),
+    copies: [plain],
+    pattern,
+  };
+}
+
 /** For a long passage from a mushaf that mixes the two spellings. */
 function consonantStep(index: SearchIndex, { folded }: Query): Step | undefined {
   const letters = consonants(folded);
@@ -103,7 +120,7 @@ function consonantStep(index: SearchIndex, { folded }: Query): Step | undefined 
 }
 
 function firstStepWithHits(index: SearchIndex, query: Query): Step {
-  for (const attempt of [exactStep, looseStep, consonantStep]) {
+  for (const attempt of [exactStep, looseStep, splitStep, consonantStep]) {
     const step = attempt(index, query);
     if (step?.places.length) return step;
   }

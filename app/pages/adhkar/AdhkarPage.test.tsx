@@ -3,6 +3,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { haptics } from '../../services/haptics/haptics';
 import { selectFavorites } from '../../store/library';
+import { store } from '../../store/live';
 import { selectMailbox } from '../../store/support';
 import { openApp, pass } from '../../testing/openApp';
 import { proGranted } from '../../testing/pro';
@@ -10,7 +11,7 @@ import { proGranted } from '../../testing/pro';
 test('the counter taps, finishes, and is fresh the next day', async () => {
   const tap = jest.spyOn(haptics, 'tap');
   const success = jest.spyOn(haptics, 'success');
-  const store = await openApp('/adhkar/evening', { now: new Date(2027, 0, 6, 23, 59).getTime() });
+  await openApp('/adhkar/evening', { now: new Date(2027, 0, 6, 23, 59).getTime() });
   const counter = () => screen.getByTestId('count-evening-three-surahs');
 
   for (let taps = 0; taps < 4; taps++) fireEvent.press(counter());
@@ -36,9 +37,8 @@ test('a search result is highlighted and opens its ayah', async () => {
 });
 
 test('a topic starts a message, which waits while the phone is offline', async () => {
-  (await openApp('/')).dispatch(proGranted());
-  screen.unmount();
-  const store = await openApp('/account/support');
+  store.dispatch(proGranted());
+  await openApp('/account/support');
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   expect(screen.getByText('Write your message first.')).toBeOnTheScreen();
 
