@@ -7,6 +7,7 @@ const {
   IOSConfig,
   withAndroidManifest,
   withEntitlementsPlist,
+  withInfoPlist,
   withPlugins,
   withProjectBuildGradle,
   withXcodeProject,
@@ -34,6 +35,25 @@ const ALERT_ACTIVITY = {
   'android:configChanges': 'keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode',
 };
 const UNUSED_SERVICE = { 'android:name': 'app.notifee.core.ForegroundService', 'tools:node': 'remove' };
+
+/** The makers' power managers that notifee looks for. From Android 11 an app sees only the packages that it names. */
+const POWER_MANAGERS = [
+  'com.asus.mobilemanager',
+  'com.coloros.oppoguardelf',
+  'com.coloros.safecenter',
+  'com.evenwell.powersaving.g3',
+  'com.htc.pitroad',
+  'com.huawei.systemmanager',
+  'com.iqoo.secure',
+  'com.letv.android.letvsafe',
+  'com.meizu.safe',
+  'com.miui.securitycenter',
+  'com.oneplus.security',
+  'com.oppo.safe',
+  'com.samsung.android.lool',
+  'com.samsung.android.sm',
+  'com.vivo.permissionmanager',
+];
 
 /** Node finds notifee wherever npm has hoisted it. */
 const NOTIFEE_REPOSITORY = `
@@ -87,6 +107,20 @@ const withAlertActivity = (config) =>
     return mod;
   });
 
+const withVisiblePowerManagers = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const [queries] = (mod.modResults.manifest.queries ??= [{}]);
+    for (const name of POWER_MANAGERS) queries.package = replacing(queries.package, { 'android:name': name });
+    return mod;
+  });
+
+/** expo-task-manager adds "fetch". The background run needs only "processing". */
+const withoutBackgroundFetch = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
+
 const withNotifeeRepository = (config) =>
   withProjectBuildGradle(config, (mod) => {
     if (!mod.modResults.contents.includes(NOTIFEE_REPOSITORY)) mod.modResults.contents += NOTIFEE_REPOSITORY;
@@ -121,7 +155,9 @@ module.exports = (config) =>
     [AndroidConfig.Permissions.withPermissions, PERMISSIONS],
     [AndroidConfig.Permissions.withBlockedPermissions, ['android.permission.FOREGROUND_SERVICE']],
     withAlertActivity,
+    withVisiblePowerManagers,
     withNotifeeRepository,
+    withoutBackgroundFetch,
     withTimeSensitiveDelivery,
     withSilentSound,
   ]);

@@ -7,11 +7,13 @@ const MINUTE = { one: 'دقيقة', two: 'دقيقتان', few: 'دقائق', ma
 
 export const alertMessages = defineStrings({
   ar: {
-    prayer: (name: string, time: string) => `صلاة ${name} · ${time}`,
-    wake: (time: string) => `استيقظ لصلاة الفجر · ${time}`,
+    prayer: (name: string, time: string) => `صلاة ${name} الساعة ${time}`,
+    wake: (time: string) => `استيقظ لصلاة الفجر الساعة ${time}`,
     before: (name: string, time: string) => `تذكير: صلاة ${name} الساعة ${time}`,
     friday: (time: string) => `تذكير: صلاة الجمعة الساعة ${time}`,
-    suhoor: (time: string) => `السحور · الفجر الساعة ${time}`,
+    suhoor: (time: string) => `السحور: الفجر الساعة ${time}`,
+    // A middle dot would read as an Arabic zero.
+    joined: (first: string, second: string) => `${first}، ${second}`,
     test: 'تنبيه تجريبي',
     testBody: 'هكذا يصلك الأذان.',
     closing: 'افتح التطبيق',
@@ -45,6 +47,7 @@ export const alertMessages = defineStrings({
     before: (name, time) => `Reminder: ${name} is at ${time}`,
     friday: (time) => `Reminder: Friday prayer is at ${time}`,
     suhoor: (time) => `Suhoor · Fajr is at ${time}`,
+    joined: (first, second) => `${first} · ${second}`,
     test: 'Test alert',
     testBody: 'This is how the adhan reaches you.',
     closing: 'Open the app',

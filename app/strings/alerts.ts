@@ -26,7 +26,7 @@ export const alertStrings = defineStrings({
     pauseHint: 'تعود التنبيهات وحدها.',
     pauses: { hour: 'ساعة', threeHours: '٣ ساعات', day: 'يوم', week: '٧ أيام' },
     pauseFor: (length: string) => `إيقاف مؤقت: ${length}`,
-    until: (moment: string) => `حتى ${moment}`,
+    until: (day: string, time: string) => `حتى ${day} الساعة ${time}`,
     resume: 'شغّلها الآن',
   },
   en: {
@@ -57,7 +57,7 @@ export const alertStrings = defineStrings({
     pauseHint: 'Alerts come back by themselves.',
     pauses: { hour: '1 hour', threeHours: '3 hours', day: '1 day', week: '7 days' },
     pauseFor: (length) => `Pause for ${length}`,
-    until: (moment) => `Until ${moment}`,
+    until: (day, time) => `Until ${day} at ${time}`,
     resume: 'Resume now',
   },
 });

@@ -1,4 +1,5 @@
 // A small live copy of one prayer's banner, with its vibration to see and to feel.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Prayer, PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
@@ -22,6 +23,12 @@ export function AlertPreview({ prayer }: { prayer: Prayer }) {
   const words = useStrings(alertStrings);
   const headline = useStrings(alertMessages).timeFor(useStrings(PRAYER_NAMES)[prayer]);
   const vibration = useAppSelector((state) => selectSettings(state)[`${prayer}Pattern`]);
+  const pattern = useStrings(alertMessages).patterns[vibration];
+  const [plays, setPlays] = useState(0);
+  const feel = () => {
+    alerts.feel(vibration);
+    setPlays(plays + 1);
+  };
   const { deep, glow } = PRAYER_COLOURS[prayer];
   return (
     <Card
@@ -34,10 +41,13 @@ export function AlertPreview({ prayer }: { prayer: Prayer }) {
         <PrayerPicture name={prayer} size={84} />
         <View style={styles.words}>
           <Label size="heading">{headline}</Label>
-          <PatternPicture vibration={vibration} width={140} colour={glow} />
+          <Row wrap>
+            <PatternPicture vibration={vibration} width={96} colour={glow} plays={plays} />
+            <Label size="small">{pattern}</Label>
+          </Row>
         </View>
       </Row>
-      <Button kind="outline" icon="vibrate" label={words.feel} onPress={() => alerts.feel(vibration)} />
+      <Button kind="outline" icon="vibrate" label={words.feel} onPress={feel} />
     </Card>
   );
 }

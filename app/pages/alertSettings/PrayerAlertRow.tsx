@@ -21,7 +21,7 @@ export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress():
   const name = useStrings(PRAYER_NAMES)[prayer];
   const vibration = useAppSelector((state) => selectSettings(state)[`${prayer}Pattern`]);
   const pattern = useStrings(alertMessages).patterns[vibration];
-  const label = `${useStrings(alertStrings).patternOf(name)}: ${pattern}`;
+  const label = useStrings(alertStrings).patternOf(`${name}: ${pattern}`);
   const { well } = useInks();
   return (
     <Row>

@@ -61,7 +61,7 @@ export function usePauseEnd(): string | undefined {
   const { until } = useStrings(alertStrings);
   const moment = useMoment();
   const end = pausedUntil === null ? undefined : moment(pausedUntil);
-  return end && until(`${end.day} · ${end.time}`);
+  return end && until(end.day, end.time);
 }
 
 /** The gravest comes first. Empty until the system has been read. */

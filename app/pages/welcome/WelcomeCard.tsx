@@ -1,4 +1,4 @@
-// A small card above the surah list that invites a new user to set up alerts. It can be closed for good.
+// A small card beside the surah list that invites a new user to set up alerts. It can be closed for good.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
@@ -33,6 +33,13 @@ export function WelcomeCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: SPACE.sm, paddingStart: SPACE.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    margin: SPACE.sm,
+    padding: SPACE.sm,
+    paddingStart: SPACE.md,
+  },
   open: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { placeName } from '@deaf-quran/core/places/place';
-import { PRAYER_NAMES, PRAYERS } from '@deaf-quran/core/prayer/prayers';
+import { type Prayer, PRAYER_NAMES, PRAYERS } from '@deaf-quran/core/prayer/prayers';
 
 import { selectAlertHealth } from '../../store/alerts';
 import { deviceChanged } from '../../store/device';
@@ -77,6 +77,11 @@ export function TestStep() {
   const names = useStrings(PRAYER_NAMES);
   const { feel, patternOf } = useStrings(alertStrings);
   const settings = useAppSelector(selectSettings);
+  const [plays, setPlays] = useState<Partial<Record<Prayer, number>>>({});
+  const play = (prayer: Prayer) => {
+    alerts.feel(settings[`${prayer}Pattern`]);
+    setPlays({ ...plays, [prayer]: (plays[prayer] ?? 0) + 1 });
+  };
   return (
     <>
       <Row wrap style={styles.prayers}>
@@ -84,12 +89,12 @@ export function TestStep() {
           <Tappable
             key={prayer}
             aria-label={`${feel}: ${patternOf(names[prayer])}`}
-            onPress={() => alerts.feel(settings[`${prayer}Pattern`])}
+            onPress={() => play(prayer)}
             style={styles.prayer}
           >
             <PrayerPicture name={prayer} size={48} />
             <Label size="small">{names[prayer]}</Label>
-            <PatternPicture vibration={settings[`${prayer}Pattern`]} width={48} />
+            <PatternPicture vibration={settings[`${prayer}Pattern`]} width={48} plays={plays[prayer]} />
           </Tappable>
         ))}
       </Row>

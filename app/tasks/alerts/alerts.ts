@@ -30,6 +30,7 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
   const { notifications, vibrator, report } = services;
   let started = false;
   let listening = false;
+  let pauseTimer: ReturnType<typeof setTimeout> | undefined;
   const reconcile = createReconciler(context, services, () => started && lifecycle.isInFront());
   const arrivals = createArrivals(context, services);
   const saved = () => selectAlerts(store.getState());
@@ -45,6 +46,13 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
     const alert = saved().ringing?.alert;
     if (alert && clock.now() >= staleAt(alert)) void arrivals.expired(alert);
     return reconcile();
+  }
+
+  /** Alerts resume without this. It takes the "paused" banner off an open screen on time. */
+  function watchPause(): void {
+    const { pausedUntil } = saved();
+    clearTimeout(pauseTimer);
+    if (pausedUntil !== null) pauseTimer = setTimeout(reconcile, pausedUntil - clock.now());
   }
 
   function listen(): void {
@@ -81,7 +89,9 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
         if (next.every((value, index) => value === choices[index])) return;
         choices = next;
         void reconcile();
+        watchPause();
       });
+      watchPause();
       lifecycle.subscribe((inFront) => {
         if (inFront) void onOpen();
       });

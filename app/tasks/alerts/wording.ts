@@ -24,7 +24,7 @@ function textOf(alert: Alert, setup: PrayerSetup | null, language: Language) {
       ? words[alert.kind](name, time)
       : words[alert.kind](time);
   const day = formatDay(localDateOf(alert.prayerAt, setup.place), language);
-  return { title, body: `${placeName(setup.place, language)} · ${day}` };
+  return { title, body: words.joined(placeName(setup.place, language), day) };
 }
 
 export function wordAlert(alert: Alert, setup: PrayerSetup | null, language: Language): WordedAlert {

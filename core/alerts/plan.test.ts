@@ -1,0 +1,146 @@
+// The plan's rules: the week, the limits, the order of priority, lateness and the closing notices.
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../prayer/dates';
+import { PRAYERS } from '../prayer/prayers';
+import { DEFAULT_PRAYER_SETTINGS } from '../prayer/settings';
+import { resolveSetup } from '../prayer/setup';
+
+import { type Alert, isReminder } from './alert';
+import { buzzGapsOf, PATTERN_NAMES, TIMINGS, waveformOf } from './patterns';
+import { planAlerts, type PlanInput } from './plan';
+import { PLATFORM_LIMITS } from './platforms';
+import { type AlertSettings, DEFAULT_ALERT_SETTINGS } from './settings';
+
+const setupAt = (lat: number) =>
+  resolveSetup(
+    { lat, lng: 39.8, timeZone: 'Asia/Riyadh', country: 'SA', name: null },
+    DEFAULT_PRAYER_SETTINGS,
+  );
+
+/** A Thursday morning, four days before Ramadan 1448. */
+const NOW = Date.parse('2027-02-04T06:00:00Z');
+const DHUHR = '2027-02-04-dhuhr';
+const ALL_OFF = Object.fromEntries(PRAYERS.map((prayer) => [`${prayer}Alert`, false]));
+
+function plan(input: Partial<PlanInput> = {}, settings: Partial<AlertSettings> = {}): Alert[] {
+  return planAlerts({
+    now: NOW,
+    platform: 'web',
+    setup: setupAt(21.4),
+    settings: { ...DEFAULT_ALERT_SETTINGS, ...settings },
+    enabled: true,
+    pausedUntil: null,
+    snooze: null,
+    test: null,
+    armed: {},
+    delivered: {},
+    wokeFor: null,
+    ...input,
+  });
+}
+
+const ids = (alerts: Alert[]) => alerts.filter(({ kind }) => kind !== 'closing').map(({ id }) => id);
+const dhuhrAt = plan()[0]?.at ?? NaN;
+
+it('plans seven days of five prayers, each with its own vibration, and then a notice', () => {
+  const alerts = plan();
+  expect(alerts.map(({ kind }) => kind)).toEqual([...Array(35).fill('prayer'), 'closing']);
+  expect(new Set(alerts.slice(0, 5).map(({ vibration }) => vibration)).size).toBe(5);
+});
+
+it('plans nothing with no place, no choice, or the device switched off', () => {
+  expect([plan({ setup: null }), plan({}, ALL_OFF), plan({ enabled: false })]).toEqual([[], [], []]);
+});
+
+it('keeps an armed alert for 30 minutes, and never one that was delivered or never armed', () => {
+  const armed = { [DHUHR]: dhuhrAt };
+  const has = (minutes: number, input: Partial<PlanInput>) =>
+    ids(plan({ now: dhuhrAt + minutes * MINUTE_MS, ...input })).includes(DHUHR);
+  expect([has(29, { armed }), has(30, { armed }), has(1, {})]).toEqual([true, false, false]);
+  expect([has(1, { armed, delivered: armed }), has(-10, { delivered: armed })]).toEqual([false, false]);
+});
+
+it('alerts again for a date that a traveller lives twice', () => {
+  expect(ids(plan({ delivered: { [DHUHR]: dhuhrAt - 17 * HOUR_MS } }))).toContain(DHUHR);
+});
+
+it('drops a late reminder once its prayer has come', () => {
+  const late = (now: number) =>
+    ids(plan({ now, armed: { [`${DHUHR}-before`]: 1 } }, { reminderMinutes: 10 }))[0];
+  expect([late(dhuhrAt - MINUTE_MS), late(dhuhrAt)]).toEqual([`${DHUHR}-before`, '2027-02-04-asr-before']);
+});
+
+it('reminds on Fridays and before fajr in Ramadan, even with every prayer off', () => {
+  expect(ids(plan({}, { ...ALL_OFF, fridayMinutes: 60, suhoorMinutes: 45 }))).toEqual([
+    '2027-02-05-dhuhr-friday',
+    ...['08', '09', '10', '11'].map((day) => `2027-02-${day}-fajr-suhoor`),
+  ]);
+});
+
+it('gives one reminder where two would fall on the same minute', () => {
+  const friday = ids(plan({}, { fridayMinutes: 30, reminderMinutes: 30 })).filter((id) =>
+    id.includes('05-dhuhr'),
+  );
+  expect(friday).toEqual(['2027-02-05-dhuhr-friday', '2027-02-05-dhuhr']);
+});
+
+it('fills an iPhone with prayers, then "wake me", then the soonest reminders', () => {
+  const alerts = plan({ platform: 'ios' }, { ...ALL_OFF, fajrAlert: true, wakeForFajr: true });
+  expect(ids(alerts)).toHaveLength(28);
+  const full = plan({ platform: 'ios' }, { wakeForFajr: true, reminderMinutes: 10 });
+  const count = (kind: Alert['kind']) => full.filter((alert) => alert.kind === kind).length;
+  expect([count('prayer'), count('wake'), count('before'), count('closing')]).toEqual([35, 19, 5, 3]);
+});
+
+it('stays within the limit, keeps every prayer, and warns before anything runs out', () => {
+  const choices = fc.record({
+    reminderMinutes: fc.constantFrom(0, 5, 30),
+    fridayMinutes: fc.constantFrom(0, 120),
+    suhoorMinutes: fc.constantFrom(0, 120),
+    wakeForFajr: fc.boolean(),
+    asrAlert: fc.boolean(),
+  });
+  const [platforms, lats] = [fc.constantFrom('android', 'ios'), fc.integer({ min: -70, max: 70 })];
+  const times = fc.integer({ min: NOW - 10 * DAY_MS, max: NOW + 200 * DAY_MS });
+  const property = fc.property(platforms, lats, times, choices, (platform, lat, now, settings) => {
+    const single = (id: string): Alert => ({
+      id,
+      kind: 'test',
+      at: now + 1,
+      prayer: 'asr',
+      prayerAt: now,
+      vibration: 'long',
+    });
+    const input = { now, setup: setupAt(lat), snooze: single('snooze'), test: single('test') };
+    const alerts = plan({ ...input, platform }, settings);
+    expect(alerts.length).toBeLessThanOrEqual(PLATFORM_LIMITS[platform].slots);
+    expect(new Set(alerts.map(({ id }) => id)).size).toBe(alerts.length);
+    expect(ids(alerts)).toEqual(expect.arrayContaining(['snooze', 'test']));
+
+    // A browser has no limit, and shares Android's "wake me".
+    const unlimited = plan(input, settings).filter(
+      ({ kind }) => kind !== 'closing' && (kind !== 'wake' || platform !== 'ios'),
+    );
+    for (const left of unlimited.filter(({ id }) => !ids(alerts).includes(id))) {
+      expect(left.kind).not.toBe('prayer');
+      const notice = `closing-${isReminder(left) ? 'reminders' : 'wake'}`;
+      expect(alerts.find(({ id }) => id.startsWith(notice))?.at).toBeLessThan(left.at);
+    }
+  });
+  fc.assert(property, { seed: 7, numRuns: 120 });
+});
+
+it('gives waveforms that Android accepts, and buzzes that still tell the patterns apart on an iPhone', () => {
+  for (const vibration of [...PATTERN_NAMES, 'nudge'] as const) {
+    const waveform = waveformOf(vibration, 30_000);
+    expect([waveform.length % TIMINGS[vibration].length, waveform.length % 2, Math.min(...waveform)]).toEqual(
+      [0, 0, 1],
+    );
+    expect(waveform.reduce((sum, ms) => sum + ms)).toBeLessThanOrEqual(30_000);
+  }
+  expect(new Set(PATTERN_NAMES.map((name) => buzzGapsOf(waveformOf(name, 0)).join())).size).toBe(
+    PATTERN_NAMES.length,
+  );
+});
