@@ -6,11 +6,14 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
+import { STACK_PATHS, TAB_PATHS } from '@deaf-quran/core/links/paths';
+
 const OUTPUT = 'dist/web';
 
+const SECTIONS = new Set(Object.values({ ...TAB_PATHS, ...STACK_PATHS }).map((path) => path.split('/')[0]));
+
 /** The worker answers only these offline. /api, /admin and /delete-account always reach the server. */
-const APP_LINKS =
-  /^\/(quran|watch|search|favorites|prayer|qibla|adhkar|lessons|downloads|account|paywall|welcome)?(\/[^.?]*)?(\?.*)?$/;
+const APP_LINKS = new RegExp(`^/(${[...SECTIONS].join('|')})(/[^.?]*)?([?].*)?$`);
 
 function compressAll(): void {
   const files = readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' });

@@ -1,16 +1,18 @@
 // The base of every control: large enough for a thumb, and visibly pressed.
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { hostPage } from '../../services/page/page';
 import { TARGET } from '../../theme/metrics';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Tappable({ style, ...props }: TappableProps) {
+export function Tappable({ style, role = 'button', ...props }: TappableProps) {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(role !== 'button' && hostPage.pressOnSpace)}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -9,5 +9,6 @@ export const hostPage: HostPage = {
   keepOffline: nothing,
   nameDialog: nothing,
   holdScroll: () => nothing,
+  pressOnSpace: {},
   pressableText: (onPress, onLongPress) => ({ onPress, onLongPress }),
 };

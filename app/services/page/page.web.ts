@@ -36,6 +36,14 @@ export const hostPage: HostPage = {
     };
   },
 
+  pressOnSpace: {
+    onKeyDown(event: KeyboardEvent<HTMLElement>) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      event.currentTarget.click();
+    },
+  },
+
   pressableText: (onPress, onLongPress) => ({
     onPress,
     tabIndex: 0,

@@ -1,0 +1,36 @@
+// The address of each screen. The app opens them, and the service worker answers them offline.
+export const TAB_PATHS = {
+  Quran: '',
+  Prayer: 'prayer',
+  Qibla: 'qibla',
+  Adhkar: 'adhkar/:category?',
+  Account: 'account',
+};
+
+export const STACK_PATHS = {
+  Reader: 'quran/:surah/:ayah?',
+  Player: 'watch/:surah',
+  Search: 'search',
+  Favorites: 'favorites',
+  Lessons: 'lessons',
+  Lesson: 'lessons/:id',
+  Downloads: 'downloads',
+  Paywall: 'paywall',
+  Welcome: 'welcome',
+  PrayerSettings: 'prayer/settings',
+  Place: 'prayer/place',
+  AlertSettings: 'prayer/alerts',
+  AlertCheck: 'prayer/alerts/check',
+  SignIn: 'account/sign-in',
+  SignUp: 'account/sign-up',
+  ResetPassword: 'account/reset-password',
+  Profile: 'account/profile',
+  Password: 'account/password',
+  Devices: 'account/devices',
+  DeleteAccount: 'account/delete',
+  SignLanguage: 'account/sign-language',
+  Subscription: 'account/subscription',
+  Support: 'account/support',
+  Appearance: 'account/appearance',
+  About: 'account/about',
+};
