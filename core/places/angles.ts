@@ -47,6 +47,7 @@ function withDecimalPoints(text: string): string {
   });
 }
 
+/** Brackets may enclose a pair. Around one number they could mean a minus, so they stay and are refused. */
 function normalise(text: string): string {
   return withDecimalPoints(text)
     .replace(/(^|[\s,;:{])"([^"°']*)"/g, '$1$2')
@@ -54,7 +55,8 @@ function normalise(text: string): string {
     .replace(/[º˚]|deg(?:rees?)?|درج[ةه]/g, '°')
     .replace(/[′’‘´`]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/[()[\]{}:=]|خط|دائرة/g, ' ')
+    .replace(/^[([{](.*\d.*[ ,;].*)[)\]}]$/, '$1')
+    .replace(/[:=]|خط|دائرة/g, ' ')
     .replace(/^[\s"',;]+|[\s.,;]+$/g, '');
 }
 

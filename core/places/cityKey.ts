@@ -24,7 +24,7 @@ export function cityKey(text: string): string {
       .replace(/[ٱىیةہکıøłđßæ]/g, (letter) => SAME_LETTERS[letter] ?? letter)
       .replace(/[^a-z0-9ء-ي]+/g, ' ')
       // People type a name with or without its article.
-      .replace(/(^| )(?:ال(?=\S)|[ae]l (?=\S))/g, '$1')
+      .replace(/(^| )(?:ال|[ae]l (?=\S))/g, '$1')
       .trim()
   );
 }

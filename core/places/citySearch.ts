@@ -34,7 +34,7 @@ function byNameOrCountry(key: string): string[] {
   const named = byName(key);
   const country = inCountries(CITY_LINES, `/${key}/`);
   if (country.length === 0) return named;
-  const exact = named.filter((line) => `/${keysOf(line)}/`.includes(`/${key}/`));
+  const exact = named.filter((line) => ` ${keysOf(line).replace(/\//g, ' ')} `.includes(` ${key} `));
   return [...new Set([...exact, ...country, ...named])];
 }
 

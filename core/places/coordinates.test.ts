@@ -97,6 +97,8 @@ test.each([
   ['-21.42 N', '39', 'lat', 'unreadable'],
   [`21°75'`, '39', 'lat', 'unreadable'],
   ['21.42, 39.83', '40', 'lat', 'unreadable'],
+  ['21.42, (39.83)', '', 'lat', 'unreadable'],
+  ['21.42', '(39.83)', 'lng', 'unreadable'],
   ['1e1', '', 'lat', 'unreadable'],
   ['https://maps.app.goo.gl/abc123', '', 'lat', 'link'],
   ['geo:0,0?q=Riyadh', '', 'lat', 'link'],

@@ -47,6 +47,7 @@ test.each([
   ['London UK', 'London GB'],
   ['طرابلس لبنان', 'Tripoli LB'],
   ['مصر', 'Cairo EG'],
+  ['الكويت', 'Kuwait City KW'],
   ['Oman', 'Muscat OM'],
   ['لندن', 'London GB'],
 ])('%j finds %s first', (query, expected) => {

@@ -32,6 +32,7 @@ export type AsrSchool = (typeof ASR_SCHOOLS)[number];
 export const HIGH_LATITUDE_RULES = ['MiddleOfTheNight', 'SeventhOfTheNight', 'TwilightAngle'] as const;
 export type HighLatitudeRule = (typeof HIGH_LATITUDE_RULES)[number];
 
+// France is left out: its mosques differ, and the 12° method gives the latest start to a fast.
 const COUNTRIES_BY_METHOD: Partial<Record<Method, string>> = {
   UmmAlQura: 'SA YE',
   Egyptian: 'EG SD SS LY SY LB PS',
@@ -42,7 +43,6 @@ const COUNTRIES_BY_METHOD: Partial<Record<Method, string>> = {
   Qatar: 'QA',
   Dubai: 'AE',
   Singapore: 'SG MY ID BN',
-  France: 'FR',
   Turkey: 'TR',
   Russia: 'RU',
   MoonsightingCommittee: 'GB',

@@ -72,12 +72,10 @@ export function sunDay(setup: PrayerSetup, date: LocalDate): SunDay {
     parameters.madhab = setup.asrSchool;
     parameters.highLatitudeRule = HighLatitudeRule[rule];
     if (ramadanIsha) parameters.adjustments.isha = RAMADAN_ISHA_MINUTES;
-    const { fajr, sunrise, dhuhr, asr, maghrib, isha } = new PrayerTimes(
-      new Coordinates(lat, lng),
-      noon,
-      parameters,
-    );
-    return { fajr: +fajr, sunrise: +sunrise, dhuhr: +dhuhr, asr: +asr, maghrib: +maghrib, isha: +isha };
+    const day = new PrayerTimes(new Coordinates(lat, lng), noon, parameters);
+    // adhan rounds the seconds away but leaves the milliseconds.
+    const wholeMinute = (name: TimeName) => [name, Math.floor(+day[name] / MINUTE_MS) * MINUTE_MS];
+    return Object.fromEntries(TIME_NAMES.map(wholeMinute)) as Times;
   };
 
   const times = timesAt(place.lat, setup.highLatitudeRule);

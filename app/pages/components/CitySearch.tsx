@@ -2,8 +2,13 @@
 import { useMemo, useState } from 'react';
 
 import { countryName } from '@deaf-quran/core/places/cities';
+import { cityKey } from '@deaf-quran/core/places/cityKey';
 import { citiesInZone, searchCities } from '@deaf-quran/core/places/citySearch';
-import { MAX_COORDINATES_LENGTH, readCoordinates } from '@deaf-quran/core/places/coordinates';
+import {
+  type CoordinatesProblem,
+  MAX_COORDINATES_LENGTH,
+  readCoordinates,
+} from '@deaf-quran/core/places/coordinates';
 import { formatPoint, type Place, placeName } from '@deaf-quran/core/places/place';
 import { placeAt } from '@deaf-quran/core/places/placeAt';
 
@@ -18,12 +23,20 @@ import { SettingCard } from './SettingCard';
 
 const SUGGESTIONS = 3;
 
-function placesFor(query: string): { places: Place[]; typedPoint?: boolean } {
-  if (!query) return { places: citiesInZone(locator.timeZone(), SUGGESTIONS) };
+interface Answer {
+  places: Place[];
+  typedPoint?: boolean;
+  problem?: CoordinatesProblem | 'noCity';
+}
+
+function answerTo(query: string): Answer {
+  if (!cityKey(query)) return { places: citiesInZone(locator.timeZone(), SUGGESTIONS) };
   const reading = readCoordinates(query);
-  return 'point' in reading
-    ? { places: [placeAt(reading.point)], typedPoint: true }
-    : { places: searchCities(query) };
+  if ('point' in reading) return { places: [placeAt(reading.point)], typedPoint: true };
+  const meantAsCoordinates = reading.problem !== 'unreadable' && reading.problem !== 'missing';
+  if (meantAsCoordinates) return { places: [], problem: reading.problem };
+  const places = searchCities(query);
+  return { places, problem: places.length === 0 ? 'noCity' : undefined };
 }
 
 export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
@@ -31,7 +44,7 @@ export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
   const language = useLanguage();
   const [text, setText] = useState('');
   const query = text.trim();
-  const { places, typedPoint } = useMemo(() => placesFor(query), [query]);
+  const { places, typedPoint, problem } = useMemo(() => answerTo(query), [query]);
 
   function hintOf(place: Place): string {
     const country = place.country ? countryName(place.country, language) : '';
@@ -50,11 +63,12 @@ export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
         icon="magnify"
         placeholder={words.example(words.cityExample)}
         value={text}
+        error={problem && problem !== 'noCity' ? words.problems[problem] : undefined}
         onChangeText={setText}
         maxLength={MAX_COORDINATES_LENGTH}
         autoCorrect={false}
         returnKeyType="search"
-        onSubmitEditing={() => query && places[0] && onChoose(places[0])}
+        onSubmitEditing={() => cityKey(query) && places[0] && onChoose(places[0])}
       />
       {places.map((place) => (
         <LinkRow
@@ -65,9 +79,9 @@ export function CitySearch({ onChoose }: { onChoose(place: Place): void }) {
           onPress={() => onChoose(place)}
         />
       ))}
-      {query && places.length === 0 ? (
+      {problem === 'noCity' && (
         <Caption icon="map-search-outline" text={words.noCity} hint={words.noCityHint} />
-      ) : null}
+      )}
     </SettingCard>
   );
 }

@@ -1,6 +1,6 @@
 // What to do when the compass is poor or missing: calibrate it, or turn the dial by hand.
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { qiblaStrings } from '../../strings/qibla';
 import { Button } from '../components/Button';
@@ -22,10 +22,18 @@ function CalibrationPicture() {
   const line = { stroke: onGold, strokeWidth: 2.5, strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
     <View aria-hidden>
-      <Svg width={96} height={56} viewBox="0 0 96 56">
-        <Path {...line} fill="none" d="M48 28C36 6 4 4 4 28S36 50 48 28S92 4 92 28S60 50 48 28M70 7L77 12L70 18M19 7L26 12L19 18" />
-        <Rect {...line} x={38} y={11} width={20} height={34} rx={4} fill={gold} transform="rotate(20 48 28)" />
-        <Path {...line} d="M45 40H51" transform="rotate(20 48 28)" />
+      <Svg width={92} height={64} viewBox="0 0 92 64">
+        <Path
+          {...line}
+          fill="none"
+          strokeDasharray="1 5"
+          d="M46 40C34 18 4 20 4 40S34 62 46 40S88 20 88 40S58 62 46 40"
+        />
+        <Path d="M15 48L28 54L15 61ZM64 48L77 55L64 61Z" fill={onGold} />
+        <G transform="rotate(-15 72 19)">
+          <Rect x={62} y={2} width={20} height={34} rx={4} fill={onGold} />
+          <Rect x={64.5} y={6} width={15} height={24} rx={1} fill={gold} />
+        </G>
       </Svg>
     </View>
   );
@@ -50,10 +58,20 @@ export function HandControls({ model, onUseSensor }: { model: DialModel; onUseSe
   return (
     <Card>
       {manual && (
-        <Titled heading icon="gesture-swipe" title={noSensor ? words.noSensor : words.byHand} hint={words.byHandHint} />
+        <Titled
+          heading
+          icon="gesture-swipe"
+          title={noSensor ? words.noSensor : words.byHand}
+          hint={words.byHandHint}
+        />
       )}
       <Directed rtl={false} style={styles.turns}>
-        <IconButton icon="rotate-left" label={words.turnLeft} onPress={() => model.turnByHand(-STEP_DEGREES)} style={well} />
+        <IconButton
+          icon="rotate-left"
+          label={words.turnLeft}
+          onPress={() => model.turnByHand(-STEP_DEGREES)}
+          style={well}
+        />
         <Directed style={styles.middle}>
           {manual ? (
             <Button
@@ -68,7 +86,12 @@ export function HandControls({ model, onUseSensor }: { model: DialModel; onUseSe
             </Label>
           )}
         </Directed>
-        <IconButton icon="rotate-right" label={words.turnRight} onPress={() => model.turnByHand(STEP_DEGREES)} style={well} />
+        <IconButton
+          icon="rotate-right"
+          label={words.turnRight}
+          onPress={() => model.turnByHand(STEP_DEGREES)}
+          style={well}
+        />
       </Directed>
     </Card>
   );
