@@ -22,10 +22,9 @@ function currentFix(ask: boolean): Promise<Location.LocationObject | null> {
 
 export const locator: Locator = {
   isAllowed: () =>
-    Location.getForegroundPermissionsAsync().then(
-      ({ granted }) => granted,
-      () => false,
-    ),
+    Location.getForegroundPermissionsAsync()
+      .then(({ granted }) => granted)
+      .catch(() => false),
   async locate({ ask }) {
     try {
       const granted = ask
