@@ -1,6 +1,7 @@
 // How edits, sync results and sign-ins change the shelves of the guest and of each account.
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
+import { offsetsAt } from '@deaf-quran/core/prayer/offsets';
 import type { AyahRef } from '@deaf-quran/core/quran/surahs';
 import { type Favorite, favoriteKey } from '@deaf-quran/core/sync/favorites';
 import { sameValue } from '@deaf-quran/core/sync/merge';
@@ -70,6 +71,13 @@ export function fieldsOf<Fields extends object>(
   return fields;
 }
 
+/** The offsets list every town where they were set, which the next user has no need to know. */
+function forThisPlaceOnly(settings: SyncedSettings): SyncedSettings {
+  const { manualPlace, manualOffsets } = settings;
+  const here = manualOffsets.filter((entry) => manualPlace && offsetsAt([entry], manualPlace));
+  return { ...settings, manualOffsets: here };
+}
+
 const withShelf = (state: LibraryState, owner: string, shelf: Shelf | undefined): LibraryState => {
   const { [owner]: _replaced, ...others } = state.shelves;
   return { ...state, shelves: shelf ? { ...others, [owner]: shelf } : others };
@@ -83,9 +91,7 @@ function plain<Action>(reduce: (state: LibraryState, action: Action) => LibraryS
   return (draft: LibraryState, action: Action) => reduce(original(draft) ?? draft, action);
 }
 
-function editing<Payload>(
-  edit: (shelf: Shelf, payload: Payload, now: Moment, state: LibraryState) => Shelf,
-) {
+function editing<Payload>(edit: (shelf: Shelf, payload: Payload, now: Moment, state: LibraryState) => Shelf) {
   return plain((state, { payload, meta }: Timed<Payload>) => {
     const owner = ownerOf(state);
     if (!meta?.now || (meta.owner ?? owner) !== owner) return state;
@@ -184,7 +190,7 @@ export const librarySlice = createSlice({
             session: null,
             expiredEmail: expired ? state.session.email : null,
             inherited: {
-              settings: fieldsOf(state, 'settings', DEFAULT_SETTINGS),
+              settings: forThisPlaceOnly(fieldsOf(state, 'settings', DEFAULT_SETTINGS)),
               profile: { signDialect: fieldsOf(state, 'profile', DEFAULT_PROFILE).signDialect },
             },
           };
@@ -192,7 +198,9 @@ export const librarySlice = createSlice({
       )
       .addCase(
         accountErased,
-        plain((state, { payload }) => ({ ...withShelf(state, payload.userId, undefined), expiredEmail: null })),
+        plain((state, { payload }) => ({
+          ...withShelf(state, payload.userId, undefined),
+          expiredEmail: null,
+        })),
       ),
 });
-

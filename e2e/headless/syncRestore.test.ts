@@ -1,0 +1,85 @@
+// After the server goes back to a backup, phones send again what the backup missed.
+import { afterEach, beforeEach, expect, test } from 'vitest';
+
+import { addFavorite, changeSettings, removeFavorite, selectSettings } from '../../app/store/library';
+import { startEpoch } from '../../server/sync/changes';
+import { startTestServer, type TestServer, type TestUser } from '../../server/testing/testServer';
+import { createWorld, MINUTE, type Phone, START, type World } from '../support/syncWorld';
+
+let server: TestServer;
+let world: World;
+let user: TestUser;
+beforeEach(async () => {
+  server = await startTestServer({ now: START });
+  world = createWorld(server);
+  user = await world.newUser();
+});
+afterEach(() => server.close());
+
+const ayah = (ref: string) => ({ kind: 'ayah', ref }) as const;
+
+async function signedIn(): Promise<Phone> {
+  const phone = await world.newPhone();
+  await phone.signIn(user);
+  await phone.settle();
+  return phone;
+}
+
+/** Copies the tables that sync uses, and gives the step that puts them back. */
+async function backUp(): Promise<() => Promise<void>> {
+  const { db } = server.context;
+  const tables = ['users', 'sessions', 'favorites', 'fields'] as const;
+  const copies = await Promise.all(tables.map((table) => db.selectFrom(table).selectAll().execute()));
+  return async () => {
+    await db.deleteFrom('users').execute();
+    for (const [at, table] of tables.entries()) {
+      for (const row of copies[at]) await db.insertInto(table).values(row).execute();
+    }
+    await startEpoch(db);
+  };
+}
+
+test('lost additions, deletions and settings return under their old stamps', async () => {
+  const [a, b] = [await signedIn(), await signedIn()];
+  a.dispatch(addFavorite(ayah('1:1')));
+  await a.settle();
+  const restore = await backUp();
+  world.pass(MINUTE);
+  a.dispatch(removeFavorite(ayah('1:1')));
+  a.dispatch(addFavorite(ayah('2:255')));
+  a.dispatch(changeSettings({ fontSize: 24, hijriShift: 1 }));
+  await a.settle();
+  await restore();
+  world.pass(MINUTE);
+  b.dispatch(changeSettings({ fontSize: 36 }));
+  for (const phone of [b, a, b]) await phone.settle();
+  for (const phone of [a, b, await signedIn()]) {
+    expect(phone.favorites()).toEqual(['2:255']);
+    expect(selectSettings(phone.state())).toMatchObject({ fontSize: 36, hijriShift: 1 });
+  }
+});
+
+test('an acknowledgement from before the restore that arrives after it counts for nothing', async () => {
+  const phone = await signedIn();
+  const restore = await backUp();
+  phone.dispatch(addFavorite(ayah('2:255')));
+  await phone.under('lateReply', phone.push);
+  await restore();
+  await phone.pull();
+  await phone.release();
+  await phone.settle();
+  expect((await signedIn()).favorites()).toEqual(['2:255']);
+});
+
+test('a phone whose session the backup missed sends its rows once its user signs in again', async () => {
+  const restore = await backUp();
+  const phone = await signedIn();
+  phone.dispatch(addFavorite(ayah('2:255')));
+  await phone.settle();
+  await restore();
+  await phone.under('none', phone.pull);
+  await expect.poll(phone.favorites).toEqual([]);
+  await phone.signIn(user);
+  await phone.settle();
+  expect((await signedIn()).favorites()).toEqual(['2:255']);
+});
