@@ -7,7 +7,7 @@ export const videoStrings = defineStrings({
     ayahsOf: (first: string, last: string, count: string) => `الآيات ${first}–${last} من ${count}`,
     play: 'تشغيل',
     pause: 'إيقاف',
-    replay: 'من البداية',
+    replay: 'إعادة',
     buffering: 'تحميل…',
     previous: 'السابقة',
     previousAyah: 'الآية السابقة',

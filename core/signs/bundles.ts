@@ -1,16 +1,16 @@
 // Which videos a request for "this juz" or "everything" means.
 import type { Media, SignVideo } from '../api/content';
-import { juzOf } from '../quran/divisions';
+import { JUZ_STARTS } from '../quran/divisions';
 import { SURAHS } from '../quran/surahs';
 
 import { pickVideo } from './media';
 
 /** A video holds a whole surah, so a juz takes every surah that has an ayah in it. */
 export function surahsInJuz(juz: number): number[] {
-  return SURAHS.filter(
-    ({ number, ayahCount }) =>
-      juzOf({ surah: number, ayah: 1 }) <= juz && juz <= juzOf({ surah: number, ayah: ayahCount }),
-  ).map(({ number }) => number);
+  const [start, next] = [JUZ_STARTS[juz - 1], JUZ_STARTS[juz]];
+  if (!start) return [];
+  const last = next ? next.surah - Number(next.ayah === 1) : SURAHS.length;
+  return SURAHS.slice(start.surah - 1, last).map(({ number }) => number);
 }
 
 /** For each surah, the video that the player would show this viewer. */

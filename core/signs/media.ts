@@ -29,7 +29,7 @@ export function needsPro(media: Media): boolean {
 export function pickVideo(
   videos: SignVideo[],
   signLanguage: string | null,
-  isOnPhone: (video: SignVideo) => boolean = () => false,
+  isOnPhone: (video: SignVideo) => boolean,
 ): SignVideo | undefined {
   const rank = (video: SignVideo) =>
     (video.signLanguage === signLanguage ? 0 : 100) +

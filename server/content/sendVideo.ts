@@ -57,6 +57,7 @@ export async function sendVideo(reply: FastifyReply, path: string): Promise<void
       'content-type': 'video/mp4',
       'content-length': end - start,
       ...(range && { 'content-range': `bytes ${start}-${end - 1}/${size}` }),
+      'x-content-type-options': 'nosniff',
       'accept-ranges': 'bytes',
       // iOS gives resume data only for an answer that has one of these two.
       etag: `"${size}-${mtime.getTime()}"`,

@@ -43,7 +43,7 @@ function LessonRow({ lesson, place, onPress }: { lesson: Lesson; place: number; 
   return (
     <Tappable testID={`lesson-${place}`} onPress={onPress}>
       <Card>
-        <Titled icon={star} title={lesson.title} hint={(kept ? [...facts, onPhone] : facts).join(' | ')}>
+        <Titled icon={star} title={lesson.title} hint={(kept ? [...facts, onPhone] : facts).join('\n')}>
           {locked ? <Badge icon="lock" text={words.pro} /> : <Icon name="play-circle" size={32} />}
         </Titled>
       </Card>

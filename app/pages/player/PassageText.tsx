@@ -46,7 +46,14 @@ export function PassageText({ surah: { number: surah, ayahCount }, passage, onSh
         </ArabicText>
       ) : text ? (
         ayahs.map((ayah) => (
-          <AyahText key={ayah} surah={surah} ayah={ayah} text={ayahText(text, { surah, ayah })} size={fontSize} center />
+          <AyahText
+            key={ayah}
+            surah={surah}
+            ayah={ayah}
+            text={ayahText(text, { surah, ayah })}
+            size={fontSize}
+            center
+          />
         ))
       ) : (
         <Pending {...loading} />

@@ -30,7 +30,9 @@ export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'
   const ayah = params.ayah && ayahExists(params.surah, params.ayah) ? params.ayah : undefined;
   const catalogue = useCatalogue();
   const videos = useAppSelector((state) => selectSurahVideos(state, params.surah));
-  const picked = useAppSelector((state) => selectSurahVideo(state, params.surah, selectProfile(state).signDialect));
+  const picked = useAppSelector((state) =>
+    selectSurahVideo(state, params.surah, selectProfile(state).signDialect),
+  );
   const video = videos.find(({ id }) => id === params.video) ?? picked;
   const kept = useAppSelector((state) =>
     videos.find((other) => other !== video && other.id in selectSaved(state) && selectIsPro(state)),
@@ -77,7 +79,9 @@ export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'
       details={<VideoDetails media={video} choices={videos} onChoose={switchTo} />}
       onWatchKept={kept && (() => switchTo(kept))}
     >
-      {(passage) => <PassageText surah={surah} passage={passage} onShown={(shown) => void (shownAyah.current = shown)} />}
+      {(passage) => (
+        <PassageText surah={surah} passage={passage} onShown={(shown) => void (shownAyah.current = shown)} />
+      )}
     </Viewer>
   );
 }

@@ -15,7 +15,7 @@ import { Header } from '../components/Header';
 import { Label } from '../components/Label';
 import { usePalette, useStrings } from '../components/look';
 
-import type { PlaybackFailure } from './playback';
+import type { PlaybackFailure, PlaybackPlan } from './playback';
 import { SeekBar } from './SeekBar';
 import { SpeedButton, SpeedChoices } from './Speed';
 import { Transport } from './Transport';
@@ -38,7 +38,7 @@ export interface StageProps {
 interface Playing {
   uri: string;
   passages: Passage[];
-  startMs: number;
+  start: PlaybackPlan['start'];
   onFailure(failure: PlaybackFailure): void;
 }
 
@@ -49,7 +49,7 @@ export function Stage({
   children,
   uri,
   passages,
-  startMs,
+  start,
   onFailure,
 }: StageProps & Playing) {
   const words = useStrings(videoStrings);
@@ -58,7 +58,7 @@ export function Stage({
   const window = useWindowDimensions();
   const { player, playback } = usePlayback(
     uri,
-    { passages, startMs, durationMs: media.durationSec * 1000 },
+    { passages, start, durationMs: media.durationSec * 1000 },
     onFailure,
   );
   const passage = usePlaybackField(playback, 'passage');
@@ -78,13 +78,9 @@ export function Stage({
   const roomy = window.height / window.fontScale >= ROOMY_HEIGHT && !fullScreen;
   const margin = Math.max(insets.left, insets.right);
   const shape = media.width / media.height;
+  const widest = Math.min(window.height * shape, window.width - 2 * margin - NARROWEST_PANEL);
   const picture = sideBySide
-    ? {
-        width: Math.min(
-          window.width * (fullScreen ? 0.72 : 0.56),
-          window.width - 2 * margin - NARROWEST_PANEL,
-        ),
-      }
+    ? { width: fullScreen ? widest : Math.min(widest, window.width * 0.56) }
     : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : 0.4)) };
 
   return (
@@ -113,6 +109,7 @@ export function Stage({
             {roomy && <View style={styles.details}>{details}</View>}
             <ScrollView ref={text} tabIndex={0} contentContainerStyle={styles.text}>
               {children(passages[passage])}
+              {fullScreen && <Label level={1} bold center>{title}</Label>}
               {!roomy && details}
             </ScrollView>
           </View>

@@ -120,6 +120,12 @@ export function Transport({ playback, passageCount, fullScreen, onFullScreen }: 
 const styles = StyleSheet.create({
   row: { gap: 0 },
   key: { flex: 1, alignItems: 'center' },
-  disc: { width: TARGET, height: TARGET, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: RADIUS.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   word: { fontSize: 12 },
 });

@@ -37,7 +37,8 @@ export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProp
   const [choosing, setChoosing] = useState(false);
   const nameOf = ({ signLanguage }: Media) => signLanguageName(signLanguage)[language];
   const kindOf = (item: Media) => (isSurahVideo(item) ? VIDEO_KIND_NAMES[item.kind][language] : words.lesson);
-  const lacksTheirs = signDialect && [media, ...choices].every(({ signLanguage }) => signLanguage !== signDialect);
+  const lacksTheirs =
+    signDialect && [media, ...choices].every(({ signLanguage }) => signLanguage !== signDialect);
 
   const showing = (
     <Row style={styles.showing}>
@@ -65,7 +66,12 @@ export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProp
         )}
       </View>
       <DownloadButton media={media} />
-      <Dialog visible={choosing} icon="sign-language" title={words.chooseVideo} onClose={() => setChoosing(false)}>
+      <Dialog
+        visible={choosing}
+        icon="sign-language"
+        title={words.chooseVideo}
+        onClose={() => setChoosing(false)}
+      >
         <View role="radiogroup" aria-label={words.chooseVideo} style={styles.choices}>
           {choices.map((video) => (
             <Tappable

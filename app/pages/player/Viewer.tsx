@@ -33,13 +33,20 @@ export function Viewer({ startAyah = 1, onWatchKept, ...stage }: ViewerProps) {
   const words = useStrings(videoStrings);
   const common = useStrings(commonStrings);
   const isKept = useAppSelector((state) => media.id in selectSaved(state));
-  const { found, brokeAtMs, retry, fail } = useSource(media.id);
+  const { found, interrupted, retry, fail } = useSource(media.id);
 
   if (found && typeof found === 'object') {
     const passages = passagesOf(found.cues, isSurahVideo(media) ? (surahOf(media.surah)?.ayahCount ?? 0) : 0);
-    const startMs = brokeAtMs ?? startOfAyah(passages, startAyah);
+    const start = interrupted ?? { atMs: startOfAyah(passages, startAyah) };
     return (
-      <Stage {...stage} media={found.media} uri={found.uri} passages={passages} startMs={startMs} onFailure={fail} />
+      <Stage
+        {...stage}
+        media={found.media}
+        uri={found.uri}
+        passages={passages}
+        start={start}
+        onFailure={fail}
+      />
     );
   }
 
@@ -55,7 +62,11 @@ export function Viewer({ startAyah = 1, onWatchKept, ...stage }: ViewerProps) {
     withdrawn: {
       icon: 'video-off-outline',
       title: words.withdrawn,
-      action: { label: common.goHome, icon: 'format-list-numbered', onPress: () => navigation.navigate('Tabs') },
+      action: {
+        label: common.goHome,
+        icon: 'format-list-numbered',
+        onPress: () => navigation.navigate('Tabs'),
+      },
     },
     needsPro: {
       icon: 'lock',
@@ -74,7 +85,9 @@ export function Viewer({ startAyah = 1, onWatchKept, ...stage }: ViewerProps) {
     <Screen title={title}>
       {details}
       <StateView {...(found ? reasons[found] : { title: words.loading })} />
-      {found && onWatchKept && <Button kind="outline" icon="cellphone-check" label={words.watchKept} onPress={onWatchKept} />}
+      {found && onWatchKept && (
+        <Button kind="outline" icon="cellphone-check" label={words.watchKept} onPress={onWatchKept} />
+      )}
     </Screen>
   );
 }

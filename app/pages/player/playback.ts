@@ -17,16 +17,24 @@ export interface PlaybackState {
   seconds: number;
 }
 
+/** How the viewer was watching, so that another try goes on the same way. */
+export interface Viewing {
+  atMs: number;
+  speed: number;
+  repeat: boolean;
+  paused: boolean;
+}
+
 export interface PlaybackFailure {
   message: string;
-  atMs: number;
+  viewing: Viewing;
   /** It got well past where it started, so trying again by itself cannot go round in a circle. */
   hadPlayed: boolean;
 }
 
 export interface PlaybackPlan {
   passages: Passage[];
-  startMs: number;
+  start: Pick<Viewing, 'atMs'> & Partial<Viewing>;
   durationMs: number;
 }
 
@@ -35,14 +43,20 @@ const TICK_SECONDS = 0.05;
 const GIVE_UP_MS = 30_000;
 const PLAYED_MS = 2000;
 
-export function createPlayback(player: VideoPlayer, { passages, startMs, durationMs }: PlaybackPlan) {
+export function createPlayback(player: VideoPlayer, { passages, start, durationMs }: PlaybackPlan) {
+  const startMs = start.atMs;
   const listeners = new Set<() => void>();
   const placeAt = (ms: number) => ({ passage: passageAt(passages, ms), seconds: Math.floor(ms / 250) / 4 });
   let state: PlaybackState = {
-    ...{ started: false, buffering: true, playing: false, ended: false, repeat: false, speed: 1 },
+    started: false,
+    buffering: true,
+    playing: false,
+    ended: false,
+    repeat: start.repeat ?? false,
+    speed: start.speed ?? 1,
     ...placeAt(startMs),
   };
-  let playWhenReady = true;
+  let playWhenReady = !start.paused;
 
   function set(change: Partial<PlaybackState>): void {
     if (Object.entries(change).every(([key, value]) => state[key as keyof PlaybackState] === value)) return;
@@ -63,7 +77,8 @@ export function createPlayback(player: VideoPlayer, { passages, startMs, duratio
     let place = placeAt(reportedSeconds * 1000);
     // An event may have been sent before the last seek, so a change is confirmed with the player itself.
     if (place.passage !== state.passage) place = placeAt(player.currentTime * 1000);
-    if (state.repeat && state.passage !== OPENING && place.passage === state.passage + 1) seek(startOf(state.passage));
+    if (state.repeat && state.passage !== OPENING && place.passage === state.passage + 1)
+      seek(startOf(state.passage));
     else set(place);
   }
 
@@ -100,7 +115,8 @@ export function createPlayback(player: VideoPlayer, { passages, startMs, duratio
     let patience: ReturnType<typeof setTimeout> | undefined;
     function fail(message: string): void {
       const atMs = state.seconds * 1000;
-      onFailure({ message, atMs, hadPlayed: Math.abs(atMs - startMs) > PLAYED_MS });
+      const viewing = { atMs, speed: state.speed, repeat: state.repeat, paused: !playWhenReady };
+      onFailure({ message, viewing, hadPlayed: Math.abs(atMs - startMs) > PLAYED_MS });
     }
     function follow({ status, error }: { status: VideoPlayer['status']; error?: { message: string } }): void {
       clearTimeout(patience);

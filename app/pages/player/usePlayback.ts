@@ -5,7 +5,13 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalSt
 
 import { deviceScreen } from '../../services/screen/screen';
 
-import { createPlayback, type Playback, type PlaybackFailure, type PlaybackPlan, type PlaybackState } from './playback';
+import {
+  createPlayback,
+  type Playback,
+  type PlaybackFailure,
+  type PlaybackPlan,
+  type PlaybackState,
+} from './playback';
 
 /** One source for the life of the component. Mount it again for another. */
 export function usePlayback(uri: string, plan: PlaybackPlan, onFailure: (failure: PlaybackFailure) => void) {

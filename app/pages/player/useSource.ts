@@ -7,13 +7,13 @@ import { catalogue } from '../../tasks/catalogue/live';
 import { downloads, findSource } from '../../tasks/downloads/live';
 import type { NoSource, Source } from '../../tasks/downloads/sources';
 
-import type { PlaybackFailure } from './playback';
+import type { PlaybackFailure, Viewing } from './playback';
 
 export function useSource(id: string) {
   const [attempt, setAttempt] = useState({ mobileDataAccepted: false });
   /** Null while it is being looked for. */
   const [found, setFound] = useState<Source | NoSource | null>(null);
-  const [brokeAtMs, setBrokeAtMs] = useState<number>();
+  const [interrupted, setInterrupted] = useState<Viewing>();
 
   function retry(change?: typeof attempt): void {
     setFound(null);
@@ -39,10 +39,10 @@ export function useSource(id: string) {
   const networkChanged = useEffectEvent(() => retry());
   useEffect(() => (stuck ? network.subscribe(() => networkChanged()) : undefined), [stuck]);
 
-  async function fail({ message, atMs, hadPlayed }: PlaybackFailure): Promise<void> {
+  async function fail({ message, viewing, hadPlayed }: PlaybackFailure): Promise<void> {
     const onPhone = typeof found === 'object' && found?.onPhone;
     setFound(null);
-    setBrokeAtMs(atMs);
+    setInterrupted(viewing);
     if (onPhone) await downloads.examine(id).catch(() => undefined);
     // A link that ended during a long pause, or a download that was just replaced, needs no caption.
     if (hadPlayed) return retry();
@@ -54,5 +54,5 @@ export function useSource(id: string) {
     setFound('connection');
   }
 
-  return { found, brokeAtMs, retry, fail };
+  return { found, interrupted, retry, fail };
 }

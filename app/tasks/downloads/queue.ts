@@ -12,20 +12,21 @@ const AT_ONCE = 2;
 
 export function createQueue({ store }: TaskContext, conditions: () => Conditions, fetchVideo: FetchVideo) {
   const running = new Map<string, { stop: AbortController; ended: Promise<void> }>();
-  let anyFailed = false;
+  let tally = { done: 0, failed: 0 };
 
   const mark = (id: string, change: Partial<DownloadJob>) =>
     store.dispatch(jobsChanged({ ids: [id], change }));
 
   /** One caption when the queue runs out, rather than one for each of 114 videos. */
-  function announce(): void {
+  function announce(result: keyof typeof tally): void {
+    tally[result]++;
     if (selectJobs(store.getState()).some(wantsToRun)) return;
+    const { done, failed } = tally;
+    tally = { done: 0, failed: 0 };
     const words = downloadStrings[selectLanguage(store.getState())];
-    const notice = anyFailed
-      ? noticeShown({ icon: 'alert-circle', text: words.someFailed })
-      : noticeShown({ icon: 'check-circle', text: words.allDone });
-    anyFailed = false;
-    store.dispatch(notice);
+    if (failed > 0) store.dispatch(noticeShown({ icon: 'alert-circle', text: words.someFailed }));
+    // A single video says so on its own button, where a caption would cover the player's controls.
+    else if (done > 1) store.dispatch(noticeShown({ icon: 'check-circle', text: words.allDone }));
   }
 
   async function run({ media }: DownloadJob, signal: AbortSignal): Promise<void> {
@@ -33,12 +34,11 @@ export function createQueue({ store }: TaskContext, conditions: () => Conditions
     // It throws only where the disk refuses a plain read or delete.
     const outcome = await fetchVideo(media, signal).catch((): Outcome => 'damaged');
     const stillOurs = selectJob(store.getState(), media.id)?.status === 'downloading';
-    if (outcome === 'done') return announce();
+    if (outcome === 'done') return announce('done');
     if (!stillOurs) return;
     if (outcome === 'stopped') return void mark(media.id, { status: 'queued' });
-    anyFailed = true;
     mark(media.id, { status: 'failed', failure: outcome });
-    announce();
+    announce('failed');
   }
 
   function advance(): void {
