@@ -1,4 +1,6 @@
 // Periodic work. With several servers on one database, one of them takes each turn.
+import { clearInterval, setInterval } from 'node:timers';
+
 import type { Db } from './database/schema';
 import type { Log } from './log';
 

@@ -1,5 +1,6 @@
 // `demo` and `serve`: runs the server until it is told to stop.
 import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers';
 
 import { makeAdmin, randomPassword } from '../accounts/admins';
 import { mailFolder } from '../accounts/mail';
@@ -19,7 +20,8 @@ async function listen({ app, context }: Server): Promise<string> {
   await app.ready();
   await app.listen({ port: PORT, host: HOST, backlog: BACKLOG }).catch(({ code }: NodeJS.ErrnoException) => {
     if (code === 'EADDRINUSE') throw new OperatorError(`Port ${PORT} is in use. Set PORT to another.`);
-    if (code === 'EACCES') throw new OperatorError(`This user may not use port ${PORT}. Set PORT above 1023.`);
+    if (code === 'EACCES')
+      throw new OperatorError(`This user may not use port ${PORT}. Set PORT above 1023.`);
     throw new OperatorError(`Bad setting HOST: cannot listen on ${HOST} (${code})`);
   });
   const { address, port } = app.server.address() as AddressInfo;
@@ -39,7 +41,10 @@ async function demoLines(context: Context): Promise<string[]> {
 }
 
 function serveLines({ settings }: Context): string[] {
-  return ['Deaf Quran Reading', ...(settings.SMTP_URL ? [] : ['Password reset is not available: SMTP_URL is not set.'])];
+  return [
+    'Deaf Quran Reading',
+    ...(settings.SMTP_URL ? [] : ['Password reset is not available: SMTP_URL is not set.']),
+  ];
 }
 
 function stopOnSignal({ app }: Server): void {
@@ -64,7 +69,9 @@ export async function run(options: ServerOptions): Promise<void> {
     const lines = context.mode === 'demo' ? await demoLines(context) : serveLines(context);
     stopOnSignal(server);
     context.jobs.start();
-    console.log([...lines, `Data: ${context.dataDir}`, `App: ${origin}/`, `Admin screen: ${origin}/admin`].join('\n'));
+    console.log(
+      [...lines, `Data: ${context.dataDir}`, `App: ${origin}/`, `Admin screen: ${origin}/admin`].join('\n'),
+    );
   } catch (error) {
     await app.close();
     throw error;

@@ -1,4 +1,6 @@
 // PostgreSQL: a pool that outlives a database restart, and a listener that reconnects by itself.
+import { clearTimeout, setTimeout } from 'node:timers';
+
 import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 

@@ -1,5 +1,6 @@
 // Scratch folders and servers that go away when the test that made them ends.
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -10,7 +11,7 @@ import { startTestServer, type TestServer, type TestServerOptions } from './test
 
 export function scratchFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'deaf-quran-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
   return folder;
 }
 

@@ -1,6 +1,7 @@
 // The real server for tests: in-memory SQLite, or a fresh PostgreSQL database when TEST_DATABASE_URL is set.
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -68,7 +69,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const clock = testClock(options.now);
   const cleanUp = async () => {
     await database?.drop();
-    rmSync(scratchDir, { recursive: true, force: true });
+    await rm(scratchDir, { recursive: true, force: true });
   };
   const { app, context } = await createServer({
     mode,
