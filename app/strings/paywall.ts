@@ -10,14 +10,16 @@ export const paywallStrings = defineStrings({
   ar: {
     title: 'برو',
     reasons: {
-      none: 'المزيد من القرآن بلغة الإشارة',
-      watch: (surah: string) => `شاهد سورة ${surah} بلغة الإشارة`,
+      none: 'احصل على المزيد مع برو',
+      watch: (surah: string) => `شاهد سورة ${surah}`,
       lesson: (title: string) => `شاهد الدرس: ${title}`,
       lessons: 'افتح دروس لغة الإشارة',
       favorite: 'احفظ ما تحب بلا حدّ',
       download: 'نزّل وشاهد بدون إنترنت',
     },
     needsPro: 'هذا يحتاج برو.',
+    videoNeedsPro: 'فيديو هذه السورة بلغة الإشارة يحتاج برو.',
+    oneSubscription: 'اشتراك واحد لسنة كاملة.',
     favoritesFull: (limit: number) => `المفضلة المجانية تتّسع لـ ${ar(limit)} فقط.`,
     staysFree: 'القراءة والصلاة والتنبيهات والقبلة والأذكار تبقى مجانية.',
 
@@ -34,13 +36,11 @@ export const paywallStrings = defineStrings({
     askLanguage: 'ما لغة إشارتك؟',
     yourLanguage: 'لغة إشارتك',
 
-    lessons: (count: number) => countArabic(count, LESSONS),
-    offline: 'بدون إنترنت',
-    offlineHint: 'نزّل الفيديو وشاهده في أي مكان.',
+    lessons: (count: number) => `${countArabic(count, LESSONS)} بالإشارة`,
+    lessonsAreIn: (name: string) => `الدروس بـ${name}.`,
+    offline: 'مشاهدة بدون إنترنت',
     favorites: 'مفضلة بلا حدّ',
-    favoritesHint: (limit: number) => `بدون برو: ${ar(limit)} فقط.`,
     support: 'دعم بأولوية',
-    supportHint: 'نردّ على رسائلك أولًا.',
 
     videoIsIn: (name: string) => `هذا الفيديو بـ${name}.`,
     includesVideoIn: (name: string) => `في هذا التنزيل فيديو بـ${name}.`,
@@ -61,14 +61,16 @@ export const paywallStrings = defineStrings({
   en: {
     title: 'Pro',
     reasons: {
-      none: 'More of the Quran in sign language',
-      watch: (surah) => `Watch ${surah} in sign language`,
+      none: 'Get more with Pro',
+      watch: (surah) => `Watch Surah ${surah}`,
       lesson: (title) => `Watch the lesson: ${title}`,
       lessons: 'Open the sign-language lessons',
       favorite: 'Save every favorite',
       download: 'Download and watch offline',
     },
     needsPro: 'This needs Pro.',
+    videoNeedsPro: 'Its sign video needs Pro.',
+    oneSubscription: 'One subscription, for a whole year.',
     favoritesFull: (limit) => `Free use keeps ${limit} favorites.`,
     staysFree: 'Reading, prayer times, alerts, qibla and adhkar stay free.',
 
@@ -85,13 +87,11 @@ export const paywallStrings = defineStrings({
     askLanguage: 'Which sign language do you use?',
     yourLanguage: 'Your sign language',
 
-    lessons: (count) => countEnglish(count, 'lesson'),
+    lessons: (count) => countEnglish(count, 'sign lesson'),
+    lessonsAreIn: (name) => `Lessons are in ${name}.`,
     offline: 'Watch offline',
-    offlineHint: 'Download videos for anywhere.',
     favorites: 'Unlimited favorites',
-    favoritesHint: (limit) => `Without Pro: ${limit}.`,
     support: 'Priority support',
-    supportHint: 'We answer you first.',
 
     videoIsIn: (name) => `This video is in ${name}.`,
     includesVideoIn: (name) => `This download has video in ${name}.`,
@@ -99,9 +99,9 @@ export const paywallStrings = defineStrings({
     perYear: 'a year',
     loadingPrice: 'Getting the price…',
     renewal: {
-      apple: 'Renews each year by itself. Cancel in the App Store at least a day before.',
-      google: 'Renews each year by itself. Cancel any time in Google Play.',
-      local: 'Renews each year until you cancel. This is a demo store: you pay nothing.',
+      apple: 'Renews yearly by itself. Cancel in the App Store at least a day before.',
+      google: 'Renews yearly by itself. Cancel any time in Google Play.',
+      local: 'Renews yearly until you cancel. Demo: you pay nothing.',
     },
     subscribe: 'Subscribe',
     signIn: 'Sign in',

@@ -1,14 +1,14 @@
 // What else Pro gives, a picture each. What the catalogue lacks is left out.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FREE_FAVORITE_LIMIT } from '@deaf-quran/core/pro/entitlement';
 import { signLanguageName } from '@deaf-quran/core/signs/languages';
 
 import { selectPublished, selectPublishedLessons } from '../../store/catalogue';
+import { selectProfile } from '../../store/library';
 import { paywallStrings } from '../../strings/paywall';
 import type { IconName } from '../../theme/icons';
 import { SPACE } from '../../theme/metrics';
-import { Card } from '../components/Card';
+import { Caption } from '../components/Caption';
 import { Icon } from '../components/Icon';
 import { Label } from '../components/Label';
 import { useLanguage, usePalette, useStrings } from '../components/look';
@@ -16,43 +16,48 @@ import { Row } from '../components/Row';
 import { Star } from '../components/Star';
 import { useAppSelector } from '../components/useStore';
 
-function Benefit({ icon, title, hint }: { icon: IconName; title: string; hint: string }) {
+/** Four fit across the smallest phone, and large text makes two rows of them. */
+const NARROWEST = 68;
+
+function Benefit({ icon, title }: { icon: IconName; title: string }) {
   const { gold, well } = usePalette();
+  const { fontScale } = useWindowDimensions();
   return (
-    <Card style={styles.tile}>
-      <Star size={60} fill={well} stroke={gold}>
-        <Icon name={icon} size={26} colour={gold} />
+    <View role="listitem" style={[styles.benefit, { flexBasis: NARROWEST * fontScale }]}>
+      <Star size={56} fill={well} stroke={gold}>
+        <Icon name={icon} size={24} colour={gold} />
       </Star>
-      <Label bold center>
+      <Label size="small" bold center>
         {title}
       </Label>
-      <Label size="small" soft center>
-        {hint}
-      </Label>
-    </Card>
+    </View>
   );
 }
 
 export function Benefits() {
   const words = useStrings(paywallStrings);
   const language = useLanguage();
+  const { signDialect } = useAppSelector(selectProfile);
   const hasVideo = useAppSelector(selectPublished).size > 0;
   const lessons = useAppSelector(selectPublishedLessons).filter(({ proOnly }) => proOnly);
   const lessonLanguages = new Set(lessons.map(({ signLanguage }) => signLanguageName(signLanguage)[language]));
 
   return (
-    <Row wrap style={styles.grid}>
-      {lessons.length > 0 && (
-        <Benefit icon="school" title={words.lessons(lessons.length)} hint={words.inLanguage([...lessonLanguages].join(words.comma))} />
+    <>
+      <Row wrap role="list" style={styles.row}>
+        {hasVideo && <Benefit icon="cellphone-arrow-down" title={words.offline} />}
+        <Benefit icon="star" title={words.favorites} />
+        {lessons.length > 0 && <Benefit icon="school" title={words.lessons(lessons.length)} />}
+        <Benefit icon="message-fast" title={words.support} />
+      </Row>
+      {lessons.some(({ signLanguage }) => signDialect !== null && signLanguage !== signDialect) && (
+        <Caption icon="school" text={words.lessonsAreIn([...lessonLanguages].join(words.comma))} />
       )}
-      {hasVideo && <Benefit icon="cellphone-arrow-down" title={words.offline} hint={words.offlineHint} />}
-      <Benefit icon="star" title={words.favorites} hint={words.favoritesHint(FREE_FAVORITE_LIMIT)} />
-      <Benefit icon="message-fast" title={words.support} hint={words.supportHint} />
-    </Row>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch', gap: SPACE.md },
-  tile: { flexGrow: 1, flexBasis: 136, alignItems: 'center', gap: SPACE.xs, padding: SPACE.md },
+  row: { alignItems: 'flex-start', columnGap: SPACE.xs },
+  benefit: { flexGrow: 1, alignItems: 'center', gap: SPACE.xs },
 });

@@ -68,22 +68,24 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
       )}
       {offer && (
         <>
-          <Row wrap style={styles.price}>
-            <Label testID="price" size="display" maxFontSizeMultiplier={1.4} style={styles.amount}>
-              {offer.price}
-            </Label>
-            <Label size="heading">{words.perYear}</Label>
+          <Row wrap style={styles.deal}>
+            <Row wrap style={styles.price}>
+              <Label testID="price" size="display" maxFontSizeMultiplier={1.4} style={styles.amount}>
+                {offer.price}
+              </Label>
+              <Label>{words.perYear}</Label>
+            </Row>
+            <Button
+              testID="subscribe"
+              kind="gold"
+              icon="crown"
+              label={words.subscribe}
+              busy={running === 'purchase'}
+              disabled={running !== undefined || status === 'confirming'}
+              onPress={() => run('purchase')}
+              style={styles.subscribe}
+            />
           </Row>
-          <Button
-            testID="subscribe"
-            kind="gold"
-            icon="crown"
-            label={words.subscribe}
-            busy={running === 'purchase'}
-            disabled={running !== undefined || status === 'confirming'}
-            onPress={() => run('purchase')}
-            style={styles.subscribe}
-          />
           <Label size="small" center>
             {words.renewal[offer.store]}
           </Label>
@@ -101,9 +103,10 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
 }
 
 const styles = StyleSheet.create({
-  waiting: { justifyContent: 'center', minHeight: 140 },
-  price: { justifyContent: 'center', alignItems: 'baseline' },
-  amount: { fontSize: 32, lineHeight: 44 },
-  subscribe: { minHeight: 52 },
+  waiting: { justifyContent: 'center', minHeight: 81 },
+  deal: { justifyContent: 'center', columnGap: SPACE.lg, paddingHorizontal: SPACE.xs },
+  price: { justifyContent: 'center', alignItems: 'baseline', maxWidth: '100%' },
+  amount: { fontSize: 30, lineHeight: 44 },
+  subscribe: { flexGrow: 1, minHeight: 52 },
   links: { justifyContent: 'center', gap: 0, marginVertical: -SPACE.xs },
 });

@@ -1,10 +1,13 @@
 // How many surahs really have video today in the user's sign language, and the choice of that language.
+import { StyleSheet } from 'react-native';
+
 import { accessBySurah } from '@deaf-quran/core/pro/coverage';
 import { SIGN_LANGUAGES, type SignLanguage, signLanguageName } from '@deaf-quran/core/signs/languages';
 
 import { selectCatalogueKnown, selectCoverage, selectPublishedVideos } from '../../store/catalogue';
 import { changeProfile, selectProfile } from '../../store/library';
 import { paywallStrings } from '../../strings/paywall';
+import { SPACE } from '../../theme/metrics';
 import { Card } from '../components/Card';
 import { Dropdown } from '../components/Dropdown';
 import { Label } from '../components/Label';
@@ -43,7 +46,7 @@ export function Coverage() {
   }
 
   return (
-    <Card tone="paper" testID="coverage">
+    <Card tone="paper" testID="coverage" style={styles.card}>
       <Titled icon="sign-language" heading {...summary()} />
       {known && <SurahMosaic access={access} />}
       {!signDialect && <Label bold>{words.askLanguage}</Label>}
@@ -56,3 +59,5 @@ export function Coverage() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

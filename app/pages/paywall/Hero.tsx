@@ -13,7 +13,7 @@ import { Star } from '../components/Star';
 const TILE = 48;
 /** An eight-pointed star whose tips touch its neighbours', leaving a cross between each four. */
 const LATTICE = 'M24 0l7 7h10v10l7 7l-7 7v10H31l-7 7l-7-7H7V31l-7-7l7-7V7h10z';
-const LATTICE_HEIGHT = 116;
+const LATTICE_HEIGHT = 96;
 
 export function Hero({ icon, title, hint }: { icon: IconName; title: string; hint: string }) {
   const { base, gold, onGold } = usePalette();
@@ -35,9 +35,9 @@ export function Hero({ icon, title, hint }: { icon: IconName; title: string; hin
         <Rect width="100%" height={LATTICE_HEIGHT} fill={`url(#stars${id})`} />
         <Rect width="100%" height={LATTICE_HEIGHT} fill={`url(#fade${id})`} />
       </Svg>
-      <Star size={104} fill={base} stroke={gold}>
-        <Star size={86} fill={gold} stroke={gold}>
-          <Icon name={icon} size={38} colour={onGold} />
+      <Star size={92} fill={base} stroke={gold}>
+        <Star size={75} fill={gold} stroke={gold}>
+          <Icon name={icon} size={34} colour={onGold} />
         </Star>
       </Star>
       <View role="status" style={styles.words}>
@@ -58,12 +58,12 @@ const styles = StyleSheet.create({
     marginTop: -SPACE.lg,
     marginHorizontal: -SPACE.lg,
     paddingHorizontal: SPACE.xl,
-    paddingBottom: SPACE.lg,
+    paddingBottom: SPACE.md,
     alignItems: 'center',
-    gap: SPACE.sm,
+    gap: SPACE.xs,
     borderBottomStartRadius: RADIUS.frame,
     borderBottomEndRadius: RADIUS.frame,
   },
   lattice: { position: 'absolute', top: 0, left: 0 },
-  words: { gap: SPACE.xs, alignSelf: 'stretch' },
+  words: { alignSelf: 'stretch' },
 });

@@ -6,6 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import { paywallStrings } from '../../strings/paywall';
 import { catalogue } from '../../tasks/catalogue/live';
 import { Button } from '../components/Button';
+import { Caption } from '../components/Caption';
 import { Card } from '../components/Card';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
@@ -59,10 +60,11 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
       {arrivedWithPro ? (
         <Hero icon={status.icon} title={status.text} hint={status.hint} />
       ) : (
-        <Hero icon={want.icon} title={want.title} hint={[want.reason, words.staysFree].filter(Boolean).join('\n')} />
+        <Hero icon={want.icon} title={want.title} hint={want.reason} />
       )}
-      <Coverage />
       <Benefits />
+      <Coverage />
+      <Caption icon="hand-heart-outline" text={words.staysFree} />
       {!pinned && <Card>{panel}</Card>}
       {selling.offer?.store === 'local' && <DemoStore />}
       <MoveDialog checkout={checkout} />

@@ -22,7 +22,7 @@ export interface Want {
   icon: IconName;
   title: string;
   /** Why it is locked. */
-  reason?: string;
+  reason: string;
   media: Media[];
   finish(): void;
 }
@@ -39,7 +39,7 @@ function mediaOf(state: RootState, { want, ref = '' }: PaywallParams): Media[] {
 export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
   const params = route.params ?? {};
   const { want, kind, ref = '', ayah } = params;
-  const { reasons, needsPro, favoritesFull } = useStrings(paywallStrings);
+  const { reasons, needsPro, videoNeedsPro, favoritesFull, oneSubscription } = useStrings(paywallStrings);
   const notices = useStrings(proNoticeStrings);
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -48,13 +48,14 @@ export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
   const surah = surahOf(Number(ref));
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
   const locked = { media, reason: needsPro };
+  const plain: Want = { media, icon: 'crown', title: reasons.none, reason: oneSubscription, finish: leave };
 
   if (want === 'watch' && surah) {
     const title = reasons.watch(language === 'ar' ? surah.nameAr : surah.nameEn);
     return {
-      ...locked,
+      ...plain,
       // Until the catalogue shows the video, the headline does not promise it.
-      ...(first ? { icon: 'sign-language', title } : { icon: 'crown', title: reasons.none, reason: undefined }),
+      ...(first && { icon: 'sign-language', title, reason: videoNeedsPro }),
       finish: () => navigation.replace('Player', { surah: surah.number, ayah: Number(ayah) || undefined }),
     };
   }
@@ -64,10 +65,10 @@ export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
   if (want === 'lessons') {
     return { ...locked, icon: 'school', title: reasons.lessons, finish: () => navigation.popTo('Lessons') };
   }
-  if (want === 'download' && first) {
+  if (want === 'download') {
     const finish = () => {
       downloads.enqueue(media.map(({ id }) => id));
-      dispatch(noticeShown({ icon: 'download', text: notices.downloadQueued }));
+      if (first) dispatch(noticeShown({ icon: 'download', text: notices.downloadQueued }));
       leave();
     };
     return { ...locked, icon: 'cellphone-arrow-down', title: reasons.download, finish };
@@ -79,5 +80,5 @@ export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
     };
     return { media, icon: 'star', title: reasons.favorite, reason: favoritesFull(FREE_FAVORITE_LIMIT), finish };
   }
-  return { media, icon: 'crown', title: reasons.none, finish: leave };
+  return plain;
 }

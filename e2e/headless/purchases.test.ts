@@ -1,0 +1,278 @@
+// The phone's purchase code against the real server and the mock stores: nobody is paid but locked.
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+
+import { fakeStoreBilling } from '../../app/testing/storeBilling';
+import { DAY_MS, HOUR_MS } from '../../server/billing/schedule';
+import { startStoreWorld, type StoreWorld } from '../../server/testing/storeWorld';
+import { launch, newPhone, type Phone, type RunningApp, saleFrom } from '../support/buyingPhone';
+
+let world: StoreWorld;
+const running: RunningApp[] = [];
+beforeAll(async () => {
+  world = await startStoreWorld();
+});
+afterEach(async () => {
+  vi.useRealTimers();
+  for (const app of running.splice(0)) app.purchases.stop();
+});
+afterAll(() => world.close());
+
+async function open(phone: Phone) {
+  const app = await launch(phone);
+  running.push(app);
+  return app;
+}
+
+const eventually = (read: () => unknown) => expect.poll(read, { timeout: 20_000, interval: 10 });
+
+describe.each(['apple', 'google'] as const)('with %s', (platform) => {
+  it('a guest buys once with a double tap, and has Pro offline after a restart', async () => {
+    const phone = newPhone(world, platform);
+    const app = await open(phone);
+    expect(await app.purchases.getOffer()).toEqual({ store: platform, price: 'SAR 74.99' });
+    expect(await Promise.all([app.purchases.purchase(), app.purchases.purchase()])).toEqual(['subscribed', 'subscribed']);
+    expect(phone.shop.charges).toHaveLength(1);
+    await app.close();
+
+    phone.reachesServer = false;
+    expect((await open(phone)).isPro()).toBe(true);
+  });
+
+  it('R1: a purchase that completed while the app was closed needs no Restore', async () => {
+    const phone = newPhone(world, platform);
+    phone.shop.add(await saleFrom(world, platform));
+    expect((await open(phone)).isPro()).toBe(true);
+    expect(phone.shop.passwordPrompts).toBe(0);
+  });
+
+  it('R4: a purchase announced twice gives one success message', async () => {
+    const phone = newPhone(world, platform);
+    const app = await open(phone);
+    const buying = app.purchases.purchase();
+    await eventually(() => phone.shop.sales.length).toBe(1);
+    phone.shop.announce();
+    phone.shop.announce();
+    await Promise.all([buying, app.purchases.refresh()]);
+    expect([app.status(), app.successMessages()]).toEqual(['active', 1]);
+  });
+
+  it('a payment made while our server is down waits unfinished, across a restart, and is never taken twice', async () => {
+    const phone = newPhone(world, platform);
+    const first = await open(phone);
+    phone.reachesServer = false;
+    expect(await first.purchases.purchase()).toBe('confirming');
+    expect(await first.purchases.purchase()).toBe('confirming');
+    await first.close();
+
+    const app = await open(phone);
+    expect([app.isPro(), app.status(), phone.shop.sales[0]?.finished]).toEqual([false, 'confirming', false]);
+    phone.reachesServer = true;
+    await eventually(app.status).toBe('active');
+    await eventually(() => app.state().waiting).toBe(null);
+    expect(phone.shop.charges).toHaveLength(1);
+    expect(phone.shop.sales[0]?.finished).toBe(platform === 'apple');
+  });
+
+  it('a new phone, or one whose pass was dropped, gets Pro back silently', async () => {
+    const phone = newPhone(world, platform);
+    const app = await open(phone);
+    await app.purchases.purchase();
+    await world.wait();
+    await world.server.context.db.deleteFrom('passes').execute();
+    const seen = new Set<boolean>();
+    app.store.subscribe(() => seen.add(app.isPro()));
+    expect(await app.purchases.recheck()).toBe(true);
+    expect(seen).not.toContain(false);
+    expect(await app.api.get('/entitlement')).toMatchObject({ pro: true });
+
+    expect((await open(newPhone(world, platform, phone.shop))).isPro()).toBe(true);
+  });
+
+  it('R5: signing in links it, and it moves only by a confirmed Restore', async () => {
+    const [a, b] = [await world.server.signUp(), await world.server.signUp()];
+    const [app, tablet] = [await open(newPhone(world, platform)), await open(newPhone(world, 'google'))];
+    tablet.signIn(a);
+    await app.purchases.purchase();
+    app.signIn(a);
+    await eventually(() => app.state().account?.pro).toBe(true);
+    tablet.touch();
+    await eventually(tablet.isPro).toBe(true);
+
+    app.signOut();
+    app.signIn(b);
+    expect(await app.purchases.restore()).toBe('restored');
+    expect([app.isPro(), app.state().heldElsewhere, await tablet.purchases.recheck()]).toEqual([true, true, true]);
+
+    await app.purchases.restore(true);
+    expect([app.state().account?.pro, app.state().heldElsewhere]).toEqual([true, false]);
+    expect(await tablet.purchases.recheck()).toBe(false);
+  });
+
+  it('a receipt that the server refuses gives nothing, and is left with the store', async () => {
+    const phone = newPhone(world, platform, fakeStoreBilling(platform, async () => ({ receipt: 'not-a-real-receipt' })));
+    const app = await open(phone);
+    expect(await app.purchases.purchase()).toBe('refused');
+    expect([app.status(), phone.shop.sales[0]?.finished]).toEqual(['free', false]);
+  });
+
+  it('Restore says when there is nothing to restore, and when it could not ask', async () => {
+    const phone = newPhone(world, platform);
+    const app = await open(phone);
+    expect(await app.purchases.restore()).toBe('nothingToRestore');
+    phone.shop.failures.getPurchases = platform === 'apple' ? 'STOREKIT_NETWORK' : 'PLAY_12';
+    expect(await app.purchases.restore()).toBe('unreachable');
+  });
+});
+
+describe('the payment sheet', () => {
+  it.each([
+    ['apple', 'STOREKIT_CANCELLED', 'cancelled'],
+    ['apple', 'STOREKIT_PENDING', 'pending'],
+    ['apple', 'STOREKIT_NETWORK', 'unreachable'],
+    ['apple', 'STOREKIT_NOT_ALLOWED', 'notAllowed'],
+    ['apple', 'STOREKIT_UNKNOWN', 'failed'],
+    ['google', 'PLAY_1', 'cancelled'],
+    ['google', 'PLAY_-1', 'unreachable'],
+    ['google', 'PLAY_3', 'failed'],
+    ['google', 'PLAY_4', 'notForSale'],
+    ['google', 'PLAY_6', 'failed'],
+  ] as const)('on %s ends in %s as "%s", with Pro unchanged', async (platform, code, outcome) => {
+    const phone = newPhone(world, platform);
+    const app = await open(phone);
+    phone.shop.failures.purchase = code;
+    expect(await app.purchases.purchase()).toBe(outcome);
+    await app.purchases.refresh();
+    expect([app.isPro(), app.successMessages()]).toEqual([false, 0]);
+  });
+
+  it('sells the plain yearly plan, and nothing when there is none', async () => {
+    const phone = newPhone(world, 'google');
+    const app = await open(phone);
+    phone.shop.plans.unshift(
+      { token: 'monthly', price: 'SAR 9', period: 'P1M', promotional: false },
+      { token: 'trial', price: 'SAR 60', period: 'P1Y', promotional: true },
+    );
+    await app.purchases.purchase();
+    expect(phone.shop.charges).toEqual(['yearly']);
+    expect(await app.purchases.purchase()).toBe('restored');
+    phone.shop.plans.pop();
+    await expect(app.purchases.getOffer()).rejects.toMatchObject({ reason: 'notForSale' });
+  });
+
+  it('a slow Play payment gives Pro only once it is paid', async () => {
+    const purchase = world.google.buy({ state: 'PENDING' });
+    const phone = newPhone(world, 'google', fakeStoreBilling('google', async () => ({ receipt: purchase.token, pending: true })));
+    const app = await open(phone);
+    expect(await app.purchases.purchase()).toBe('pending');
+    await app.purchases.refresh();
+    expect([app.isPro(), app.status()]).toEqual([false, 'pending']);
+
+    purchase.state = 'ACTIVE';
+    for (const sale of phone.shop.sales) sale.pending = false;
+    phone.shop.announce();
+    await eventually(app.status).toBe('active');
+  });
+
+  it('R3: an expired transaction gives no Pro and no message, is finished, and the user can buy again', async () => {
+    const { receipt } = await world.apple.buy({ status: 2, expiresDate: world.now() - DAY_MS });
+    const sales = [{ receipt, ended: true }, await saleFrom(world, 'apple')];
+    const phone = newPhone(world, 'apple', fakeStoreBilling('apple', async () => sales.shift() ?? { receipt: '' }));
+    const app = await open(phone);
+    expect(await app.purchases.purchase()).toBe('stale');
+    expect([app.isPro(), app.successMessages(), phone.shop.sales[0]?.finished]).toEqual([false, 0, true]);
+    expect(await app.purchases.purchase()).toBe('subscribed');
+  });
+
+  it('a purchase is not finished until the phone has stored it', async () => {
+    const phone = newPhone(world, 'apple');
+    const app = await open(phone);
+    phone.storage.failWrites = true;
+    await app.purchases.purchase();
+    expect([app.isPro(), phone.shop.sales[0]?.finished]).toEqual([true, false]);
+    phone.storage.failWrites = false;
+    await app.purchases.refresh();
+    expect(phone.shop.sales[0]?.finished).toBe(true);
+  });
+});
+
+describe('time', () => {
+  async function subscriber(days: number) {
+    const { purchase, receipt } = await world.apple.buy({ expiresDate: world.now() + days * DAY_MS });
+    const phone = newPhone(world, 'apple');
+    phone.shop.add({ receipt });
+    const app = await open(phone);
+    phone.reachesServer = false;
+    return { purchase, phone, app };
+  }
+
+  it('R9: setting the clock back offline does not revive Pro, and a renewal does', async () => {
+    const { purchase, phone, app } = await subscriber(2);
+    await app.close();
+    phone.clock.advance(3 * DAY_MS);
+    await (await open(phone)).close();
+
+    phone.clock.jump(-30 * DAY_MS);
+    const again = await open(phone);
+    expect([again.isPro(), again.status()]).toEqual([false, 'unconfirmed']);
+
+    world.advance(3 * DAY_MS);
+    purchase.expiresDate = world.now() + 365 * DAY_MS;
+    phone.reachesServer = true;
+    expect(await again.purchases.recheck()).toBe(true);
+  });
+
+  it('R9: a clock set ahead locks nobody out once the server is heard, corrected or not', async () => {
+    const { phone, app } = await subscriber(365);
+    phone.clock.jump(800 * DAY_MS);
+    app.lifecycle.setInFront(false);
+    expect(app.isPro()).toBe(false);
+    phone.reachesServer = true;
+    expect(await app.purchases.recheck()).toBe(true);
+
+    phone.clock.jump(-800 * DAY_MS);
+    expect(await app.purchases.recheck()).toBe(true);
+    expect(app.state().time.aheadMs).toBe(0);
+  });
+
+  it('Pro ends on the dot in an open app, even with the date held back', async () => {
+    const { phone, app } = await subscriber(1 / 24);
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    app.lifecycle.setInFront(false);
+    phone.clock.jump(-30 * DAY_MS);
+    const pass = (ms: number) => {
+      phone.clock.advance(ms);
+      vi.advanceTimersByTime(ms);
+    };
+    for (let second = 1; second < HOUR_MS / 1000; second++) pass(1000);
+    expect(app.isPro()).toBe(true);
+    pass(1000);
+    expect(app.isPro()).toBe(false);
+  });
+
+  it('R16: a grace period keeps Pro with a payment notice, and a refund ends it', async () => {
+    const { purchase, phone, app } = await subscriber(1);
+    world.advance(2 * DAY_MS);
+    phone.clock.advance(2 * DAY_MS);
+    Object.assign(purchase, { status: 4, gracePeriodExpiresDate: world.now() + 10 * DAY_MS });
+    phone.reachesServer = true;
+    expect([await app.purchases.recheck(), app.status()]).toEqual([true, 'grace']);
+
+    await world.notify(await world.apple.notification('REFUND', Object.assign(purchase, { status: 5 })));
+    await world.wait(10_000);
+    expect([await app.purchases.recheck(), app.status()]).toEqual([false, 'refunded']);
+  });
+});
+
+it("an account's Pro leaves with the account, offline too", async () => {
+  const user = await world.server.signUp();
+  await world.verify('google', world.google.buy().token, user);
+  const phone = newPhone(world, 'apple');
+  const app = await open(phone);
+  app.signIn(user);
+  await eventually(app.isPro).toBe(true);
+  const lateAnswer = app.purchases.refresh();
+  app.signOut();
+  expect(app.isPro()).toBe(false);
+  await lateAnswer;
+  expect(app.isPro()).toBe(false);
+});
