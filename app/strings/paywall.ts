@@ -32,7 +32,7 @@ export const paywallStrings = defineStrings({
     coverageUnknownHint: 'اتصل بالإنترنت لتراه قبل الاشتراك.',
     otherLanguages: (list: string) => `توجد فيديوهات بهذه اللغات: ${list}`,
     comma: '، ',
-    legend: { pro: 'مع برو', free: 'مجانًا', none: 'ليس بعد' },
+    legend: { pro: (count: number) => `مع برو: ${ar(count)}`, free: (count: number) => `مجانًا: ${ar(count)}`, none: (count: number) => `ليس بعد: ${ar(count)}` },
     askLanguage: 'ما لغة إشارتك؟',
     yourLanguage: 'لغة إشارتك',
 
@@ -83,13 +83,13 @@ export const paywallStrings = defineStrings({
     coverageUnknownHint: 'Connect to see it before you subscribe.',
     otherLanguages: (list) => `There is video in: ${list}`,
     comma: ', ',
-    legend: { pro: 'with Pro', free: 'free', none: 'not yet' },
+    legend: { pro: (count) => `${count} with Pro`, free: (count) => `${count} free`, none: (count) => `${count} not yet` },
     askLanguage: 'Which sign language do you use?',
     yourLanguage: 'Your sign language',
 
     lessons: (count) => countEnglish(count, 'sign lesson'),
     lessonsAreIn: (name) => `Lessons are in ${name}.`,
-    offline: 'Watch offline',
+    offline: 'Offline downloads',
     favorites: 'Unlimited favorites',
     support: 'Priority support',
 

@@ -10,9 +10,9 @@ export function trustedNow({ mark, aheadMs }: TrustedTime, deviceNow: number): n
   return Math.max(mark, deviceNow - aheadMs);
 }
 
-/** `elapsedMs` comes from a monotonic clock, so the mark moves on even while the date is held back. */
-export function afterElapsed(time: TrustedTime, deviceNow: number, elapsedMs: number): TrustedTime {
-  return { ...time, mark: Math.max(time.mark + elapsedMs, trustedNow(time, deviceNow)) };
+/** `counted` is an earlier mark plus monotonic time, so the mark moves on even while the date is held back. */
+export function advanced(time: TrustedTime, deviceNow: number, counted: number): TrustedTime {
+  return { ...time, mark: Math.max(counted, trustedNow(time, deviceNow)) };
 }
 
 export function fromServer(serverNow: number, deviceNow: number): TrustedTime {

@@ -1,6 +1,7 @@
 // The phone's purchase code against the real server and the mock stores: nobody is paid but locked.
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { proChanged } from '../../app/store/pro';
 import { fakeStoreBilling } from '../../app/testing/storeBilling';
 import { DAY_MS, HOUR_MS } from '../../server/billing/schedule';
 import { startStoreWorld, type StoreWorld } from '../../server/testing/storeWorld';
@@ -127,7 +128,7 @@ describe.each(['apple', 'google'] as const)('with %s', (platform) => {
 describe('the payment sheet', () => {
   it.each([
     ['apple', 'STOREKIT_CANCELLED', 'cancelled'],
-    ['apple', 'STOREKIT_PENDING', 'pending'],
+    ['apple', 'STOREKIT_PENDING', 'asked'],
     ['apple', 'STOREKIT_NETWORK', 'unreachable'],
     ['apple', 'STOREKIT_NOT_ALLOWED', 'notAllowed'],
     ['apple', 'STOREKIT_UNKNOWN', 'failed'],
@@ -249,6 +250,17 @@ describe('time', () => {
     expect(app.isPro()).toBe(false);
   });
 
+  it('two tabs that share the trusted time do not make it run twice as fast', async () => {
+    const { phone, app } = await subscriber(3);
+    await app.flush();
+    const tab = await open(phone);
+    phone.clock.advance(2 * DAY_MS);
+    tab.lifecycle.setInFront(false);
+    app.store.dispatch(proChanged({ time: tab.state().time }));
+    app.lifecycle.setInFront(false);
+    expect(app.isPro()).toBe(true);
+  });
+
   it('R16: a grace period keeps Pro with a payment notice, and a refund ends it', async () => {
     const { purchase, phone, app } = await subscriber(1);
     world.advance(2 * DAY_MS);
@@ -261,6 +273,22 @@ describe('time', () => {
     await world.wait(10_000);
     expect([await app.purchases.recheck(), app.status()]).toEqual([false, 'refunded']);
   });
+});
+
+it('a store outage while the pass is being replaced keeps Pro, and holds back no other news', async () => {
+  const phone = newPhone(world, 'apple');
+  const app = await open(phone);
+  await app.purchases.purchase();
+  // As after a restore from a backup that was made before the purchase.
+  await world.server.context.db.deleteFrom('subscriptions').execute();
+  const user = await world.server.signUp();
+  await world.verify('google', world.google.buy().token, user);
+  world.apple.faults.status.Production = 503;
+  app.signIn(user);
+  expect(await app.purchases.refresh()).toBe(false);
+  expect(app.state()).toMatchObject({ device: { pro: true }, account: { pro: true } });
+  world.apple.faults.status = {};
+  expect(await app.purchases.recheck()).toBe(true);
 });
 
 it("an account's Pro leaves with the account, offline too", async () => {

@@ -39,9 +39,7 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
   const isGuest = useAppSelector(selectSession) === null;
   const { status, entitlement, needsAttention, icon, text, hint } = useStatus();
   const manage = useManageButton(entitlement);
-  const { running, run } = checkout;
-  // The status tells of a purchase under way for as long as it lasts, and no longer.
-  const outcome = checkout.outcome === 'pending' || checkout.outcome === 'confirming' ? undefined : checkout.outcome;
+  const { running, run, outcome } = checkout;
   const underWay = status === 'pending' || status === 'confirming';
 
   const signIn: ButtonProps = { label: words.signIn, icon: 'login', onPress: () => navigation.navigate('SignIn') };

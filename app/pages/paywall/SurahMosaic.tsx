@@ -7,7 +7,7 @@ import type { SurahAccess } from '@deaf-quran/core/pro/coverage';
 import { paywallStrings } from '../../strings/paywall';
 import { SPACE } from '../../theme/metrics';
 import { Label } from '../components/Label';
-import { useNumber, usePalette, useRtl, useStrings } from '../components/look';
+import { usePalette, useRtl, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 
 const COLUMNS = 19;
@@ -31,7 +31,6 @@ function Tiles({ kind, cells }: { kind: SurahAccess; cells: [column: number, row
 
 export function SurahMosaic({ access }: { access: SurahAccess[] }) {
   const { legend } = useStrings(paywallStrings);
-  const number = useNumber();
   const rtl = useRtl();
   const cellsOf = (kind: SurahAccess) =>
     access.flatMap((entry, at): [number, number][] =>
@@ -53,7 +52,7 @@ export function SurahMosaic({ access }: { access: SurahAccess[] }) {
             <Svg aria-hidden width={CELL} height={CELL}>
               <Tiles kind={kind} cells={[[0, 0]]} />
             </Svg>
-            <Label size="small" bold={kind === 'pro'}>{`${number(cellsOf(kind).length)} ${legend[kind]}`}</Label>
+            <Label size="small" bold={kind === 'pro'}>{legend[kind](cellsOf(kind).length)}</Label>
           </Row>
         ))}
       </Row>

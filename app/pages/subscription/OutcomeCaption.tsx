@@ -10,6 +10,7 @@ const LOOKS: Record<Outcome, ['success' | 'warning' | 'error', IconName]> = {
   subscribed: ['success', 'crown'],
   restored: ['success', 'crown'],
   confirming: ['warning', 'cloud-sync-outline'],
+  asked: ['warning', 'timer-sand'],
   pending: ['warning', 'timer-sand'],
   cancelled: ['warning', 'close-circle-outline'],
   stale: ['warning', 'history'],
@@ -25,7 +26,7 @@ const LOOKS: Record<Outcome, ['success' | 'warning' | 'error', IconName]> = {
 
 export function OutcomeCaption({ outcome, action }: { outcome: Outcome; action?: ButtonProps }) {
   const { outcomes, statuses } = useStrings(subscriptionStrings);
-  const words = outcome === 'pending' || outcome === 'confirming' ? statuses[outcome] : outcomes[outcome];
+  const words = { ...outcomes, asked: statuses.pending, pending: statuses.pending, confirming: statuses.confirming }[outcome];
   const [kind, icon] = LOOKS[outcome];
   return <Caption testID={`outcome-${outcome}`} kind={kind} icon={icon} action={action} {...words} />;
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { outcomeOf } from '../../services/billing/billingService';
 import { haptics } from '../../services/haptics/haptics';
-import { selectPro } from '../../store/pro';
+import { selectIsPro, selectPro } from '../../store/pro';
 import { purchases } from '../../tasks/purchases/live';
 import { useAppSelector } from '../components/useStore';
 
@@ -26,6 +26,7 @@ export function useOffer() {
 
 export function useCheckout() {
   const heldElsewhere = useAppSelector((state) => selectPro(state).heldElsewhere);
+  const pro = useAppSelector(selectIsPro);
   const [answered, setAnswered] = useState(false);
   const { mutate, data: outcome, variables: action, isPending } = useMutation({
     mutationFn: (next: Action) => (next === 'purchase' ? purchases.purchase() : purchases.restore(next === 'move')),
@@ -34,9 +35,11 @@ export function useCheckout() {
     },
   });
   const succeeded = outcome === 'subscribed' || outcome === 'restored';
+  // The status tells of a purchase under way for as long as it lasts, and a success is old news once Pro ends.
+  const outdated = outcome === 'pending' || outcome === 'confirming' || (succeeded && !pro);
 
   return {
-    outcome,
+    outcome: outdated ? undefined : outcome,
     running: isPending ? action : undefined,
     run(next: Action) {
       setAnswered(next === 'move');

@@ -20,6 +20,7 @@ export type Outcome =
   | Exclude<StoreFailure, 'owned'>
   | 'subscribed'
   | 'restored'
+  | 'pending'
   /** The store took the payment, and our server has not confirmed it yet. */
   | 'confirming'
   /** The store handed back an old purchase that has ended. Buying again now works. */
@@ -56,6 +57,7 @@ const givesPro = (confirmation: Confirmation) => confirmation !== 'refused' && c
 
 export function createBillingService({ calls, fronts, pass, ledger }: Parts): BillingService {
   const { confirmAll, isNew } = createConfirmer(calls, pass, ledger);
+  let infoIsFresh = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   /** One exchange with the server at a time, so that an older answer never lands on a newer one. */
@@ -68,6 +70,7 @@ export function createBillingService({ calls, fronts, pass, ledger }: Parts): Bi
   async function fetchInfo(): Promise<BillingInfo> {
     const info = await calls.info();
     ledger.note({ info });
+    infoIsFresh = true;
     return info;
   }
 
@@ -134,24 +137,34 @@ export function createBillingService({ calls, fronts, pass, ledger }: Parts): Bi
   }
 
   async function refresh(): Promise<Entitlement> {
+    // The saved settings serve while the server is away.
+    if (!infoIsFresh && ledger.read().info) await fetchInfo().catch(() => {});
     const found = await holdings();
     const { front, held = [] } = found ?? {};
-    const fresh = held.filter(isNew);
-    // A purchase that is stuck must not keep back the account's own Pro, or news of a refund.
-    const [settled] = await Promise.allSettled([front && settle(front, held, fresh)]);
+    if (found && !front) ledger.note({ waiting: null });
 
-    const { userId, hasDevicePro, waiting } = ledger.read();
+    // A purchase that is stuck must not keep back the account's own Pro, or news of a refund.
+    let failure: unknown;
+    const later = (error: unknown): Confirmation[] => {
+      failure = error;
+      return [];
+    };
+    const fresh = held.filter(isNew);
+    if (front) await settle(front, held, fresh).catch(later);
+
+    const { userId, device, waiting } = ledger.read();
     let standing = (await pass.load()) || userId ? await calls.entitlement() : GUEST;
-    if (!found && hasDevicePro && !standing.device) throw new StoreError('unreachable');
+    if (!found && (waiting || (device?.pro && !standing.device))) later(new StoreError('unreachable'));
 
     // The server may have dropped our pass, or this is a new phone: the receipt gets another.
     const current = held.filter((purchase) => !purchase.pending && !fresh.includes(purchase));
-    const again = front && !standing.device?.pro ? await confirmAll(front, current) : [];
-    standing = again.filter((confirmation) => confirmation !== 'refused').pop()?.entitlement ?? standing;
-    ledger.record(standing, userId);
+    for (const again of front && !standing.device?.pro ? await confirmAll(front, current).catch(later) : []) {
+      if (again !== 'refused') standing = again.entitlement;
+    }
 
-    if (settled.status === 'rejected') throw settled.reason;
-    if (!found && waiting) throw new StoreError('unreachable');
+    // An unknown pass ends nothing until the receipt has had its say.
+    ledger.record({ ...standing, device: standing.device ?? (failure ? ledger.read().device : null) }, userId);
+    if (failure) throw failure;
     return standing;
   }
 

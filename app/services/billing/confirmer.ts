@@ -1,5 +1,6 @@
 // Shows the store's purchases to our server, and finishes each only once the answer is safely stored.
 import type { BillingInfo, Standing, VerifyAnswer } from '@deaf-quran/core/api/billing';
+import type { Entitlement } from '@deaf-quran/core/pro/entitlement';
 
 import type { billingCalls } from '../api/billing';
 import { ApiError } from '../api/error';
@@ -12,7 +13,7 @@ export type Waiting = 'pending' | 'confirming' | null;
 
 /** Where billing keeps what it learns. */
 export interface Ledger {
-  read(): { info: BillingInfo | null; waiting: Waiting; hasDevicePro: boolean; userId: string | undefined };
+  read(): { info: BillingInfo | null; waiting: Waiting; device: Entitlement | null; userId: string | undefined };
   note(change: { info: BillingInfo } | { waiting: Waiting }): void;
   /** `userId` is who was signed in when the server was asked. */
   record(standing: Standing, userId: string | undefined): void;

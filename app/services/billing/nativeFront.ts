@@ -26,7 +26,7 @@ export interface StoreBillingModule {
 
 const FAILURES: Record<string, StoreFailure> = {
   STOREKIT_CANCELLED: 'cancelled',
-  STOREKIT_PENDING: 'pending',
+  STOREKIT_PENDING: 'asked',
   STOREKIT_NETWORK: 'unreachable',
   STOREKIT_NO_PRODUCT: 'notForSale',
   STOREKIT_NOT_ALLOWED: 'notAllowed',

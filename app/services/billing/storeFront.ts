@@ -20,7 +20,8 @@ export interface StorePurchase {
 export type StoreFailure =
   | 'cancelled'
   | 'failed'
-  | 'pending'
+  /** Ask to Buy. StoreKit lists nothing until a parent approves. */
+  | 'asked'
   | 'unreachable'
   | 'owned'
   /** Purchases are switched off on this phone, or it has no store. */

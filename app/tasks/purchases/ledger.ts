@@ -20,7 +20,7 @@ export function createLedger({ store, clock, flush }: TaskContext): Ledger {
   return {
     read() {
       const { info, waiting, device } = selectPro(store.getState());
-      return { info, waiting, hasDevicePro: device?.pro === true, userId: signedInUser() };
+      return { info, waiting, device, userId: signedInUser() };
     },
     note: change,
     record({ device, account, heldElsewhere }, userId) {

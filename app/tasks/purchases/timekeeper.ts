@@ -1,6 +1,6 @@
 // Moves the trusted time on, so that Pro ends on the dot and setting the date back does not revive it.
 import { endOf } from '@deaf-quran/core/pro/entitlement';
-import { afterElapsed, fromServer, trustedNow, type TrustedTime } from '@deaf-quran/core/pro/trustedTime';
+import { advanced, fromServer, trustedNow, type TrustedTime } from '@deaf-quran/core/pro/trustedTime';
 
 import { proChanged, selectEntitlement, selectPro } from '../../store/pro';
 import type { TaskContext } from '../context';
@@ -11,14 +11,18 @@ const TOLERANCE_MS = 30_000;
 
 /** `onOverdue` is called each minute while a renewal is expected and has not been heard of. */
 export function createTimekeeper({ store, clock }: TaskContext, onOverdue: () => void) {
-  let savedAt = clock.monotonic();
+  let own: { mark: number; savedAt: number } | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const present = () =>
-    afterElapsed(selectPro(store.getState()).time, clock.now(), clock.monotonic() - savedAt);
+  /** Counts on from this run's own mark, since another browser tab may have counted the same time. */
+  function present(): TrustedTime {
+    const { time } = selectPro(store.getState());
+    own ??= { mark: time.mark, savedAt: clock.monotonic() };
+    return advanced(time, clock.now(), own.mark + clock.monotonic() - own.savedAt);
+  }
 
   function save(time: TrustedTime): void {
-    savedAt = clock.monotonic();
+    own = { mark: time.mark, savedAt: clock.monotonic() };
     store.dispatch(proChanged({ time }));
   }
 
