@@ -2,33 +2,53 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import type { Standing } from '@deaf-quran/core/api/billing';
+import type { BillingInfo, Standing } from '@deaf-quran/core/api/billing';
 import type { Entitlement } from '@deaf-quran/core/pro/entitlement';
 
+import { billingCalls } from '../../services/api/billing';
+import { api } from '../../services/api/live';
 import { createStoreFronts } from '../../services/billing/storeFronts';
 import { selectIsFavorite } from '../../store/library';
 import { openApp, pass } from '../../testing/openApp';
-import { fakeStoreBilling } from '../../testing/storeBilling';
+import type { FakeStoreBilling } from '../../testing/storeBilling';
 
 const STORE = Platform.OS === 'ios' ? 'apple' : 'google';
-const paid: Entitlement = { pro: true, expiresAt: '2040-03-10T12:00:00.000Z', source: STORE, state: 'active', test: false };
+const paid: Entitlement = {
+  pro: true,
+  expiresAt: '2040-03-10T12:00:00.000Z',
+  source: STORE,
+  state: 'active',
+  test: false,
+};
 const standing: Standing = { ...paid, device: paid, account: null, heldElsewhere: false };
-const info = { stores: [STORE], productId: 'pro_yearly', androidPackage: 'org.example.quran', termsUrl: 'https://example.org/terms', privacyUrl: null };
-
-const mockShop = fakeStoreBilling(STORE, async () => ({ receipt: 'the-receipt' }));
-const mockCalls = {
-  info: async () => info,
-  entitlement: async () => standing,
-  verify: jest.fn(async () => ({ entitlement: standing, pass: 'a-pass', purchase: paid })),
+const info: BillingInfo = {
+  stores: [STORE],
+  productId: 'pro_yearly',
+  androidPackage: 'org.example.quran',
+  termsUrl: 'https://example.org/terms',
+  privacyUrl: null,
 };
 
-jest.mock('../../services/api/billing', () => ({ billingCalls: () => mockCalls }));
+// The app is imported before this file's own lines run, so the stand-ins are made in the factories.
+jest.mock('../../services/api/billing', () => {
+  const calls = { info: jest.fn(), entitlement: jest.fn(), verify: jest.fn() };
+  return { billingCalls: () => calls };
+});
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
+  const store = jest.requireActual('react-native').Platform.OS === 'ios' ? 'apple' : 'google';
+  const { fakeStoreBilling } = jest.requireActual('../../testing/storeBilling');
+  const shop = fakeStoreBilling(store, async () => ({ receipt: 'the-receipt' }));
   const requireOptionalNativeModule = (name: string) =>
-    name === 'StoreBilling' ? mockShop.module : expo.requireOptionalNativeModule(name);
-  return { ...expo, requireOptionalNativeModule };
+    name === 'StoreBilling' ? shop.module : expo.requireOptionalNativeModule(name);
+  return { ...expo, requireOptionalNativeModule, shop };
 });
+
+const { shop } = jest.requireMock<{ shop: FakeStoreBilling }>('expo');
+const calls = jest.mocked(billingCalls(api));
+calls.info.mockResolvedValue(info);
+calls.entitlement.mockResolvedValue(standing);
+calls.verify.mockResolvedValue({ entitlement: standing, pass: 'a-pass', purchase: paid });
 
 async function press(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -39,18 +59,24 @@ test("the Paywall shows the store's price and captions, then saves the favorite 
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   const store = await openApp('/paywall?want=favorite&kind=ayah&ref=2:255');
   expect(screen.getByTestId('price')).toHaveTextContent('SAR 74.99');
-  expect(screen.getByText(STORE === 'apple' ? /Cancel in the App Store/ : /in Google Play/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(STORE === 'apple' ? /Cancel in the App Store/ : /in Google Play/),
+  ).toBeOnTheScreen();
   await press('link', 'Terms');
   expect(openURL).toHaveBeenLastCalledWith(info.termsUrl);
 
-  mockShop.failures.purchase = STORE === 'apple' ? 'STOREKIT_PENDING' : 'PLAY_1';
+  shop.failures.purchase = STORE === 'apple' ? 'STOREKIT_PENDING' : 'PLAY_1';
   await press('button', 'Subscribe');
-  expect(screen.getByText(STORE === 'apple' ? 'Waiting for approval' : 'Purchase cancelled')).toBeOnTheScreen();
+  expect(
+    screen.getByText(STORE === 'apple' ? 'Waiting for approval' : 'Purchase cancelled'),
+  ).toBeOnTheScreen();
   expect(selectIsFavorite(store.getState(), 'ayah', '2:255')).toBe(false);
 
-  mockShop.failures = {};
+  shop.failures = {};
   await press('button', 'Subscribe');
-  expect(mockCalls.verify).toHaveBeenCalledWith(expect.objectContaining({ store: STORE, receipt: 'the-receipt' }));
+  expect(calls.verify).toHaveBeenCalledWith(
+    expect.objectContaining({ store: STORE, receipt: 'the-receipt' }),
+  );
   expect(selectIsFavorite(store.getState(), 'ayah', '2:255')).toBe(true);
 });
 
