@@ -1,7 +1,9 @@
 // Short captions that pages and tasks show above every screen, one at a time. Never saved.
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 
 import type { IconName } from '../theme/icons';
+
+import { signedIn, signedOut } from './session';
 
 export interface Notice {
   icon: IconName;
@@ -10,6 +12,8 @@ export interface Notice {
   undo?: UnknownAction;
   /** Stays until it is closed, for news that must not be missed. */
   sticky?: boolean;
+  /** About the present user, so it goes when someone signs in or out. */
+  personal?: boolean;
 }
 
 interface NoticesState {
@@ -31,6 +35,10 @@ export const noticesSlice = createSlice({
       state.queue.shift();
     },
   },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(signedIn, signedOut), (state) => {
+      state.queue = state.queue.filter(({ personal }) => !personal);
+    }),
   selectors: { selectNotice: (state) => state.queue[0] },
 });
 

@@ -35,3 +35,12 @@ jest.mock('expo-secure-store', () => {
   };
 });
 jest.mock('expo-video', () => require('./expoVideo'));
+// A phone without sensors, where location has not been asked for yet.
+jest.mock('expo-sensors', () => {
+  const absent = { isAvailableAsync: async () => false };
+  return { Accelerometer: absent, Magnetometer: absent };
+});
+jest.mock('expo-location', () => {
+  const unasked = async () => ({ status: 'undetermined', granted: false, canAskAgain: true });
+  return { Accuracy: {}, getForegroundPermissionsAsync: unasked, requestForegroundPermissionsAsync: unasked };
+});

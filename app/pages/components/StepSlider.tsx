@@ -47,11 +47,12 @@ export function StepSlider({ label, value, min, max, step = 1, onChange, testID 
           aria-valuemax={max}
           aria-valuenow={value}
           inverted={rtl}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          // The library takes 0 for no value, so its own scale starts at 1.
+          value={value - min + 1}
+          minimumValue={1}
+          maximumValue={max - min + 1}
           step={step}
-          onValueChange={change}
+          onValueChange={(position) => change(position + min - 1)}
           minimumTrackTintColor={inks.strong}
           maximumTrackTintColor={inks.line}
           thumbTintColor={inks.strong}

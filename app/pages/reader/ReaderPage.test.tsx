@@ -1,11 +1,13 @@
-// The index, the reader and favorites in the phones' component trees.
+// The index, the reader and the app's frame in the phones' component trees.
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import uthmani from '@deaf-quran/core/quran/data/uthmani.json';
 import { displayAyah } from '@deaf-quran/core/quran/display';
 
+import { crashes } from '../../services/crashes/crashes';
 import { selectFavorites, selectPosition } from '../../store/library';
 import { openApp, pass } from '../../testing/openApp';
+import * as aboutPage from '../about/AboutPage';
 
 test('a surah opens from the Arabic index, and the index then offers to continue it', async () => {
   await openApp('/', { language: 'ar' });
@@ -38,4 +40,21 @@ test('a link opens its ayah, and a long press saves it in both reading modes', a
 test('a link to an ayah that does not exist gets a caption', async () => {
   await openApp('/quran/1/8');
   expect(screen.getByText('Al-Fatiha has 7 ayahs.')).toBeOnTheScreen();
+});
+
+test('a screen that fails to draw is reported, and has a captioned way back', async () => {
+  const failure = new Error('Cannot draw');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const report = jest.spyOn(crashes, 'report');
+  const about = jest.spyOn(aboutPage, 'AboutPage').mockImplementation(() => {
+    throw failure;
+  });
+  await openApp('/account/about');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  expect(report).toHaveBeenCalledWith(failure, 'screen');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Go to the surah list' }));
+  await pass(1000);
+  expect(screen.getByTestId('surah-1')).toBeOnTheScreen();
+  about.mockRestore();
 });
