@@ -10,7 +10,7 @@ export const placeStrings = defineStrings({
     useMyLocation: 'استخدم موقعي',
     private: 'موقعك يبقى في هذا الجهاز فقط.',
     locating: 'نبحث عن موقعك…',
-    refused: 'الموقع غير مسموح',
+    refused: 'لم تسمح بمعرفة موقعك',
     unavailable: 'لم نجد موقعك',
     chooseInstead: 'اختر مدينة أو اكتب الإحداثيات.',
     usingLastPlace: 'نستخدم آخر مكان معروف.',

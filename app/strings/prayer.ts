@@ -2,15 +2,16 @@
 import { countArabic, countEnglish } from '@deaf-quran/core/text/format';
 import { defineStrings } from '@deaf-quran/core/text/language';
 
-export const minutesInArabic = (count: number) =>
-  countArabic(count, { one: 'دقيقة', two: 'دقيقتان', few: 'دقائق', many: 'دقيقة' });
+/** After another noun, two minutes take the genitive. */
+const minutesInArabic = (count: number, two = 'دقيقتان') =>
+  countArabic(count, { one: 'دقيقة', two, few: 'دقائق', many: 'دقيقة' });
 const hoursInArabic = (count: number) =>
   countArabic(count, { one: 'ساعة', two: 'ساعتان', few: 'ساعات', many: 'ساعة' });
 
 export const prayerStrings = defineStrings({
   ar: {
     title: 'مواقيت الصلاة',
-    noTimes: 'اتصل مرة واحدة لتحميل مواقيت الصلاة',
+    noTimes: 'اتصل بالإنترنت مرة واحدة لتحميل مواقيت الصلاة',
     noTimesHint: 'أو اختر مدينتك الآن، بلا إنترنت.',
     prayerIn: (prayer: string) => `${prayer} بعد`,
     at: (clock: string) => `الساعة ${clock}`,
@@ -23,8 +24,8 @@ export const prayerStrings = defineStrings({
     afterMidnight: 'بعد منتصف الليل',
     beforeMidnight: 'في الليلة السابقة',
     ramadanIsha: 'رمضان: بعد ٣٠ دقيقة إضافية',
-    later: (minutes: number) => `تأخير ${minutesInArabic(minutes)}`,
-    earlier: (minutes: number) => `تقديم ${minutesInArabic(minutes)}`,
+    later: (minutes: number) => `تأخير ${minutesInArabic(minutes, 'دقيقتين')}`,
+    earlier: (minutes: number) => `تقديم ${minutesInArabic(minutes, 'دقيقتين')}`,
     estimated: 'أوقات تقديرية',
     estimatedHint: 'الليل أو النهار طويل جدًا هنا. حسبنا الأوقات عند خط عرض ٦٢°. اسأل مسجدك.',
     clockWrong: 'ساعة جهازك غير صحيحة',
@@ -34,9 +35,7 @@ export const prayerStrings = defineStrings({
     newCountryHint: (method: string) => `طريقة الحساب هنا: ${method}`,
     takeMethod: 'استخدم هذه الطريقة',
     keepMethod: 'أبقِ طريقتي',
-    alertSettings: 'إعدادات التنبيه',
     alertSettingsHint: 'الاهتزاز والتذكير',
-    alertCheck: 'هل ستعمل تنبيهاتي؟',
     alertCheckHint: 'افحص جهازك وجرّب تنبيهًا',
   },
   en: {
@@ -65,9 +64,7 @@ export const prayerStrings = defineStrings({
     newCountryHint: (method) => `The method used here: ${method}`,
     takeMethod: 'Use this method',
     keepMethod: 'Keep mine',
-    alertSettings: 'Alert settings',
     alertSettingsHint: 'Vibrations and reminders',
-    alertCheck: 'Will my alerts work?',
     alertCheckHint: 'Check this device and feel a test',
   },
 });

@@ -23,7 +23,7 @@ export const qiblaStrings = defineStrings({
     turnRight: 'أدر القرص إلى اليمين',
     backToSensor: 'العودة إلى البوصلة',
     findSensor: 'جرّب البوصلة',
-    calibrate: 'البوصلة تحتاج ضبطًا',
+    calibrate: 'البوصلة تحتاج إلى ضبط',
     calibrateHint: 'حرّك الهاتف مثل هذا الرسم. ابتعد عن الحديد والمغناطيس.',
     nearKaaba: 'أنت قريب جدًا من الكعبة',
     nearKaabaHint: 'الاتجاه يتغيّر من شارع إلى شارع. استخدم موقعك أو اتبع أقرب مسجد.',
@@ -52,6 +52,7 @@ export const qiblaStrings = defineStrings({
     calibrate: 'The compass needs calibrating',
     calibrateHint: 'Move the phone like this picture. Keep away from metal and magnets.',
     nearKaaba: 'You are very near the Kaaba',
-    nearKaabaHint: 'The direction changes from street to street. Use your location, or follow the nearest mosque.',
+    nearKaabaHint:
+      'The direction changes from street to street. Use your location, or follow the nearest mosque.',
   },
 });

@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PrayerSetup } from '@deaf-quran/core/prayer/setup';
 
 import { selectPrayerSetup } from '../../store/place';
+import { alertCheckStrings } from '../../strings/alertCheck';
+import { alertStrings } from '../../strings/alerts';
 import { placeStrings } from '../../strings/place';
 import { prayerStrings } from '../../strings/prayer';
 import { methodNames, prayerSettingsStrings } from '../../strings/prayerSettings';
@@ -45,6 +47,8 @@ function NoTimes() {
 function Times({ setup }: { setup: PrayerSetup }) {
   const navigation = useNavigation();
   const words = useStrings(prayerStrings);
+  const alertsTitle = useStrings(alertStrings).title;
+  const checkTitle = useStrings(alertCheckStrings).title;
   const methodName = useStrings(methodNames)[setup.method];
   const view = usePrayerNow(setup);
   return (
@@ -58,13 +62,13 @@ function Times({ setup }: { setup: PrayerSetup }) {
       <Card>
         <LinkRow
           icon="vibrate"
-          title={words.alertSettings}
+          title={alertsTitle}
           hint={words.alertSettingsHint}
           onPress={() => navigation.navigate('AlertSettings')}
         />
         <LinkRow
           icon="bell-check-outline"
-          title={words.alertCheck}
+          title={checkTitle}
           hint={words.alertCheckHint}
           onPress={() => navigation.navigate('AlertCheck')}
         />
