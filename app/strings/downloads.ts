@@ -2,7 +2,7 @@
 import { countArabic, countEnglish } from '@deaf-quran/core/text/format';
 import { defineStrings } from '@deaf-quran/core/text/language';
 
-const VIDEOS = { one: 'فيديو واحد', two: 'فيديوهان', few: 'فيديوهات', many: 'فيديو' };
+const VIDEOS = { one: 'مقطع واحد', two: 'مقطعان', few: 'مقاطع', many: 'مقطعًا' };
 
 export const downloadStrings = defineStrings({
   ar: {
@@ -19,7 +19,7 @@ export const downloadStrings = defineStrings({
     named: (action: string, name: string) => `${action}: ${name}`,
     soFar: (done: string, whole: string) => `${done} من ${whole}`,
     states: {
-      done: 'على الهاتف',
+      done: 'على الجهاز',
       outdated: 'توجد نسخة جديدة',
       locked: 'مقفل. يحتاج برو.',
       queued: 'في الانتظار',
@@ -55,7 +55,7 @@ export const downloadStrings = defineStrings({
     usesMobileData: 'سيستخدم هذا بيانات الجوال.',
     nothingNew: 'لا يوجد فيديو جديد للتنزيل.',
     onTheWay: 'قيد التنزيل',
-    onPhone: 'على الهاتف',
+    onPhone: 'على الجهاز',
     pauseAll: 'إيقاف الكل',
     downloadAllNow: (size: string) => `نزّل الكل الآن (${size})`,
     resumeAll: 'متابعة الكل',

@@ -70,19 +70,22 @@ describe('a link', () => {
     expect((await server.call('GET', url, { headers: { range: `bytes=${file.length}-` } })).status).toBe(416);
   });
 
-  test.each([
-    ['bytes=0-1', 206, 0, 2],
-    ['bytes=100-199', 206, 100, 200],
-    ['bytes=-300', 206, -300, Infinity],
-    ['bytes=500-99999999999999999999', 206, 500, Infinity],
-    ['bytes=-99999999', 206, 0, Infinity],
-    ['bytes=0-1,5-9', 200, 0, Infinity],
-    ['bytes=-', 200, 0, Infinity],
-    ['pages=1-2', 200, 0, Infinity],
-  ])('answers the range %s with %d', async (range, status, start, end) => {
-    const answer = await server.call('GET', await urlOf(FREE), { headers: { range } });
-    expect(answer.status).toBe(status);
-    expect(answer.bytes.equals(fileOf(FREE).subarray(start, end))).toBe(true);
+  test('answers every form of single range, and any other with the whole file', async () => {
+    const url = await urlOf(FREE);
+    for (const [range, status, start, end] of [
+      ['bytes=0-1', 206, 0, 2],
+      ['bytes=100-199', 206, 100, 200],
+      ['bytes=-300', 206, -300, Infinity],
+      ['bytes=500-99999999999999999999', 206, 500, Infinity],
+      ['bytes=-99999999', 206, 0, Infinity],
+      ['bytes=0-1,5-9', 200, 0, Infinity],
+      ['bytes=-', 200, 0, Infinity],
+      ['pages=1-2', 200, 0, Infinity],
+    ] as const) {
+      const answer = await server.call('GET', url, { headers: { range } });
+      expect(answer.status, range).toBe(status);
+      expect(answer.bytes.equals(fileOf(FREE).subarray(start, end)), range).toBe(true);
+    }
   });
 
   test('sends a large file intact to a slow reader, and outlives readers that leave', async () => {
