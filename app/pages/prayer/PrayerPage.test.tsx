@@ -15,9 +15,6 @@ import * as dial from '../qibla/Dial';
 
 import * as timeRow from './TimeRow';
 
-// The preset has no stand-in for some of this package's native modules.
-jest.mock('expo-sensors', () => ({}));
-
 const MORNING = Date.parse('2027-04-10T10:00+03:00');
 const press = async (name: string | RegExp) => {
   fireEvent.press(screen.getByRole('button', { name }));
