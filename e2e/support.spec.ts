@@ -1,6 +1,7 @@
 // Writing to support, and reading the answer.
 import { randomUUID } from 'node:crypto';
 
+import { newAccount } from './support/account';
 import { signInAsDemoAdmin } from './support/demoAdmin';
 import { expect, test } from './support/test';
 
@@ -10,8 +11,7 @@ test('a ticket written offline is sent once, and its answer badges Account until
   server,
   request,
 }) => {
-  const account = { email: `${randomUUID()}@example.org`, password: randomUUID(), displayName: 'Maryam' };
-  await request.post('/api/auth/signup', { data: account });
+  const account = await newAccount(server.url);
   await page.goto('/account/support');
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByLabel('Email', { exact: true }).fill(account.email);
