@@ -95,7 +95,12 @@ export function UnsentCard({ ticket }: { ticket: UnsentTicket }) {
   function discard() {
     dispatch(ticketDiscarded({ owner, id: ticket.id }));
     dispatch(
-      noticeShown({ icon: 'delete-outline', text: words.discarded, undo: ticketRestored({ owner, ticket }) }),
+      noticeShown({
+        icon: 'delete-outline',
+        text: words.discarded,
+        undo: ticketRestored({ owner, ticket }),
+        personal: true,
+      }),
     );
   }
 
