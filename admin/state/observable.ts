@@ -1,7 +1,7 @@
 // A value that lives outside React, such as the session or the upload queue, and the hook that follows it.
 import { useSyncExternalStore } from 'react';
 
-export interface Observable<Value> {
+interface Observable<Value> {
   get(): Value;
   set(value: Value): void;
   subscribe(listener: () => void): () => void;

@@ -3,7 +3,7 @@ import { observable } from './observable';
 
 const KEY = 'admin.token';
 
-export interface Session {
+interface Session {
   token: string | null;
   /** The server ended it. The pages stay mounted behind the sign-in form, so typed text is kept. */
   expired: boolean;

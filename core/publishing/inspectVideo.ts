@@ -18,6 +18,9 @@ export interface VideoFacts {
 const PHONE_PROFILES = /^avc[13]\.(42|4d|64)/i;
 const PHONE_SOUND: (string | null)[] = ['aac', 'mp3'];
 const MAX_PIXELS = 1920 * 1088;
+// Beyond these, a header is corrupt.
+const MAX_SECONDS = 48 * 3600;
+const MAX_SIDE = 16_384;
 const MISSING_SECONDS_ALLOWED = 1;
 const FRAME_RATE_SAMPLE = 200;
 
@@ -38,12 +41,15 @@ async function inspect(input: Input, file: ByteSource): Promise<VideoFacts | Vid
   const seconds = await video.computeDuration();
   const promised = (await video.getDurationFromMetadata()) ?? 0;
   if (promised - seconds > MISSING_SECONDS_ALLOWED) return 'video_cut_short';
+  const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
   if (seconds <= 0) return 'video_no_picture';
+  const believable = seconds <= MAX_SECONDS && [width, height].every((side) => side > 0 && side <= MAX_SIDE);
+  if (!believable) return 'video_damaged';
 
   return {
     durationMs: Math.round(seconds * 1000),
-    width: await video.getDisplayWidth(),
-    height: await video.getDisplayHeight(),
+    width,
+    height,
     framesPerSecond: Math.round((await video.computePacketStats(FRAME_RATE_SAMPLE)).averagePacketRate),
     streamable:
       (await input.getFormat()) === MP4 &&

@@ -9,7 +9,7 @@ import type { Locator, Page } from '@playwright/test';
 import { CLI, type RunningServer, startServer } from './server';
 import { test as base, expect } from './test';
 
-export const ADMIN = { email: 'content@example.org', password: 'a long admin password' };
+const ADMIN = { email: 'content@example.org', password: 'a long admin password' };
 
 export const test = base.extend<{ site: RunningServer }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

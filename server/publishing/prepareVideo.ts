@@ -1,18 +1,19 @@
 // Makes the file that users get from an upload: checked, with its index first, measured and on disk.
 import { createHash } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { copyFile, open } from 'node:fs/promises';
+import { copyFile, type FileHandle, open } from 'node:fs/promises';
 
 import {
   Conversion,
   FilePathSource,
-  FilePathTarget,
   Input,
   type InputTrack,
   MP4,
   Mp4OutputFormat,
   Output,
   QTFF,
+  StreamTarget,
+  type StreamTargetChunk,
 } from 'mediabunny';
 
 import { inspectVideo, type VideoFacts } from '@deaf-quran/core/publishing/inspectVideo';
@@ -35,12 +36,27 @@ async function inspectFile(path: string): Promise<VideoFacts | VideoFault> {
   }
 }
 
+/** The library's own file target ignores a short write, which is how a filling disk first shows. */
+function targetOf(file: FileHandle): StreamTarget {
+  const stream = new WritableStream<StreamTargetChunk>({
+    async write({ data, position }) {
+      for (let done = 0; done < data.length;) {
+        done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
+      }
+    },
+  });
+  return new StreamTarget(stream, { chunked: true });
+}
+
 /** Copies the packets, without encoding, behind room reserved for the index. False if they will not copy. */
 async function moveIndexFirst(from: string, to: string): Promise<boolean> {
-  const input = new Input({ source: new FilePathSource(from), formats: [MP4, QTFF] });
+  const file = await open(to, 'w');
+  // A read ahead that fails is tried again when its bytes are needed.
+  const source = new FilePathSource(from, { handleUnhandledError: () => undefined });
+  const input = new Input({ source, formats: [MP4, QTFF] });
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(to),
+    target: targetOf(file),
   });
   // The library's own estimate is generous, and viewers would download the unused room.
   const exactRoom = async (track: InputTrack) => ({
@@ -66,6 +82,7 @@ async function moveIndexFirst(from: string, to: string): Promise<boolean> {
     return false;
   } finally {
     input.dispose();
+    await file.close();
   }
 }
 

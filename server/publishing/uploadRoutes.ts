@@ -42,8 +42,9 @@ async function answerByTus(tus: TusServer, request: FastifyRequest, reply: Fasti
 }
 
 export async function uploadRoutes(api: Api, context: Context): Promise<void> {
-  await mkdir(uploadFolder(context), { recursive: true });
   const store = new FileStore({ directory: uploadFolder(context) });
+  // The store starts making its folder too, but does not wait for it.
+  await mkdir(uploadFolder(context), { recursive: true });
   // Its locks are this process's own. Two servers that overlap write the same bytes to the same places.
   const tus = new TusServer({ path: UPLOADS_PATH, datastore: store, relativeLocation: true });
   const finisher = createFinisher(context, store);

@@ -1,6 +1,7 @@
 // Uploads through the real routes: resuming, preparing, refusing and cleaning up.
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, utimesSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { basename, join } from 'node:path';
 
@@ -34,7 +35,7 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 describe('an upload', () => {
-  it('resumes byte for byte after its connection is cut', async () => {
+  it.each(['is cut', 'stalls'])('resumes byte for byte after its connection %s', async (trouble) => {
     const clip = readyClip();
     const half = Math.floor(clip.length / 2);
     const url = await admin.begin(clip.length);
@@ -43,7 +44,7 @@ describe('an upload', () => {
     cut.on('error', () => undefined).write(clip.subarray(0, half));
     const onDisk = () => readFileSync(join(uploadFolder(server.context), basename(url)));
     await vi.waitFor(() => expect(onDisk()).toHaveLength(half), { timeout: 30_000 });
-    cut.destroy();
+    if (trouble === 'is cut') cut.destroy();
 
     expect((await admin.head(url)).headers['upload-offset']).toBe(String(half));
     expect((await admin.finish(url)).body.code).toBe('upload_incomplete');
@@ -51,6 +52,7 @@ describe('an upload', () => {
     expect((await admin.send(url, clip.subarray(half), half)).status).toBe(204);
     expect(stored((await admin.finish(url)).body.mediaId).equals(clip)).toBe(true);
     expect(waiting()).toEqual([]);
+    cut.destroy();
   });
 
   it.each([
@@ -112,6 +114,24 @@ describe('an upload', () => {
     const { videos } = await admin.library();
     expect(videos).toMatchObject([{ live: null, draft: { version: 1, durationMs: 13_500 } }]);
     expect(answers.map(({ body }) => body.mediaId)).toEqual(Array(3).fill(videos[0]?.id));
+  });
+
+  it('is kept when the disk fills while it is being rewritten', async () => {
+    const bytes = sample('indexLast.mp4');
+    const url = await admin.begin(bytes.length);
+    await admin.send(url, bytes);
+    const anyFile = await open(import.meta.filename);
+    const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+    const write = vi
+      .spyOn(Object.getPrototypeOf(anyFile) as typeof anyFile, 'write')
+      .mockResolvedValueOnce({ bytesWritten: 10, buffer: '' })
+      .mockRejectedValue(full);
+    await anyFile.close();
+    const refused = await admin.finish(url);
+    write.mockRestore();
+
+    expect(refused.body.code).toBe('disk_full');
+    expect((await admin.finish(url)).status).toBe(200);
   });
 
   it('is kept when what it was to replace has gone', async () => {

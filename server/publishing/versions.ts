@@ -9,9 +9,9 @@ import type { Context } from '../context';
 import type { Db, Tables } from '../database/schema';
 import { Refusal } from '../refusal';
 
-export type Item = Selectable<Tables['media']>;
+type Item = Selectable<Tables['media']>;
 
-export interface VersionKey {
+interface VersionKey {
   id: string;
   version: number;
 }

@@ -5,7 +5,7 @@ import { type CueBounds, type CueFault, findCueProblem, sameCues } from '@deaf-q
 import { isPassing } from '../../services/refusal';
 import { observable } from '../../state/observable';
 
-export interface SheetState {
+interface SheetState {
   cues: Cue[];
   canUndo: boolean;
   /** The server holds these very cues. */

@@ -73,6 +73,7 @@
     overflow: hidden;
   }
   .tabs {
+    flex-wrap: wrap;
     gap: 3px;
     padding: 0;
   }

@@ -1,5 +1,5 @@
 // Finds the ayah that a cell or a subtitle names: 3, "Ayah 3", 2:255, or a verse ending in ﴿3﴾.
-export interface AyahLabel {
+interface AyahLabel {
   ayah: number;
   surah?: number;
 }

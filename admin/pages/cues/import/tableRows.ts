@@ -11,7 +11,7 @@ export interface Row {
   brokenQuote: boolean;
 }
 
-export interface Columns {
+interface Columns {
   ayah: number;
   start: number;
   surah?: number;

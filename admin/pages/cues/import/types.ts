@@ -20,7 +20,7 @@ export interface CueReading {
   assumed?: 'seconds' | 'milliseconds' | 'ayahsInOrder';
 }
 
-export type ImportFault =
+type ImportFault =
   | CueFault
   | 'noCues'
   | 'tooLarge'
