@@ -7,7 +7,7 @@ const CHANGES = { one: 'تغيير واحد', two: 'تغييران', few: 'تغ�
 export const syncStrings = defineStrings({
   ar: {
     synced: 'تمت المزامنة',
-    syncing: 'جارٍ المزامنة…',
+    syncing: 'تجري المزامنة…',
     offline: 'لا يوجد اتصال',
     problem: 'مشكلة في المزامنة',
     problemHint: 'بياناتك محفوظة على هذا الجهاز. سنحاول مرة أخرى.',

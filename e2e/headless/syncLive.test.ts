@@ -135,6 +135,9 @@ test('it passes on news of other subjects, and hears of a remote sign-out', asyn
     if (!current) await other.account.signOutDevice(id);
   await eventually(() => selectSession(phone.state())).toBeNull();
   expect(phone.state().library.expiredEmail).toBe(user.email);
+  expect(phone.notices()).toHaveLength(1);
+  await phone.signIn(user);
+  expect(phone.notices()).toEqual([]);
 });
 
 test('a refused edit is undone with a caption and blocks nothing, even when it spoils its whole batch', async () => {

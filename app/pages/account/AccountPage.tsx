@@ -31,7 +31,12 @@ export function AccountPage({ navigation: { navigate } }: TabProps<'Account'>) {
         <LinkRow icon="school-outline" title={words.lessons} onPress={() => navigate('Lessons')} />
       </Card>
       <Card>
-        <LinkRow icon="vibrate" title={words.alerts} onPress={() => navigate('AlertSettings')} />
+        <LinkRow
+          icon="vibrate"
+          title={words.alerts}
+          hint={words.alertsHint}
+          onPress={() => navigate('AlertSettings')}
+        />
         <SignLanguageRow />
         <LinkRow icon="palette-outline" title={words.appearance} onPress={() => navigate('Appearance')} />
       </Card>

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { selectSyncStatus } from '../../store/syncStatus';
 import { syncStrings } from '../../strings/sync';
 import { sync } from '../../tasks/sync/live';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { SPACE } from '../../theme/metrics';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Label } from '../components/Label';

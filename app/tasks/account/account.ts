@@ -53,7 +53,7 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
     if (signedInUser() !== userId) return;
     leave(userId, true);
     const text = syncStrings[selectLanguage(store.getState())].sessionEnded;
-    store.dispatch(noticeShown({ icon: 'account-alert', text, sticky: true }));
+    store.dispatch(noticeShown({ icon: 'account-alert', text, sticky: true, personal: true }));
   }
 
   /** Null for a guest. Rejects while the keychain cannot be read, which is not the same as being empty. */

@@ -52,7 +52,7 @@ export function createExchange(context: TaskContext, api: Api) {
     if (undone && isPresent(userId)) {
       store.dispatch(answered);
       const text = syncStrings[selectLanguage(store.getState())].refused[part];
-      store.dispatch(noticeShown({ icon: 'sync-alert', text, sticky: true }));
+      store.dispatch(noticeShown({ icon: 'sync-alert', text, sticky: true, personal: true }));
     } else {
       applyRemote(answered);
     }

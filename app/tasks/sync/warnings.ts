@@ -26,7 +26,7 @@ export const warnOfChanges =
     const words = syncStrings[language];
     const warn = (icon: IconName, text: string, fields: Field[]) => {
       const restore = changeSettings(Object.fromEntries(fields.map((field) => [field, before[field]])));
-      dispatch(noticeShown({ icon, text, undo: forThisOwner(state, restore), sticky: true }));
+      dispatch(noticeShown({ icon, text, undo: forThisOwner(state, restore), sticky: true, personal: true }));
     };
 
     const alerts = [
