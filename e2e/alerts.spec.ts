@@ -119,6 +119,19 @@ test('with no system notifications the banner still comes, over a dialog, and is
   await expect(page.getByTestId('alert-banner')).toBeHidden();
 });
 
+test('the banner covers the sign player, on a phone held sideways too', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 320 });
+  await openPrayer(page);
+  await page.goto('/watch/114');
+  await expect(page.locator('video')).toBeVisible();
+  await waitUntilFajr(page);
+  await expect(page.getByRole('heading', { name: 'Time for Fajr prayer' })).toBeInViewport();
+  await expect(page.getByTestId('alert-snooze')).toBeInViewport({ ratio: 1 });
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(page.getByTestId('alert-banner')).toBeHidden();
+  await expect(page.locator('video')).toBeVisible();
+});
+
 test('refused notifications disable the switches, and a banner says how to allow them', async ({
   page,
   context,

@@ -35,7 +35,7 @@ export const problemStrings = defineStrings({
         fix: 'حاول مرة أخرى',
       },
       channel: {
-        text: 'أحد أنواع التنبيه مكتوم.',
+        text: 'أحد أنواع التنبيه متوقف.',
         hint: 'شغّله، مع الاهتزاز والظهور على الشاشة.',
         fix: AR_SETTINGS,
       },
@@ -65,7 +65,7 @@ export const problemStrings = defineStrings({
     deniedInBrowser: 'المس الرمز بجانب عنوان الموقع، ثم اسمح بالإشعارات.',
     checkAgain: 'افحص مرة أخرى',
     more: (count: number) => `مشكلات أخرى: ${formatNumber(count, 'ar')}`,
-    browser: 'في المتصفح تصلك التنبيهات والصفحة مفتوحة فقط.',
+    browser: 'في المتصفح: اترك الصفحة مفتوحة لتصلك التنبيهات.',
     browserUnasked: 'اسمح بالإشعارات لتراها وأنت في صفحة أخرى.',
   },
   en: {

@@ -17,7 +17,7 @@ export const welcomeStrings = defineStrings({
       test: { title: 'اشعر بالتنبيه', hint: 'لكل صلاة لون وصورة واهتزاز.' },
     },
     changePlace: 'غيّر المكان',
-    allowed: 'الإشعارات مسموحة',
+    allowed: 'الإشعارات مفعّلة',
     previous: 'السابق',
     next: 'التالي',
     skip: 'تخطَّ',

@@ -8,14 +8,16 @@ import { PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
 
 import { alertMessages } from '../../strings/alertMessages';
 import { alerts } from '../../tasks/alerts/live';
-import { SPACE } from '../../theme/metrics';
+import { COLUMN, SPACE } from '../../theme/metrics';
 import { PRAYER_COLOURS } from '../../theme/prayerColours';
 import { Button } from '../components/Button';
 import { Directed } from '../components/Directed';
+import { Icon } from '../components/Icon';
 import { Label } from '../components/Label';
 import { PaletteContext, ToneContext, usePalette, useStrings } from '../components/look';
 import { PatternPicture } from '../components/PatternPicture';
 import { PrayerPicture } from '../components/PrayerPicture';
+import { Row } from '../components/Row';
 import { useMoment } from '../components/useAlertProblems';
 import { useTicking } from '../components/useTicking';
 
@@ -36,7 +38,9 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
   const { width, height } = useWindowDimensions();
   const { deep, glow } = PRAYER_COLOURS[alert.prayer];
   const palette = { ...usePalette(), sheet: deep };
-  const size = Math.min(width * 0.8, height * 0.38, 340);
+  // As when a sign video is playing. The answers must stay in view.
+  const sideways = width > height;
+  const size = Math.min(width * 0.8, height * (sideways ? 0.5 : 0.36), 340);
 
   const now = useTicking(staleAt(alert));
   const stale = now >= staleAt(alert);
@@ -53,40 +57,47 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
           accessibilityViewIsModal
           style={[styles.fill, { backgroundColor: deep, paddingTop: top, paddingBottom: bottom }]}
         >
-          <ScrollView contentContainerStyle={styles.column}>
-            <View style={styles.news}>
+          <ScrollView contentContainerStyle={[styles.column, sideways && styles.wide]}>
+            <View style={[styles.news, sideways && styles.beside]}>
               <Pulse size={size} colour={glow}>
                 <PrayerPicture name={alert.prayer} size={size * 0.66} />
               </Pulse>
-              <Label level={1} size="title" center style={styles.headline}>
-                {headline}
-              </Label>
-              {alert.kind === 'suhoor' && <Label center>{words.fajrAt}</Label>}
-              {alert.kind !== 'test' && (
-                <Label size="display" center>
-                  {time}
+              <View style={styles.words}>
+                <Label level={1} size="title" center style={styles.headline}>
+                  {headline}
                 </Label>
-              )}
-              <Label center>{alert.body}</Label>
-              <PatternPicture vibration={alert.vibration} width={120} colour={glow} />
+                {alert.kind === 'suhoor' && <Label center>{words.fajrAt}</Label>}
+                {alert.kind !== 'test' && (
+                  <Label size="display" center>
+                    {time}
+                  </Label>
+                )}
+                <Label center>{alert.body}</Label>
+                <Row>
+                  <Icon name="vibrate" colour={glow} />
+                  <PatternPicture vibration={alert.vibration} width={88} colour={glow} />
+                </Row>
+              </View>
             </View>
-            <Button
-              icon="check-bold"
-              label={words.dismiss}
-              onPress={() => void alerts.answer('dismissed', alert)}
-              testID="alert-dismiss"
-              style={styles.answer}
-            />
-            {canSnooze(alert, now) && (
+            <View style={[styles.answers, sideways && styles.beside]}>
               <Button
-                kind="outline"
-                icon="alarm-snooze"
-                label={words.snooze}
-                onPress={() => void alerts.answer('snoozed', alert)}
-                testID="alert-snooze"
+                icon="check-bold"
+                label={words.dismiss}
+                onPress={() => void alerts.answer('dismissed', alert)}
+                testID="alert-dismiss"
                 style={styles.answer}
               />
-            )}
+              {canSnooze(alert, now) && (
+                <Button
+                  kind="outline"
+                  icon="alarm-snooze"
+                  label={words.snooze}
+                  onPress={() => void alerts.answer('snoozed', alert)}
+                  testID="alert-snooze"
+                  style={styles.answer}
+                />
+              )}
+            </View>
           </ScrollView>
         </Directed>
       </ToneContext>
@@ -96,22 +107,13 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 480,
-    alignSelf: 'center',
-    padding: SPACE.xl,
-    gap: SPACE.md,
-  },
-  news: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingBottom: SPACE.md,
-  },
+  column: { ...COLUMN, flexGrow: 1, maxWidth: 480, padding: SPACE.xl, gap: SPACE.lg },
+  wide: { maxWidth: COLUMN.maxWidth },
+  beside: { flexDirection: 'row', gap: SPACE.xl },
+  news: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  words: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: SPACE.sm },
   headline: { fontSize: 28, lineHeight: 42 },
+  answers: { gap: SPACE.md },
   // Large enough for someone half asleep.
-  answer: { minHeight: 60, borderRadius: 30 },
+  answer: { flexGrow: 1, flexShrink: 1, minHeight: 60, borderRadius: 30 },
 });

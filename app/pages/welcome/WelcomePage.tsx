@@ -1,6 +1,6 @@
 // A first launch in four pictured steps, each of which can be skipped.
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { alertsChanged, selectAlerts } from '../../store/alerts';
 import { selectPrayerSetup } from '../../store/place';
@@ -36,6 +36,9 @@ export function WelcomePage({ navigation }: PageProps<'Welcome'>) {
   const isLast = position === STEPS.length - 1;
   const undone = (name === 'place' && !hasPlace) || (name === 'permission' && unasked);
 
+  const column = useRef<ScrollView>(null);
+  useEffect(() => void column.current?.scrollTo({ y: 0, animated: false }), [position]);
+
   const advance = () => {
     if (!isLast) return setPosition(position + 1);
     dispatch(alertsChanged({ welcomed: true }));
@@ -63,7 +66,7 @@ export function WelcomePage({ navigation }: PageProps<'Welcome'>) {
   );
 
   return (
-    <Screen title={words.title} footer={footer} testID="welcome">
+    <Screen title={words.title} footer={footer} scrollRef={column} testID="welcome">
       <Row aria-hidden style={styles.progress}>
         {STEPS.map((step, index) => (
           <View

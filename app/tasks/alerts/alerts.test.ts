@@ -1,5 +1,5 @@
 // The alerts task with the notifee adapter, on a fake of each phone.
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@deaf-quran/core/prayer/dates';
 
@@ -9,6 +9,7 @@ import { selectNotice } from '../../store/notices';
 import { createPhone, type Phone } from '../../testing/alerts/phone';
 import { JAKARTA, LONDON, RIYADH } from '../../testing/alerts/places';
 import { EVENT, type Os } from '../../testing/alerts/system';
+import { restoreNow, setNow } from '../../testing/alerts/time';
 
 /** 03:00 in Riyadh, on a Monday. */
 const START = Date.parse('2027-05-03T00:00:00Z');
@@ -26,7 +27,7 @@ const seen = (phone: Phone) => phone.system.sightings.map(({ id }) => id);
 const armedPrayers = (phone: Phone) =>
   [...phone.system.stored].filter(([id, { firesAt }]) => firesAt && /^[\d-]+[a-z]+$/.test(id));
 
-afterEach(() => void vi.useRealTimers());
+afterEach(restoreNow);
 
 describe.each(['android', 'ios'] as const)('on %s', (os) => {
   it('arms nothing before permission, then a week that names prayer, time and place', async () => {
@@ -181,9 +182,9 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
   it('still delivers an alert that fired while the clock was set days ahead', async () => {
     const phone = await readyPhone(os);
     const dhuhr = timeOf(phone, '2027-05-05-dhuhr');
-    vi.setSystemTime(dhuhr + MINUTE_MS);
+    setNow(dhuhr + MINUTE_MS);
     await phone.passUntil(Date.now());
-    vi.setSystemTime(START);
+    setNow(START);
     phone.system.sightings.length = 0;
     await phone.runInBackground();
     await phone.passUntil(dhuhr);

@@ -1,10 +1,11 @@
 // A seeded year on each phone, with travel, clock changes, restarts, lost permissions and weeks unopened.
 import fc from 'fast-check';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, it } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@deaf-quran/core/prayer/dates';
 
 import { type Happening, HAPPENINGS, liveThrough } from '../../testing/alerts/life';
+import { restoreNow } from '../../testing/alerts/time';
 import { judge } from '../../testing/alerts/verdict';
 
 const START = Date.parse('2027-01-01T09:00:00Z');
@@ -23,7 +24,7 @@ function yearOfHappenings(): Happening[] {
   return fc.sample(fc.noBias(happening), { seed: SEED, numRuns: 1000 });
 }
 
-afterEach(() => void vi.useRealTimers());
+afterEach(restoreNow);
 
 it.each(['android', 'ios'] as const)('a year on %s has no missed, doubled or stale alert', async (os) => {
   const life = await liveThrough(os, START, START + 365 * DAY_MS, yearOfHappenings());

@@ -19,6 +19,7 @@ import { testContext } from '../context';
 import { fakeLifecycle, fakeStorage } from '../device';
 
 import { createSystem, EVENT, type Os, type System } from './system';
+import { setNow } from './time';
 
 const FOREGROUND = 'app.notifee.notification-event';
 const IOS_BACKGROUND = `${FOREGROUND}-background`;
@@ -52,7 +53,7 @@ async function loadAdapter(os: Os, system: System) {
 }
 
 export async function createPhone(os: Os, now: number, home: Place) {
-  vi.useFakeTimers({ toFake: ['Date'], now });
+  setNow(now);
   const system = createSystem(os);
   const { createNotifeeService, emitter, headless } = await loadAdapter(os, system);
   const storage = fakeStorage();
@@ -140,7 +141,7 @@ export async function createPhone(os: Os, now: number, home: Place) {
     async restartAt(instant: number): Promise<void> {
       phone.kill();
       system.tray.clear();
-      vi.setSystemTime(instant);
+      setNow(instant);
       if (os === 'android') system.restoreAlarms();
       await phone.passUntil(instant);
     },

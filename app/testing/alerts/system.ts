@@ -1,8 +1,9 @@
 // A phone's notification system, standing in for notifee's native side with its faults kept.
 import type { AndroidChannel, Notification, TimestampTrigger } from '@notifee/react-native';
-import { vi } from 'vitest';
 
 import { MINUTE_MS } from '@deaf-quran/core/prayer/dates';
+
+import { setNow } from './time';
 
 export type Os = 'android' | 'ios';
 export const EVENT = { dismissed: 0, press: 1, action: 2, delivered: 3, appBlocked: 4 };
@@ -131,7 +132,7 @@ export function createSystem(os: Os) {
         ...[...tray.values()].map(({ goesAt }) => goesAt),
       ];
       const next = Math.min(...times);
-      vi.setSystemTime(Math.max(Date.now(), Math.min(next, until)));
+      setNow(Math.max(Date.now(), Math.min(next, until)));
       if (next > until) return false;
       for (const [id, { notification, goesAt }] of tray) {
         if (goesAt > Date.now()) continue;
