@@ -32,13 +32,13 @@ export const paywallStrings = defineStrings({
     coverageUnknownHint: 'اتصل بالإنترنت لتراه قبل الاشتراك.',
     otherLanguages: (list: string) => `توجد فيديوهات بهذه اللغات: ${list}`,
     comma: '، ',
-    legend: { pro: (count: number) => `مع برو: ${ar(count)}`, free: (count: number) => `مجانًا: ${ar(count)}`, none: (count: number) => `ليس بعد: ${ar(count)}` },
+    legend: { pro: (count: number) => `مع برو: ${ar(count)}`, free: (count: number) => `مجانًا: ${ar(count)}`, none: (count: number) => `بلا فيديو بعد: ${ar(count)}` },
     askLanguage: 'ما لغة إشارتك؟',
     yourLanguage: 'لغة إشارتك',
 
     lessons: (count: number) => `${countArabic(count, LESSONS)} بالإشارة`,
     lessonsAreIn: (name: string) => `الدروس بـ${name}.`,
-    offline: 'مشاهدة بدون إنترنت',
+    offline: 'بدون إنترنت',
     favorites: 'مفضلة بلا حدّ',
     support: 'دعم بأولوية',
 

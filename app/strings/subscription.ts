@@ -5,7 +5,7 @@ export const subscriptionStrings = defineStrings({
   ar: {
     title: 'الاشتراك',
     statuses: {
-      free: { text: 'الاستخدام المجاني', hint: 'اعرف ما يضيفه برو.' },
+      free: { text: 'الاستخدام المجاني', hint: 'تعرّف على ما يضيفه برو.' },
       active: { text: 'برو يعمل', hint: (date: string) => `يتجدد في ${date}.` },
       cancelled: { text: 'برو يعمل', hint: (date: string) => `لن يتجدد. ينتهي في ${date}.` },
       test: { text: 'برو تجريبي', hint: 'على هذا الجهاز فقط، ولمدة قصيرة.' },
@@ -32,7 +32,7 @@ export const subscriptionStrings = defineStrings({
       notForSale: { text: 'برو غير متاح للشراء الآن', hint: 'حاول لاحقًا.' },
       phoneOnly: { text: 'اشترك من تطبيق الهاتف', hint: 'ثم سجّل الدخول بالحساب نفسه هناك وهنا.' },
     },
-    seePro: 'اعرف برو',
+    seePro: 'تعرّف على برو',
     renew: 'اشترك من جديد',
     checkNow: 'تحقق الآن',
     restore: 'استعادة الشراء',
@@ -49,7 +49,7 @@ export const subscriptionStrings = defineStrings({
     elsewhereHint: 'برو يعمل على هذا الجهاز. إن نقلته إلى حسابك فسيفقده الحساب الآخر.',
     move: 'انقله إلى حسابي',
     keepsBilling: 'حذف الحساب لا يلغي اشتراك برو',
-    keepsBillingHint: 'سيواصل المتجر أخذ المبلغ حتى تلغي الاشتراك هناك.',
+    keepsBillingHint: 'سيواصل المتجر خصم المبلغ حتى تلغي الاشتراك هناك.',
     demo: {
       title: 'المتجر التجريبي',
       hint: 'اختر ما يحدث في الشراء التالي.',

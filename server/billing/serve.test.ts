@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { decodeJwt } from 'jose';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
+import type { Env } from '../settings';
 import { createAppleSigner } from '../testing/appleSigner';
 import type { ApplePurchase } from '../testing/mockApple';
 import { startStoreWorld, type StoreWorld } from '../testing/storeWorld';
@@ -14,6 +15,10 @@ beforeAll(async () => {
   world = await startStoreWorld();
 });
 afterAll(() => world.close());
+
+/** Another server on the same data, with other settings. */
+const serveWith = (env: Env) =>
+  startTestServer({ mode: 'serve', env: { DATA_DIR: world.server.context.dataDir, ...env } });
 
 const apple = async (change?: Partial<ApplePurchase>) => (await world.apple.buy(change)).receipt;
 
@@ -51,7 +56,7 @@ it('has no way to end a subscription by hand', async () => {
 });
 
 it("trusts only Apple's own root unless told otherwise", async () => {
-  const server = await startTestServer({ mode: 'serve', env: { ...world.apple.env, APPLE_ROOT_FILE: '' } });
+  const server = await serveWith({ ...world.apple.env, APPLE_ROOT_FILE: '' });
   const answer = await server.call('POST', '/api/billing/verify', {
     body: { store: 'apple', receipt: await apple() },
   });
@@ -60,7 +65,7 @@ it("trusts only Apple's own root unless told otherwise", async () => {
 });
 
 it('takes no purchase at all when no store is set up, and says so', async () => {
-  const server = await startTestServer({ mode: 'serve', env: { TERMS_URL: 'https://example.org/terms' } });
+  const server = await serveWith({ TERMS_URL: 'https://example.org/terms' });
   const info = await server.call('GET', '/api/billing');
   const answer = await server.call('POST', '/api/billing/apple/notifications', {
     body: { signedPayload: 'a.b.c' },
@@ -72,7 +77,7 @@ it('takes no purchase at all when no store is set up, and says so', async () => 
 
 it('names a billing setting that is missing or wrong at start', async () => {
   const start = (change: Record<string, string>) =>
-    startTestServer({ mode: 'serve', env: { ...world.apple.env, ...world.google.env, ...change } });
+    serveWith({ ...world.apple.env, ...world.google.env, ...change });
   await expect(start({ APPLE_KEY_ID: '' })).rejects.toThrow('APPLE_KEY_ID: needed with APPLE_BUNDLE_ID');
   await expect(start({ APPLE_KEY_FILE: 'missing.p8' })).rejects.toThrow('APPLE_KEY_FILE');
   await expect(start({ GOOGLE_KEY_FILE: world.apple.env.APPLE_KEY_FILE })).rejects.toThrow('GOOGLE_KEY_FILE');

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { Media } from '@deaf-quran/core/api/content';
+import { localDigits } from '@deaf-quran/core/text/format';
 
 import { selectSession } from '../../store/library';
 import { selectPro } from '../../store/pro';
@@ -13,7 +14,7 @@ import { SPACE } from '../../theme/metrics';
 import { Button, type ButtonProps } from '../components/Button';
 import { Caption } from '../components/Caption';
 import { Label } from '../components/Label';
-import { usePalette, useStrings } from '../components/look';
+import { useLanguage, usePalette, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 import { useAppSelector } from '../components/useStore';
 import { OutcomeCaption } from '../subscription/OutcomeCaption';
@@ -32,6 +33,7 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
   const words = useStrings(paywallStrings);
   const { restore } = useStrings(subscriptionStrings);
   const common = useStrings(commonStrings);
+  const language = useLanguage();
   const navigation = useNavigation();
   const { onColour } = usePalette();
   const open = useOpenLink();
@@ -69,7 +71,8 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
           <Row wrap style={styles.deal}>
             <Row wrap style={styles.price}>
               <Label testID="price" size="display" maxFontSizeMultiplier={1.4} style={styles.amount}>
-                {offer.price}
+                {/* A real store has already written its price for the user's region. */}
+{offer.store === 'local' ? localDigits(offer.price, language) : offer.price}
               </Label>
               <Label>{words.perYear}</Label>
             </Row>

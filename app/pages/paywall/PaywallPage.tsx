@@ -25,6 +25,9 @@ import { useWant } from './useWant';
 /** With less height than this, counted in lines of text, a pinned panel would hide the benefits. */
 const ROOM_TO_PIN = 640;
 
+// Made once, so that the steps of a purchase do not redraw it.
+const WHAT_PRO_GIVES = (<><Benefits /><Coverage /></>);
+
 export function PaywallPage(props: PageProps<'Paywall'>) {
   const words = useStrings(paywallStrings);
   const want = useWant(props);
@@ -62,8 +65,7 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
       ) : (
         <Hero icon={want.icon} title={want.title} hint={want.reason} />
       )}
-      <Benefits />
-      <Coverage />
+      {WHAT_PRO_GIVES}
       <Caption icon="hand-heart-outline" text={words.staysFree} />
       {!pinned && <Card>{panel}</Card>}
       {selling.offer?.store === 'local' && <DemoStore />}
