@@ -23,6 +23,9 @@ import { useTicking } from '../components/useTicking';
 
 import { Pulse } from './Pulse';
 
+/** The height that the picture leaves for the rest. */
+const WORDS_AND_ANSWERS = 450;
+
 export function useHeadline({ kind, prayer }: WordedAlert): string {
   const words = useStrings(alertMessages);
   const name = useStrings(PRAYER_NAMES)[prayer];
@@ -40,7 +43,7 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
   const palette = { ...usePalette(), sheet: deep };
   // As when a sign video is playing. The answers must stay in view.
   const sideways = width > height;
-  const size = Math.min(width * 0.8, height * (sideways ? 0.5 : 0.36), 340);
+  const size = Math.min(width * 0.8, sideways ? height / 2 : Math.max(height - WORDS_AND_ANSWERS, 96), 320);
 
   const now = useTicking(staleAt(alert));
   const stale = now >= staleAt(alert);

@@ -22,7 +22,8 @@ jest.mock('../../services/notifications/prayerAlarm', () => ({
 }));
 
 const NOW = Date.parse('2027-05-03T00:00:00Z');
-const system = jest.mocked(notifee);
+// The stock mock lacks this method.
+const system = Object.assign(jest.mocked(notifee), { openAlarmPermissionSettings: jest.fn() });
 
 function allow({ allowed = 1, alarm = 1, sound = 1 }) {
   const settings = { authorizationStatus: allowed, android: { alarm }, ios: { sound, lockScreen: 1 } };

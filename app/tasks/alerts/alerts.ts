@@ -125,5 +125,3 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
     },
   };
 }
-
-export type Alerts = ReturnType<typeof createAlerts>;
