@@ -36,7 +36,7 @@ export const displayNameSchema = z
     `A name has at most ${DISPLAY_NAME_MAX_LENGTH} characters`,
   );
 
-export const resetCodeSchema = z
+const resetCodeSchema = z
   .string()
   .max(64)
   .overwrite((text) => toLatinDigits(text.replace(STRAY, '').replace(/-/g, '')))
@@ -90,17 +90,3 @@ export type SignUp = z.infer<typeof signUpSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
 export type Device = z.infer<typeof devicesSchema>['devices'][number];
-
-export type AccountRefusalCode =
-  /** 409, on signing up. */
-  | 'email_taken'
-  /** 401, on signing in. */
-  | 'wrong_credentials'
-  /** 403, in a signed-in form. */
-  | 'wrong_password'
-  /** 400: wrong, used, expired or tried too often. */
-  | 'wrong_code'
-  /** 429, with Retry-After in seconds. */
-  | 'too_many_attempts'
-  /** 501: the server has no way to send mail. */
-  | 'reset_unavailable';

@@ -8,8 +8,6 @@ export const refusalSchema = z.object({
   message: z.string(),
 });
 
-export type RefusalBody = z.infer<typeof refusalSchema>;
-
 /** Each subject adds codes of its own. Only `signed_out` means that a session has ended. */
 export type CommonRefusalCode =
   | 'invalid_input'

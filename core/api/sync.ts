@@ -88,6 +88,5 @@ export type Favorite = z.infer<typeof favoriteSchema>;
 export type Position = z.infer<typeof positionSchema>;
 export type Stamped = z.infer<typeof stampedSchema>;
 export type Refused = z.infer<typeof refused>;
-export type Profile = z.infer<typeof profileSchema>;
 export type Topic = z.infer<typeof topicSchema>;
 export type Changes = z.infer<typeof changesSchema>;

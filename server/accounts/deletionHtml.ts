@@ -1,4 +1,5 @@
 // The words and the look of the account-deletion page.
+import { STACK_PATHS } from '@deaf-quran/core/links/paths';
 import { defineStrings, type Language } from '@deaf-quran/core/text/language';
 import { paletteOf } from '@deaf-quran/core/theme/palette';
 
@@ -21,7 +22,7 @@ const strings = defineStrings({
     password: 'كلمة المرور',
     sure: 'نعم، أريد حذف حسابي.',
     submit: 'احذف حسابي',
-    forgot: 'نسيت كلمة المرور؟ غيّرها من صفحة الحساب.',
+    forgot: 'نسيت كلمة المرور؟',
     wrong: 'البريد أو كلمة المرور خطأ. حاول مرة أخرى.',
     unsure: 'ضع علامة في المربع لتأكيد الحذف.',
     tooMany: 'محاولات كثيرة. انتظر ١٥ دقيقة.',
@@ -40,7 +41,7 @@ const strings = defineStrings({
     password: 'Password',
     sure: 'Yes, I want to delete my account.',
     submit: 'Delete my account',
-    forgot: 'Forgot your password? Reset it from Account.',
+    forgot: 'Forgot your password?',
     wrong: 'The email or the password is wrong. Try again.',
     unsure: 'Tick the box to confirm.',
     tooMany: 'Too many tries. Wait 15 minutes.',
@@ -105,7 +106,7 @@ ${state === 'form' ? '' : line('warning', words[state], 'role="alert"')}
 <label class="sure"><input name="sure" type="checkbox" required>${words.sure}</label>
 <button>${words.submit}</button>
 </form>
-<a href="/account">${words.forgot}</a>`;
+<a href="/${STACK_PATHS.ResetPassword}">${words.forgot}</a>`;
 }
 
 export function deletionHtml(view: DeletionView): string {
