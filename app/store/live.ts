@@ -8,7 +8,9 @@ import { createStore } from './store';
 
 export const { store, loaded, flush, retryLoad } = createStore(storage, { clock, newId });
 
-// Timers stop once the app is out of sight, and it may be closed there. A failure has its own caption.
 lifecycle.subscribe((inFront) => {
-  if (!inFront) flush().catch(() => {});
+  // A background start on a locked phone may have been unable to read.
+  if (inFront) retryLoad();
+  // Timers stop once the app is out of sight, and it may be closed there. A failure has its own caption.
+  else flush().catch(() => {});
 });
