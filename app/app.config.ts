@@ -2,15 +2,18 @@
 import type { ExpoConfig } from 'expo/config';
 
 import english from './locales/en.json';
+import manifest from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.deafquran';
+/** The stores want a higher one for each upload. */
+const BUILD_NUMBER = 1;
 const TEAL = '#008183';
 
 const config: ExpoConfig = {
   name: 'Deaf Quran',
   slug: 'deaf-quran',
   scheme: 'deafquran',
-  version: '1.0.0',
+  version: manifest.version,
   icon: './assets/icon.png',
   // The sign video is best watched sideways.
   orientation: 'default',
@@ -19,12 +22,14 @@ const config: ExpoConfig = {
   locales: { ar: './locales/ar.json', en: './locales/en.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: TEAL },
     // The template and expo-sensors ask for these; the app uses none.
     blockedPermissions: [
