@@ -240,3 +240,15 @@ test("a guest's 8 favorites join an account's 7 with their dates, and the next o
     expect(phone.favorites()).toHaveLength(15);
   }
 });
+
+test('an acknowledgement that arrives after a newer pull does not roll it back', async () => {
+  const [a, b] = [await signedIn(), await signedIn()];
+  add(a, '2:255');
+  await a.under('lateReply', a.push);
+  await b.pull();
+  remove(b, '2:255');
+  await b.push();
+  await a.pull();
+  await a.release();
+  expect(a.favorites()).toEqual([]);
+});
