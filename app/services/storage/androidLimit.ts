@@ -2,11 +2,7 @@
 const MAX_ENTRY_BYTES = 2_000_000;
 
 export function fitsAndroidEntry(text: string): boolean {
-  if (text.length * 3 <= MAX_ENTRY_BYTES) return true;
-  let utf8Bytes = 0;
-  for (let at = 0; at < text.length; at++) {
-    const unit = text.charCodeAt(at);
-    utf8Bytes += unit < 0x80 ? 1 : unit < 0x800 ? 2 : 3;
-  }
-  return utf8Bytes <= MAX_ENTRY_BYTES;
+  // In UTF-8, each unit beyond ASCII takes at most three bytes.
+  const wide = text.length * 3 > MAX_ENTRY_BYTES ? (text.match(/[\u0080-\uffff]/g)?.length ?? 0) : 0;
+  return text.length + 2 * wide <= MAX_ENTRY_BYTES;
 }

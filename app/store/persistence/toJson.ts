@@ -8,8 +8,13 @@ const texts = new WeakMap<object, string>();
 export function toJson(value: unknown, depth = DEPTH): string {
   if (typeof value !== 'object' || value === null) return JSON.stringify(value);
   if (depth > 0 && isRecord(value)) {
-    const fields = Object.entries(value).filter(([, field]) => field !== undefined);
-    return `{${fields.map(([name, field]) => `${JSON.stringify(name)}:${toJson(field, depth - 1)}`).join(',')}}`;
+    // Not join(), which would copy the whole text again at every level.
+    let fields = '';
+    for (const [name, field] of Object.entries(value)) {
+      if (field !== undefined)
+        fields += `${fields && ','}${JSON.stringify(name)}:${toJson(field, depth - 1)}`;
+    }
+    return `{${fields}}`;
   }
   const text = texts.get(value) ?? JSON.stringify(value);
   texts.set(value, text);
