@@ -75,5 +75,4 @@ export function createStore(storage: DeviceStorage, services: ThunkServices) {
 
 export type AppStore = ReturnType<typeof createStore>['store'];
 export type RootState = ReturnType<AppStore['getState']>;
-export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;

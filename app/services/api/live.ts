@@ -3,6 +3,5 @@ import { createApi } from './client';
 import { createQueryClient } from './queryClient';
 import { serverUrl } from './serverUrl';
 
-export { serverUrl };
 export const api = createApi(serverUrl);
 export const queryClient = createQueryClient();

@@ -149,5 +149,3 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
       sharing.shareJson('deaf-quran-data.json', JSON.stringify(await calls.exportData(), null, 2)),
   };
 }
-
-export type Account = ReturnType<typeof createAccount>;
