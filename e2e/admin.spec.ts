@@ -169,7 +169,7 @@ test('a dhikr is added, corrected and retired, and typed text outlives the sessi
   await page.getByLabel('Title in English').fill('The opening');
   await page.getByLabel('Times to repeat').fill('٣');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText(['This names no ayah: {1:8}', 'Type the source.']);
+  await expect(page.getByRole('alert')).toHaveText(['No such ayah or words: {1:8}', 'Type the source.']);
   await page.getByLabel('Text', { exact: true }).fill('{1:1-7}');
   await page.getByLabel('Source in Arabic').fill('الفاتحة');
   await page.keyboard.press('Escape');

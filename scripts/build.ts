@@ -32,8 +32,8 @@ function fingerprint(folder: string): string {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: ['server/cli.ts'],
-    outfile: 'dist/cli.js',
+    entryPoints: { cli: 'server/cli.ts', rewriteProcess: 'server/publishing/rewriteProcess.ts' },
+    outdir: 'dist',
     bundle: true,
     platform: 'node',
     format: 'esm',

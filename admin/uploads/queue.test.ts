@@ -8,6 +8,7 @@ import { createUploadQueue } from './queue';
 
 async function queueOf(...names: string[]) {
   const sending = new Map<string, { resolve(id: string): void; reject(error: unknown): void }>();
+  const finish = vi.fn(async (uploadId: string) => uploadId);
   const queue = createUploadQueue({
     inspect: async ({ name }) =>
       name.endsWith('.avi')
@@ -18,7 +19,7 @@ async function queueOf(...names: string[]) {
         sending.set(name, { resolve, reject });
         signal.addEventListener('abort', reject);
       }),
-    finish: async (uploadId) => uploadId,
+    finish,
     forget: async () => undefined,
   });
   await queue.add(
@@ -32,7 +33,7 @@ async function queueOf(...names: string[]) {
   );
   const reaches = (...stages: string[]) =>
     vi.waitFor(() => expect(queue.entries.get().map(({ stage }) => stage)).toEqual(stages), { interval: 1 });
-  return { queue, sending, reaches };
+  return { queue, sending, finish, reaches };
 }
 
 it('goes on to the next file after a pause or a failure, and resumes each', async () => {
@@ -46,6 +47,20 @@ it('goes on to the next file after a pause or a failure, and resumes each', asyn
   queue.startAll();
   sending.get('3.mp4')?.resolve('third');
   await reaches('sending', 'queued', 'done');
+});
+
+it('asks again after a lost answer, and sends the file again only if the server lacks it', async () => {
+  const { queue, sending, finish, reaches } = await queueOf('1.mp4');
+  finish.mockRejectedValueOnce(new Refusal(0)).mockRejectedValueOnce(new Refusal(404));
+  queue.startAll();
+  sending.get('1.mp4')?.resolve('first');
+  await reaches('failed');
+  queue.startAll();
+  await reaches('failed');
+  queue.startAll();
+  sending.get('1.mp4')?.resolve('second');
+  await reaches('done');
+  expect(finish.mock.calls.map(([uploadId]) => uploadId)).toEqual(['first', 'first', 'second']);
 });
 
 it('starts no file that is refused, has no surah, or is a second one for the same video', async () => {

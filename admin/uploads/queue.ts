@@ -38,9 +38,13 @@ export interface Entry {
   stage: Stage;
   sentBytes: number;
   facts?: VideoFacts;
+  /** Set once the server holds every byte, so that a lost answer never sends the file a second time. */
+  uploadId?: string;
   error?: unknown;
   mediaId?: string;
 }
+
+const UPLOAD_NOT_WHOLE = [404, 409];
 
 export const isRunning = ({ stage }: Entry) =>
   ['queued', 'sending', 'reconnecting', 'preparing'].includes(stage);
@@ -72,21 +76,23 @@ export function createUploadQueue(transfer: Transfer) {
   const update = (key: number, patch: Partial<Entry>) =>
     entries.set(entries.get().map((entry) => (entry.key === key ? { ...entry, ...patch } : entry)));
 
-  async function run({ key, file, target }: Entry, signal: AbortSignal) {
+  async function run({ key, file, target, uploadId }: Entry, signal: AbortSignal) {
     const report = (patch: Partial<Entry>) => void (signal.aborted || update(key, patch));
     try {
       report({ stage: 'sending' });
-      const uploadId = await transfer.send(file, {
+      uploadId ??= await transfer.send(file, {
         signal,
         onProgress: (sentBytes) => report({ stage: 'sending', sentBytes }),
         onInterrupted: () => report({ stage: 'reconnecting' }),
       });
-      report({ stage: 'preparing', sentBytes: file.size });
+      report({ stage: 'preparing', sentBytes: file.size, uploadId });
       const mediaId = await transfer.finish(uploadId, target);
       await transfer.forget(file, false);
       update(key, { stage: 'done', mediaId });
     } catch (error) {
-      report({ stage: error instanceof Refusal && error.status === 422 ? 'refused' : 'failed', error });
+      const status = error instanceof Refusal ? error.status : 0;
+      if (UPLOAD_NOT_WHOLE.includes(status)) report({ uploadId: undefined });
+      report({ stage: status === 422 ? 'refused' : 'failed', error });
     }
   }
 

@@ -7,14 +7,11 @@ import type { AppThunk } from './store';
 
 interface AdhkarState {
   changes: Dhikr[];
-  /** The phone's date on which `counts` were made. On any other, every count is 0. */
-  day: string;
-  /** By dhikr id. They stay on this device. */
-  counts: Record<string, number>;
+  /** By dhikr id. They stay on this device, and stand for 0 on any other day. */
+  taps: Record<string, { day: string; count: number }>;
 }
 
-const initialState: AdhkarState = { changes: [], day: '', counts: {} };
-const NO_COUNTS: AdhkarState['counts'] = {};
+const initialState: AdhkarState = { changes: [], taps: {} };
 
 export const adhkarSlice = createSlice({
   name: 'adhkar',
@@ -24,24 +21,23 @@ export const adhkarSlice = createSlice({
       state.changes = payload;
     },
     dhikrCountSet: (state, { payload }: PayloadAction<{ id: string; day: string; count: number }>) => {
-      if (state.day !== payload.day) Object.assign(state, { day: payload.day, counts: {} });
-      state.counts[payload.id] = payload.count;
+      state.taps[payload.id] = { day: payload.day, count: payload.count };
     },
   },
   selectors: {
     selectAdhkarChanges: (state) => state.changes,
-    selectDhikrCounts: (state, day: string) => (state.day === day ? state.counts : NO_COUNTS),
+    selectDhikrCount: ({ taps }, id: string, day: string) => (taps[id]?.day === day ? taps[id].count : 0),
   },
 });
 
 export const { adhkarChangesFetched, dhikrCountSet } = adhkarSlice.actions;
-export const { selectAdhkarChanges, selectDhikrCounts } = adhkarSlice.selectors;
+export const { selectAdhkarChanges, selectDhikrCount } = adhkarSlice.selectors;
 
 /** Adds one tap, unless the dhikr was already complete. */
 export const dhikrCounted =
   ({ id, repeat }: Pick<Dhikr, 'id' | 'repeat'>, day: string): AppThunk<'counted' | 'finished' | 'ignored'> =>
   (dispatch, getState) => {
-    const count = (selectDhikrCounts(getState(), day)[id] ?? 0) + 1;
+    const count = selectDhikrCount(getState(), id, day) + 1;
     if (count > repeat) return 'ignored';
     dispatch(dhikrCountSet({ id, day, count }));
     return count === repeat ? 'finished' : 'counted';

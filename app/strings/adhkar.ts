@@ -23,7 +23,7 @@ export const adhkarStrings = defineStrings({
   en: {
     title: 'Adhkar',
     category: 'Kind of adhkar',
-    categories: { morning: 'Morning', evening: 'Evening', dua: 'Duas' },
+    categories: { morning: 'Morning', evening: 'Evening', dua: 'Supplications' },
     dhikr: 'Dhikr',
     times: (count) => (count === 1 ? 'Once' : `${count} times`),
     tapToCount: 'Tap to count',

@@ -12,6 +12,7 @@ import { ayahText } from '../quran/surahs';
 
 import { BUNDLED_ADHKAR } from './bundled';
 import { applyChanges, type Dhikr, labelsOf } from './dhikr';
+import { countingDay } from './hours';
 import { dhikrParts, dhikrText, findBadReference } from './passages';
 
 const text = (surah: number, ayah: number) => ayahText(uthmani, { surah, ayah });
@@ -74,12 +75,20 @@ describe('Quran passages', () => {
     );
   });
 
-  it.each(['{2:287}', '{115:1}', '{2:5-3}', '{2:1 words 0-1}', '{2:2 words 3-2}', '{}', '{2:1', '}'])(
-    'refuse %s',
-    (reference) => {
-      expect(findBadReference(`{1:1}${reference}`)).toBe(reference);
-    },
-  );
+  it.each([
+    '{2:287}',
+    '{115:1}',
+    '{2:5-3}',
+    '{2:1 words 0-1}',
+    '{2:2 words 3-2}',
+    '{1:1 words 5-9}',
+    '{1:1-2 words 1-9}',
+    '{}',
+    '{2:1',
+    '}',
+  ])('refuse %s', (reference) => {
+    expect(findBadReference(`{1:1}${reference}`)).toBe(reference);
+  });
 });
 
 describe('changes', () => {
@@ -96,4 +105,12 @@ describe('changes', () => {
       source: first.source,
     });
   });
+});
+
+it('starts the morning’s counts again at midnight, and the others’ at three', () => {
+  const days = (category: Dhikr['category']) =>
+    [0, 2, 3].map((hour) => countingDay(category, new Date(2027, 0, 1, hour, 30).getTime()));
+  expect(days('morning')).toEqual(['2027-1-1', '2027-1-1', '2027-1-1']);
+  expect(days('evening')).toEqual(['2026-12-31', '2026-12-31', '2027-1-1']);
+  expect(days('dua')).toEqual(days('evening'));
 });

@@ -1,6 +1,7 @@
 // Fills a dhikr's Quran references from the bundled text: {2:255}, {112:1-4}, or {21:87 words 15-23}.
-import { basmalaOf, bindSigns, displayAyah, opensWithBasmala } from '../quran/display';
+import { basmalaOf, displayAyah, opensWithBasmala, wordsOf } from '../quran/display';
 import { ayahExists, ayahText, type QuranText } from '../quran/surahs';
+import wordCounts from '../quran/tables/wordCounts.json';
 import { toLatinDigits } from '../text/digits';
 
 interface Passage {
@@ -19,7 +20,6 @@ export interface DhikrPart {
 
 const BRACED = /(\{[^{}]*\})/;
 const REFERENCE = /^\{ *(\d+) *: *(\d+)(?: *[-–] *(\d+))?(?: +words +(\d+) *[-–] *(\d+))? *\}$/;
-const LETTER = /[\u0621-\u064a]/;
 
 function parsePassage(braced: string): Passage | undefined {
   const match = REFERENCE.exec(toLatinDigits(braced));
@@ -30,10 +30,12 @@ function parsePassage(braced: string): Passage | undefined {
   const words = match[4] ? { first: Number(match[4]), last: Number(match[5]) } : undefined;
   const inOrder = firstAyah <= lastAyah && (!words || (words.first >= 1 && words.first <= words.last));
   if (!inOrder || !ayahExists(surah, firstAyah) || !ayahExists(surah, lastAyah)) return undefined;
+  const counts = wordCounts[surah - 1]?.slice(firstAyah - 1, lastAyah) ?? [];
+  if (words && words.last > counts.reduce((sum, count) => sum + count, 0)) return undefined;
   return { surah, firstAyah, lastAyah, words };
 }
 
-/** The first thing in braces, or stray brace, that is not a reference to ayahs that exist. */
+/** The first thing in braces, or stray brace, that is not a reference to ayahs and words that exist. */
 export function findBadReference(text: string): string | undefined {
   return text.split(BRACED).find((piece) => /[{}]/.test(piece) && !parsePassage(piece));
 }
@@ -42,10 +44,7 @@ function drawPassage({ surah, firstAyah, lastAyah, words }: Passage, quran: Qura
   const drawn: string[] = [];
   let wordsBefore = 0;
   for (let ayah = firstAyah; ayah <= lastAyah; ayah++) {
-    // Binding keeps each pause mark with its word, so that only words are counted.
-    const all = bindSigns(ayahText(quran, { surah, ayah }))
-      .split(' ')
-      .filter((word) => LETTER.test(word));
+    const all = wordsOf(ayahText(quran, { surah, ayah }));
     const start = Math.max((words?.first ?? 1) - 1 - wordsBefore, 0);
     const end = Math.max((words?.last ?? Infinity) - wordsBefore, 0);
     const quoted = all.slice(start, end).join(' ');

@@ -14,7 +14,7 @@ export const dhikrDraftSchema = z.object({
   text: typedText(DHIKR_LIMITS.text)
     .min(1)
     .refine((text) => findBadReference(text) === undefined, {
-      error: 'Braces must hold a reference to ayahs that exist, such as {2:255} or {112:1-4}.',
+      error: 'Braces must hold a reference to ayahs and words that exist, such as {2:255} or {112:1-4}.',
     }),
   repeat: z.int().min(1).max(DHIKR_LIMITS.repeat),
   title: label.default(''),

@@ -41,6 +41,10 @@ async function inspect(input: Input, file: ByteSource): Promise<VideoFacts | Vid
   const seconds = await video.computeDuration();
   const promised = (await video.getDurationFromMetadata()) ?? 0;
   if (promised - seconds > MISSING_SECONDS_ALLOWED) return 'video_cut_short';
+  // Cut between two fragments, a file is a shorter whole one, but for its closing index or its stated length.
+  const provenWhole =
+    boxes.includes('mfra') || seconds - promised < Math.min(seconds, MISSING_SECONDS_ALLOWED);
+  if (boxes.includes('moof') && !provenWhole) return 'video_unfinished';
   const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
   if (seconds <= 0) return 'video_no_picture';
   const believable = seconds <= MAX_SECONDS && [width, height].every((side) => side > 0 && side <= MAX_SIDE);

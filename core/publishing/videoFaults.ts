@@ -9,6 +9,7 @@ export const videoFaultStrings = defineStrings({
     video_too_large: `الملف أكبر من ${formatBytes(MAX_VIDEO_BYTES, 'ar')}. صدّره بدقة 720p وبمعدل بت أقل.`,
     video_not_mp4: 'هذا ليس ملف MP4 أو MOV. صدّره بصيغة MP4 وترميز H.264.',
     video_cut_short: 'الملف ناقص من آخره. انتظر حتى ينتهي النسخ أو التصدير، ثم اختره من جديد.',
+    video_unfinished: 'هذا التسجيل بلا خاتمة، فقد يكون ناقصًا. تأكد من آخره، ثم صدّره بصيغة MP4 عادية.',
     video_damaged: 'الملف تالف ولا يمكن قراءته. صدّره من جديد بصيغة MP4.',
     video_no_picture: 'ليس في الملف صورة. صدّره من جديد مع الفيديو.',
     video_codec: 'ترميز الصورة لا يعمل على كل الهواتف (مثل HEVC وProRes). صدّره بترميز H.264.',
@@ -20,6 +21,8 @@ export const videoFaultStrings = defineStrings({
     video_too_large: `The file is over ${formatBytes(MAX_VIDEO_BYTES, 'en')}. Export it at 720p with a lower bit rate.`,
     video_not_mp4: 'This is not an MP4 or MOV file. Export it as MP4 with H.264.',
     video_cut_short: 'The file is cut short. Let the copy or export finish, then choose it again.',
+    video_unfinished:
+      'This recording has no closing index, so it may be cut short. Check its end, then export it as a plain MP4.',
     video_damaged: 'The file is damaged and cannot be read. Export it again as MP4.',
     video_no_picture: 'The file has no picture. Export it again with its video.',
     video_codec: 'Not every phone plays this video codec (such as HEVC or ProRes). Export it as H.264.',

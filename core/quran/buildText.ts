@@ -3,6 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { JuzList, PageList } from 'quran-meta/hafs';
 
+import { wordsOf } from './display';
+
 const AYAH_COUNT = 6236;
 
 /** The packages' export maps hide their data files, so these are read by path. */
@@ -48,4 +50,8 @@ const toIndexes = (ayahIds: readonly number[]) =>
 write('data/uthmani.json', onePerLine(bySurah(uthmani)));
 write('data/plain.json', onePerLine(bySurah(plain)));
 write('tables/surahs.json', onePerLine(surahs));
+write(
+  'tables/wordCounts.json',
+  onePerLine(bySurah(uthmani).map((ayahs) => ayahs.map((ayah) => wordsOf(ayah).length))),
+);
 write('tables/divisions.json', JSON.stringify({ pages: toIndexes(PageList), juzs: toIndexes(JuzList) }));

@@ -14,6 +14,11 @@ export function bindSigns(stored: string): string {
   return stored.replace(/ (?=[\u06d6-\u06dc\u06e9])/g, '\u00a0').replace(/\u06de /g, '\u06de\u00a0');
 }
 
+/** An ayah's words, each with its pause mark. */
+export function wordsOf(stored: string): string[] {
+  return bindSigns(stored).split(' ');
+}
+
 /** The ornament that ends an ayah, with its leading no-break space. The font draws the digits inside it. */
 export function ayahEndMark(ayah: number): string {
   return `\u00a0\u06dd${toArabicDigits(String(ayah))}`;

@@ -29,12 +29,11 @@ export function consonants(folded: string): string {
   return folded.replace(/[ اءوي]+/g, '');
 }
 
+const OPEN_TA_STEMS = 'رحم|نعم|امرأ|لعن|كلم|سن|معصي|بقي|قر|فطر|شجر|جن|ابن|غياب|جمال|بين|مرضا';
+
 /** Words that even the plain text spells in an older way than people type them. */
 const RESPELLINGS: [older: RegExp, typed: string][] = [
-  [
-    /(^| )(و?[بل]?(?:رحم|نعم|امرأ|لعن|كلم|سن|معصي|بقي|قر|فطر|شجر|جن|ابن|غياب|جمال|بين|مرضا))ت(?= |$)/g,
-    '$1$2ة',
-  ],
+  [new RegExp(`(^| )(و?[بل]?(?:${OPEN_TA_STEMS}))ت(?= |$)`, 'g'), '$1$2ة'],
   [/(الزن|ويلت|حسرت)ى/g, '$1ا'],
   [/[ئء]و/g, 'ؤو'],
   [/سماوات/g, 'سموات'],
@@ -45,4 +44,13 @@ const RESPELLINGS: [older: RegExp, typed: string][] = [
 /** An ayah of the plain text in its other common spelling, word for word. */
 export function respell(plain: string): string {
   return RESPELLINGS.reduce((text, [older, typed]) => text.replace(older, typed), plain);
+}
+
+const RESPELLED_WORD = new RegExp(
+  `(?:${OPEN_TA_STEMS.replace('أ', 'ا')})ه|(?:الزن|ويلت|حسرت)ا|سموات|داود|مي(?:ه|تين)`,
+);
+
+/** Whether `text` holds a spelling that `respell` makes. A piece of one, such as إله in جمالة, is an accident. */
+export function usesRespelling(text: string): boolean {
+  return text.replace(IGNORED, '').includes('ؤو') || RESPELLED_WORD.test(fold(text));
 }

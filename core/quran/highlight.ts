@@ -1,5 +1,5 @@
 // Carries a match in folded text over to whole words of the Uthmani text, and cuts long ayahs around it.
-import { bindSigns } from './display';
+import { wordsOf } from './display';
 
 /** A stretch of an ayah as it is drawn. */
 export interface Stretch {
@@ -46,8 +46,7 @@ export function matchedWords(folded: string, spelling: 'ordinary' | 'uthmani', p
 
 /** A short ayah whole, or the sentences around a long one's first match. */
 export function excerptOf(uthmani: string, matched: ReadonlySet<number>): Excerpt {
-  // Binding makes each sign part of a word, so that only words are counted.
-  const words = bindSigns(uthmani).split(' ');
+  const words = wordsOf(uthmani);
   let from = 0;
   let to = words.length;
   if (words.length > SHOWN_WHOLE) {

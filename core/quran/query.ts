@@ -1,7 +1,7 @@
 // Reads what was typed or pasted into the search field.
 import { toLatinDigits } from '../text/digits';
 
-import { fold } from './fold';
+import { fold, usesRespelling } from './fold';
 
 /** Room for the longest ayah twice over, with all its marks. */
 export const MAX_QUERY_LENGTH = 3000;
@@ -13,6 +13,7 @@ export interface Query {
   folded: string;
   /** It carries signs that only Uthmani text has, so its spelling may be Uthmani too. */
   looksUthmani: boolean;
+  looksRespelled: boolean;
 }
 
 const UTHMANI_SIGN = /[\u0653-\u065f\u0670\u0671\u06d6-\u06ed\u08ca-\u08ff]/;
@@ -47,9 +48,10 @@ export function readQuery(typed: string, basmala: string): Query | QueryProblem 
     .replace(NUMBER_GLYPH, '\n')
     .replaceAll(BASMALA_LIGATURE, `${basmala} `)
     .normalize('NFKC');
-  const folded = longestStretch(text, basmala);
+  // A common misspelling of هذا, too short for the loose steps to forgive.
+  const folded = longestStretch(text, basmala).replaceAll('هاذا', 'هذا');
   if (folded.replaceAll(' ', '').length >= MIN_LETTERS) {
-    return { folded, looksUthmani: UTHMANI_SIGN.test(text) };
+    return { folded, looksUthmani: UTHMANI_SIGN.test(text), looksRespelled: usesRespelling(text) };
   }
   return folded === '' && /[^\s\u0600-\u06ff]|[٠-٩۰-۹]/.test(text) ? 'notArabic' : 'tooShort';
 }

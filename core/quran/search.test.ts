@@ -43,6 +43,7 @@ describe('typed queries', () => {
     ['a missing space', 'يااهل الكتاب', 'يا أهل الكتاب'],
     ['one waw for two', 'داود', 'داوود'],
     ['another seat for the hamza', 'رؤوف', 'رءوف'],
+    ['an alef that is said but not written', 'هاذا', 'هذا'],
     ['a hamza left out', 'كل شئ قدير', 'كل شيء قدير'],
   ])('find the same with %s', (_, typed, ordinary) => {
     expect(refs(ordinary)).not.toEqual([]);
@@ -67,12 +68,15 @@ describe('typed queries', () => {
     expect(refs(query)).toEqual([]);
   });
 
-  it('gives every match once, in Quran order', () => {
-    const places = found('الله').hits.map(ayahIndex);
-    expect(places).toEqual(
-      plain.flat().flatMap((ayah, place) => (fold(ayah).includes('الله') ? [place] : [])),
-    );
-  });
+  it.each(['الله', 'إله', 'أو', 'ميت', 'آووا'])(
+    '%s gives each match once, in order, and no other',
+    (word) => {
+      const places = found(word).hits.map(ayahIndex);
+      expect(places).toEqual(
+        plain.flat().flatMap((ayah, place) => (fold(ayah).includes(fold(word)) ? [place] : [])),
+      );
+    },
+  );
 
   it.each([
     ['', 'tooShort'],

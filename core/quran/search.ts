@@ -54,16 +54,23 @@ function placesWith(texts: string[], needle: string): number[] {
   return places;
 }
 
-function exactStep({ fuse, plain, respelled, uthmani }: SearchIndex, { folded, looksUthmani }: Query): Step {
+function plainPlacesWith({ fuse, plain }: SearchIndex, folded: string): number[] {
+  // Even a miss costs fuse.js several plain scans, and a miss has the looser steps still to come.
+  if (!plain.folded.some((text) => text.includes(folded))) return [];
   // In fuse.js's extended syntax this asks for the exact phrase. Folding has left no operator in it.
-  const ordinary = fuse
-    .search(`'"${folded}"`)
-    .map(({ refIndex }) => refIndex)
-    .concat(placesWith(respelled.folded, folded));
-  if (ordinary.length > 0 && !looksUthmani)
-    return { places: ordinary, copies: [plain, respelled], pattern: folded };
-  const places = ordinary.concat(placesWith(uthmani.folded, folded));
-  return { places, copies: [plain, respelled, uthmani], pattern: folded };
+  return fuse.search(`'"${folded}"`).map(({ refIndex }) => refIndex);
+}
+
+/** Another spelling is searched when the query shows signs of it, or while nothing has matched. */
+function exactStep(index: SearchIndex, { folded, looksRespelled, looksUthmani }: Query): Step {
+  const step = { places: plainPlacesWith(index, folded), copies: [index.plain], pattern: folded };
+  const widen = (copy: Copy) => {
+    step.places = step.places.concat(placesWith(copy.folded, folded));
+    step.copies.push(copy);
+  };
+  if (looksRespelled || step.places.length === 0) widen(index.respelled);
+  if (looksUthmani || step.places.length === 0) widen(index.uthmani);
+  return step;
 }
 
 /**

@@ -58,6 +58,7 @@ describe('adhkar', () => {
   it.each([
     { text: ' ' },
     { text: '{2:287}' },
+    { text: '{112:1 words 5-9}' },
     { text: '{ayah}' },
     { text: '{2:1' },
     { repeat: 0 },

@@ -1,23 +1,15 @@
 // Makes the file that users get from an upload: checked, with its index first, measured and on disk.
+import { fork } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { constants, createReadStream } from 'node:fs';
-import { copyFile, type FileHandle, open } from 'node:fs/promises';
-
-import {
-  Conversion,
-  FilePathSource,
-  Input,
-  type InputTrack,
-  MP4,
-  Mp4OutputFormat,
-  Output,
-  QTFF,
-  StreamTarget,
-  type StreamTargetChunk,
-} from 'mediabunny';
+import { copyFile, open } from 'node:fs/promises';
+import { extname } from 'node:path';
 
 import { inspectVideo, type VideoFacts } from '@deaf-quran/core/publishing/inspectVideo';
 import type { VideoFault } from '@deaf-quran/core/publishing/videoFaults';
+
+import type { RewriteOutcome } from './rewriteProcess';
 
 export interface PreparedVideo extends Pick<VideoFacts, 'durationMs' | 'width' | 'height'> {
   sizeBytes: number;
@@ -36,54 +28,18 @@ async function inspectFile(path: string): Promise<VideoFacts | VideoFault> {
   }
 }
 
-/** The library's own file target ignores a short write, which is how a filling disk first shows. */
-function targetOf(file: FileHandle): StreamTarget {
-  const stream = new WritableStream<StreamTargetChunk>({
-    async write({ data, position }) {
-      for (let done = 0; done < data.length;) {
-        done += (await file.write(data, done, data.length - done, position + done)).bytesWritten;
-      }
-    },
-  });
-  return new StreamTarget(stream, { chunked: true });
-}
+// Beside this file in the source, and beside the bundle in dist/.
+const REWRITER = new URL(`rewriteProcess${extname(import.meta.url)}`, import.meta.url);
 
-/** Copies the packets, without encoding, behind room reserved for the index. False if they will not copy. */
-async function moveIndexFirst(from: string, to: string): Promise<boolean> {
-  const file = await open(to, 'w');
-  // A read ahead that fails is tried again when its bytes are needed.
-  const source = new FilePathSource(from, { handleUnhandledError: () => undefined });
-  const input = new Input({ source, formats: [MP4, QTFF] });
-  const output = new Output({
-    format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: targetOf(file),
-  });
-  // The library's own estimate is generous, and viewers would download the unused room.
-  const exactRoom = async (track: InputTrack) => ({
-    maximumPacketCount: (await track.computePacketStats()).packetCount,
-  });
-  try {
-    const conversion = await Conversion.init({
-      input,
-      output,
-      tracks: 'primary',
-      copy: { mode: 'forced' },
-      video: exactRoom,
-      audio: exactRoom,
-      tags: {},
-      showWarnings: false,
-    });
-    if (!conversion.isValid) return false;
-    await conversion.execute();
-    return true;
-  } catch (error) {
-    // A full or failing disk is the server's fault, and the upload is kept for another try.
-    if (error instanceof Error && 'syscall' in error) throw error;
-    return false;
-  } finally {
-    input.dispose();
-    await file.close();
-  }
+/** A long film's index takes seconds of work and much memory to build, which the server's process cannot spare. */
+async function rewriteApart(from: string, to: string): Promise<boolean> {
+  const execArgv = REWRITER.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = fork(REWRITER, [from, to], { execArgv });
+  let outcome: RewriteOutcome = { failure: 'The rewriting process ended with no answer' };
+  child.on('message', (message: RewriteOutcome) => (outcome = message));
+  await once(child, 'close');
+  if ('failure' in outcome) throw Object.assign(new Error(outcome.failure), { code: outcome.code });
+  return outcome.copied;
 }
 
 async function flushAndDigest(path: string): Promise<Pick<PreparedVideo, 'sizeBytes' | 'checksum'>> {
@@ -103,7 +59,7 @@ export async function prepareVideo(upload: string, to: string): Promise<Prepared
   const uploaded = await inspectFile(upload);
   if (typeof uploaded === 'string') return uploaded;
   if (uploaded.streamable) await copyFile(upload, to, constants.COPYFILE_FICLONE);
-  else if (!(await moveIndexFirst(upload, to))) return 'video_damaged';
+  else if (!(await rewriteApart(upload, to))) return 'video_damaged';
 
   const facts = uploaded.streamable ? uploaded : await inspectFile(to);
   if (typeof facts === 'string') return facts;

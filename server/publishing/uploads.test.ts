@@ -4,6 +4,7 @@ import { readdirSync, readFileSync, utimesSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { request } from 'node:http';
 import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
@@ -14,12 +15,21 @@ import { MAX_VIDEO_BYTES } from '@deaf-quran/core/publishing/videoFaults';
 import { mediaPath } from '../content/files';
 import { startTestServer, type TestServer } from '../testing/testServer';
 
+import { moveIndexFirst } from './moveIndexFirst';
+import { prepareVideo } from './prepareVideo';
 import { adminClient, type AdminClient, partHeaders, readyClip, sample, TUS } from './testing/uploads';
 import { uploadFolder } from './uploadFolder';
 
 const DAY_MS = 86_400_000;
+const DISK_FULL = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
 const inspect = (bytes: Buffer) =>
   inspectVideo({ size: bytes.length, read: async (start, end) => bytes.subarray(start, end) });
+
+async function fileHandles() {
+  const anyFile = await open(import.meta.filename);
+  await anyFile.close();
+  return Object.getPrototypeOf(anyFile) as typeof anyFile;
+}
 
 let server: TestServer;
 let token: string;
@@ -95,8 +105,9 @@ describe('an upload', () => {
       );
     }
     const fragmented = sample('fragmented.mp4');
-    const cut = fragmented.subarray(0, fragmented.lastIndexOf('mdat') + 20);
-    expect((await admin.upload(cut)).body.code).toBe('video_cut_short');
+    const cutAt = async (length: number) => (await admin.upload(fragmented.subarray(0, length))).body.code;
+    expect(await cutAt(fragmented.lastIndexOf('mdat') + 20)).toBe('video_cut_short');
+    expect(await cutAt(fragmented.lastIndexOf('moof') - 4)).toBe('video_unfinished');
   });
 
   it('is refused at once when it is too large, of no stated length, or longer than stated', async () => {
@@ -116,22 +127,27 @@ describe('an upload', () => {
     expect(answers.map(({ body }) => body.mediaId)).toEqual(Array(3).fill(videos[0]?.id));
   });
 
-  it('is kept when the disk fills while it is being rewritten', async () => {
-    const bytes = sample('indexLast.mp4');
-    const url = await admin.begin(bytes.length);
-    await admin.send(url, bytes);
-    const anyFile = await open(import.meta.filename);
-    const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
-    const write = vi
-      .spyOn(Object.getPrototypeOf(anyFile) as typeof anyFile, 'write')
-      .mockResolvedValueOnce({ bytesWritten: 10, buffer: '' })
-      .mockRejectedValue(full);
-    await anyFile.close();
+  it('is kept when the disk fills while it is being prepared', async () => {
+    const url = await admin.begin(readyClip().length);
+    await admin.send(url, readyClip());
+    const sync = vi.spyOn(await fileHandles(), 'sync').mockRejectedValue(DISK_FULL);
     const refused = await admin.finish(url);
-    write.mockRestore();
+    sync.mockRestore();
 
     expect(refused.body.code).toBe('disk_full');
     expect((await admin.finish(url)).status).toBe(200);
+  });
+
+  it('is not called damaged when the disk fails its rewriting', async () => {
+    const from = fileURLToPath(new URL('testing/samples/indexLast.mp4', import.meta.url));
+    const to = join(uploadFolder(server.context), 'rewritten');
+    await expect(prepareVideo(from, join(to, 'nowhere'))).rejects.toMatchObject({ code: 'ENOENT' });
+
+    const write = vi
+      .spyOn(await fileHandles(), 'write')
+      .mockResolvedValueOnce({ bytesWritten: 10, buffer: '' })
+      .mockRejectedValue(DISK_FULL);
+    await expect(moveIndexFirst(from, to).finally(() => write.mockRestore())).rejects.toBe(DISK_FULL);
   });
 
   it('is kept when what it was to replace has gone', async () => {

@@ -22,7 +22,14 @@ import { Refusal } from '../refusal';
 import type { Subject } from '../subject';
 
 import { answerTicket, closeTicket, readQueue } from './queue';
-import { addTicket, listTickets, markReplySeen, type Sender } from './tickets';
+import {
+  addTicket,
+  adoptGuestTickets,
+  forgetGuestTickets,
+  listTickets,
+  markReplySeen,
+  type Sender,
+} from './tickets';
 
 const needsAccountOrPro = () =>
   new Refusal(401, 'account_or_pro', 'Sign in or subscribe to write to support.');
@@ -31,13 +38,16 @@ const needsAccountOrPro = () =>
 async function senderOf(context: Context, request: FastifyRequest): Promise<Sender> {
   const userId = optionalUser(request)?.userId;
   const passId = (await findPass(context, passTokenOf(request)))?.passId;
-  if (!userId && !passId) throw needsAccountOrPro();
-  return { userId, passId };
+  if (userId && passId) await adoptGuestTickets(context, userId, passId);
+  if (userId) return { userId };
+  if (passId) return { passId };
+  throw needsAccountOrPro();
 }
 
 export const supportSubject: Subject = {
   routes(api, context) {
     const params = ticketParamsSchema;
+    context.jobs.add('old guest tickets', 86_400_000, () => forgetGuestTickets(context));
 
     api.post(
       '/tickets',

@@ -13,11 +13,10 @@ import { touch } from '../sync/writes';
 
 import type { TicketRow } from './tables';
 
-/** With both, the account's tickets are joined by those that this device sent as a guest. */
-export interface Sender {
-  userId?: string;
-  passId?: string;
-}
+const GUEST_TICKET_KEPT_MS = 90 * 86_400_000;
+
+/** An account, or the Pro pass of a guest's device. */
+export type Sender = { userId: string; passId?: undefined } | { userId?: undefined; passId: string };
 
 export function ticketOf(row: TicketRow): Ticket {
   const { id, topic, message, status, reply, repliedAt } = row;
@@ -37,10 +36,7 @@ export function ticketOf(row: TicketRow): Ticket {
 const sentBy =
   ({ userId, passId }: Sender) =>
   (row: ExpressionBuilder<Tables, 'tickets'>) =>
-    row.or([
-      ...(userId ? [row('userId', '=', userId)] : []),
-      ...(passId ? [row('passId', '=', passId)] : []),
-    ]);
+    userId === undefined ? row('passId', '=', passId) : row('userId', '=', userId);
 
 const ticketsFrom = (db: Db, sender: Sender) => db.selectFrom('tickets').selectAll().where(sentBy(sender));
 
@@ -50,6 +46,25 @@ export async function listTickets(db: Db, sender: Sender, limit?: number): Promi
   return (await (limit ? all.limit(limit) : all).execute()).map(ticketOf);
 }
 
+/** What a device sent as a guest becomes the account's, to be read on its other devices and deleted with it. */
+export async function adoptGuestTickets(context: Context, userId: string, passId: string): Promise<void> {
+  if (!(await ticketsFrom(context.db, { passId }).limit(1).executeTakeFirst())) return;
+  await context.db.transaction().execute(async (trx) => {
+    await touch(context, trx, userId, 'tickets');
+    await trx.updateTable('tickets').set({ userId, passId: null }).where('passId', '=', passId).execute();
+  });
+}
+
+/** A guest has no account whose deletion would take their tickets, so settled ones expire. */
+export async function forgetGuestTickets({ db, now }: Context): Promise<void> {
+  await db
+    .deleteFrom('tickets')
+    .where('userId', 'is', null)
+    .where('status', '!=', 'open')
+    .where((row) => row(row.fn.coalesce('repliedAt', 'createdAt'), '<', now() - GUEST_TICKET_KEPT_MS))
+    .execute();
+}
+
 export function addTicket(
   context: Context,
   sender: Sender,
@@ -57,14 +72,13 @@ export function addTicket(
   priority: boolean,
 ): Promise<Ticket> {
   const { id = randomUUID(), topic, message } = ticket;
-  const { userId, passId } = sender;
   return context.db.transaction().execute(async (trx) => {
     // This also locks the account's row, so that tickets sent at once count each other.
-    if (userId) await touch(context, trx, userId, 'tickets');
+    if (sender.userId) await touch(context, trx, sender.userId, 'tickets');
     const added = await trx
       .insertInto('tickets')
       .values({
-        ...(userId ? { userId } : { passId }),
+        ...sender,
         id,
         topic,
         message,

@@ -25,7 +25,7 @@ export const adhkarStrings = defineStrings({
     text: 'النص',
     textHint: 'اكتبه بالتشكيل. لا تكتب الآيات بيدك: ضع رقم السورة والآية بين قوسين، وسيظهر نص المصحف.',
     noText: 'اكتب نص الذكر.',
-    badReference: (written: string) => `لا توجد آية بهذا الرقم: \u2066${written}\u2069`,
+    badReference: (written: string) => `لا توجد آية أو كلمات بهذه الأرقام: \u2066${written}\u2069`,
     preview: 'كما يراه المستخدم',
     sameDhikr: 'صحّح الذكر نفسه فقط، فمن حفظه في المفضلة سيرى النص الجديد. لذكر آخر، أضف ذكرًا جديدًا.',
     repeat: 'عدد المرات',
@@ -59,7 +59,7 @@ export const adhkarStrings = defineStrings({
     textHint:
       'Write it with its vowel marks. Do not type ayahs: put the surah and ayah in braces, and the Quran text appears.',
     noText: 'Type the dhikr’s text.',
-    badReference: (written) => `This names no ayah: ${written}`,
+    badReference: (written) => `No such ayah or words: ${written}`,
     preview: 'As users see it',
     sameDhikr:
       'Only correct it: those who made it a favorite will see the new text. For another dhikr, add a new one.',

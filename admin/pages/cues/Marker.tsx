@@ -46,6 +46,7 @@ export function Marker({ id, version, sheet, cues, canUndo, texts }: MarkerProps
   const [speed, setSpeed] = useState(1);
   const [keysOn, setKeysOn] = useState(true);
   const finished = next > texts.length;
+  const nudgeLast = (direction: 1 | -1) => () => lastTouched && tools.nudge(lastTouched, direction);
 
   useKeys(
     {
@@ -54,8 +55,10 @@ export function Marker({ id, version, sheet, cues, canUndo, texts }: MarkerProps
       KeyJ: () => tools.skip(-SKIP_SECONDS),
       KeyL: () => tools.skip(SKIP_SECONDS),
       KeyZ: tools.undo,
-      Minus: () => lastTouched && tools.nudge(lastTouched, -1),
-      Equal: () => lastTouched && tools.nudge(lastTouched, 1),
+      Minus: nudgeLast(-1),
+      NumpadSubtract: nudgeLast(-1),
+      Equal: nudgeLast(1),
+      NumpadAdd: nudgeLast(1),
     },
     keysOn,
   );

@@ -11,7 +11,7 @@ import { proGranted } from '../../testing/pro';
 test('the counter taps, finishes, and is fresh the next day', async () => {
   const tap = jest.spyOn(haptics, 'tap');
   const success = jest.spyOn(haptics, 'success');
-  await openApp('/adhkar/evening', { now: new Date(2027, 0, 6, 23, 59).getTime() });
+  await openApp('/adhkar/evening', { now: new Date(2027, 0, 7, 2, 59).getTime() });
   const counter = () => screen.getByTestId('count-evening-three-surahs');
 
   for (let taps = 0; taps < 4; taps++) fireEvent.press(counter());

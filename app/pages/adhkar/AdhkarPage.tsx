@@ -2,6 +2,7 @@
 import { useState } from 'react';
 
 import { ADHKAR_CATEGORIES, type AdhkarCategory } from '@deaf-quran/core/adhkar/dhikr';
+import { categoryAt } from '@deaf-quran/core/adhkar/hours';
 
 import { clock } from '../../services/clock/clock';
 import { changeSettings, selectSettings } from '../../store/library';
@@ -27,11 +28,6 @@ const ICONS: Record<AdhkarCategory, IconName> = {
   dua: 'book-heart-outline',
 };
 
-function categoryForNow(): AdhkarCategory {
-  const hour = new Date(clock.now()).getHours();
-  return hour >= 3 && hour < 15 ? 'morning' : 'evening';
-}
-
 export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>) {
   const words = useStrings(adhkarStrings);
   const { fontSize } = useStrings(commonStrings);
@@ -40,7 +36,7 @@ export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>
   const all = useAdhkar();
   const size = useAppSelector((state) => selectSettings(state).adhkarFontSize);
   const [sizing, setSizing] = useState(false);
-  const [byTheHour] = useState(categoryForNow);
+  const [byTheHour] = useState(() => categoryAt(clock.now()));
 
   const opened = all.find(({ id }) => id === params?.id);
   const category =
@@ -84,7 +80,14 @@ export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>
       }
     >
       {uthmani ? (
-        <DhikrList key={category} adhkar={listed} uthmani={uthmani} size={size} opening={params} />
+        <DhikrList
+          key={category}
+          category={category}
+          adhkar={listed}
+          uthmani={uthmani}
+          size={size}
+          opening={params}
+        />
       ) : (
         <Pending {...progress} />
       )}

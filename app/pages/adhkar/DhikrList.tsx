@@ -2,11 +2,11 @@
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Dhikr } from '@deaf-quran/core/adhkar/dhikr';
+import type { AdhkarCategory, Dhikr } from '@deaf-quran/core/adhkar/dhikr';
 import type { QuranText } from '@deaf-quran/core/quran/surahs';
 
 import { fonts } from '../../services/fonts/fonts';
-import { selectDhikrCounts } from '../../store/adhkar';
+import { selectDhikrCount } from '../../store/adhkar';
 import { adhkarStrings } from '../../strings/adhkar';
 import { COLUMN, SPACE } from '../../theme/metrics';
 import { Caption } from '../components/Caption';
@@ -15,11 +15,12 @@ import { StateView } from '../components/StateView';
 import { useAppSelector } from '../components/useStore';
 
 import { DhikrCard } from './DhikrCard';
-import { useToday } from './useToday';
+import { useCountingDay } from './useCountingDay';
 
 const FIRST_CARDS = 3;
 
 interface DhikrListProps {
+  category: AdhkarCategory;
   adhkar: Dhikr[];
   uthmani: QuranText;
   size: number;
@@ -27,14 +28,14 @@ interface DhikrListProps {
   opening: { id?: string } | undefined;
 }
 
-export function DhikrList({ adhkar, uthmani, size, opening }: DhikrListProps) {
+export function DhikrList({ category, adhkar, uthmani, size, opening }: DhikrListProps) {
   const words = useStrings(adhkarStrings);
-  const day = useToday();
+  const day = useCountingDay(category);
   const list = useRef<ScrollView>(null);
   const column = useRef<View>(null);
   const opened = useRef<View>(null);
   const allDone = useAppSelector((state) =>
-    adhkar.every(({ id, repeat }) => (selectDhikrCounts(state, day)[id] ?? 0) >= repeat),
+    adhkar.every(({ id, repeat }) => selectDhikrCount(state, id, day) >= repeat),
   );
   // The cards in view are drawn first, and the rest without holding up the screen.
   const drawn = useDeferredValue(

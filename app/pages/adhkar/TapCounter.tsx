@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Dhikr } from '@deaf-quran/core/adhkar/dhikr';
 
 import { haptics } from '../../services/haptics/haptics';
-import { dhikrCounted, dhikrCountSet, selectDhikrCounts } from '../../store/adhkar';
+import { dhikrCounted, dhikrCountSet, selectDhikrCount } from '../../store/adhkar';
 import { noticeShown } from '../../store/notices';
 import { adhkarStrings } from '../../strings/adhkar';
 import { RADIUS, SPACE } from '../../theme/metrics';
@@ -15,8 +15,6 @@ import { usePalette, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 import { Tappable } from '../components/Tappable';
 import { useAppDispatch, useAppSelector } from '../components/useStore';
-
-import { today } from './useToday';
 
 export function TapCounter({
   dhikr: { id, repeat },
@@ -31,14 +29,14 @@ export function TapCounter({
   const words = useStrings(adhkarStrings);
   const dispatch = useAppDispatch();
   // A correction may lower the repeat below today's count.
-  const count = useAppSelector((state) => Math.min(selectDhikrCounts(state, day)[id] ?? 0, repeat));
+  const count = useAppSelector((state) => Math.min(selectDhikrCount(state, id, day), repeat));
   const finished = count === repeat;
   const ink = finished ? palette.onGold : palette.ink;
   const prompt = finished ? words.done : words.tapToCount;
   const progress = words.progress(count, repeat);
 
   function tap() {
-    const counted = dispatch(dhikrCounted({ id, repeat }, today()));
+    const counted = dispatch(dhikrCounted({ id, repeat }, day));
     if (counted === 'finished') haptics.success();
     else if (counted === 'counted') haptics.tap();
   }

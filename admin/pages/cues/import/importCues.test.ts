@@ -61,6 +61,7 @@ it.each([
   ['badTime', 2, 'ayah,start\n1,0,5\n2,12,25'],
   ['badTime', 3, 'ayah,start\n1,0\n2,00:00:12:05'],
   ['badAyah', 2, 'ayah,start\n#DIV/0!,0.5\n2,12'],
+  ['badAyah', 1, ',0.5\n2,12\n3,83'],
   ['outsideSurah', 3, 'ayah,start\n1,0\n4,5'],
   ['outsideVideo', 4, 'ayah,start\n1,0\n2,12\n3,830'],
   ['outsideVideo', 3, 'ayah,start\n1,00:00:00\n2,01:23:00'],

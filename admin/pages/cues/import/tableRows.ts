@@ -98,7 +98,9 @@ function columnsByShape(rows: Row[]): Columns {
   const counting = (at: number) =>
     body.filter(({ cells }, index) => Number(cells[at]) === Number(body[index - 1]?.cells[at]) + 1).length;
   const [ayah, start] = counting(right) > counting(left) ? [right, left] : [left, right];
-  return { ayah, start, firstLine: first.line };
+  // A first row that has lost its ayah is a fault to report, not a title.
+  const opening = rows.find((row) => row === first || isValue(row.cells[start] ?? '')) ?? first;
+  return { ayah, start, firstLine: opening.line };
 }
 
 export function findColumns(rows: Row[]): Columns {

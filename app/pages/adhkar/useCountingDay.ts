@@ -1,15 +1,13 @@
-// The phone's date, which changes at midnight and when the app wakes on a later day.
+// The day that a category's taps count toward. It moves on while the screen is open, and when the app wakes.
 import { useSyncExternalStore } from 'react';
+
+import type { AdhkarCategory } from '@deaf-quran/core/adhkar/dhikr';
+import { countingDay } from '@deaf-quran/core/adhkar/hours';
 
 import { clock } from '../../services/clock/clock';
 import { lifecycle } from '../../services/lifecycle/lifecycle';
 
 const CHECK_MS = 30_000;
-
-export function today(): string {
-  const date = new Date(clock.now());
-  return `${date.getFullYear()}-${date.getMonth() + 1}-${date.getDate()}`;
-}
 
 function subscribe(check: () => void): () => void {
   const timer = setInterval(check, CHECK_MS);
@@ -20,4 +18,5 @@ function subscribe(check: () => void): () => void {
   };
 }
 
-export const useToday = () => useSyncExternalStore(subscribe, today);
+export const useCountingDay = (category: AdhkarCategory) =>
+  useSyncExternalStore(subscribe, () => countingDay(category, clock.now()));
