@@ -1,5 +1,5 @@
 // Draws the parts of the app that load after the first screen, and starts their background work.
-import { type ComponentType, useEffect, useSyncExternalStore } from 'react';
+import { type ComponentType, useDeferredValue, useEffect, useSyncExternalStore } from 'react';
 
 import type { LatePageName } from './late';
 import { loadLate } from './loadLate';
@@ -7,6 +7,7 @@ import { useStrings } from './pages/components/look';
 import { Screen } from './pages/components/Screen';
 import { Pending } from './pages/components/StateView';
 import { useLoaded } from './pages/components/useLoaded';
+import { EmptyFrame } from './pages/frame/EmptyFrame';
 import { loadOnce } from './services/loadOnce';
 import { quranText } from './services/quran/text';
 import { commonStrings } from './strings/common';
@@ -39,7 +40,9 @@ export function latePage(name: LatePageName): ComponentType<object> {
   return function LatePage(props) {
     const { value: parts, ...progress } = useLoaded(late);
     const { appName } = useStrings(commonStrings);
-    if (parts) return <parts.Page name={name} props={props} />;
+    // The tap is answered at once with an empty frame, while the page is drawn in slices behind it.
+    const drawn = useDeferredValue(true, false);
+    if (parts) return drawn ? <parts.Page name={name} props={props} /> : <EmptyFrame />;
     return (
       <Screen title={appName} tab>
         <Pending {...progress} />

@@ -26,10 +26,12 @@ const LATE_SCREENS = (Object.keys(links.config?.screens ?? {}) as (keyof StackRo
   .filter((name) => name !== 'Tabs' && name !== 'Reader')
   .map((name) => <Stack.Screen key={name} name={name} component={latePage(name)} />);
 
+const QuranTab = () => <SurahsPage footer={<LateView part="WelcomeCard" />} />;
+
 function Tabs() {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Quran">{() => <SurahsPage footer={<LateView part="WelcomeCard" />} />}</Tab.Screen>
+      <Tab.Screen name="Quran" component={QuranTab} />
       {LATE_TABS}
     </Tab.Navigator>
   );

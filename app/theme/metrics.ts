@@ -22,3 +22,5 @@ export const TARGET = 44;
 
 /** Keeps a column readable on a tablet or a desktop. */
 export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+
+export const HEADER_HEIGHT = 60;

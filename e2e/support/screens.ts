@@ -24,6 +24,7 @@ export async function visit(page: Page, path: string): Promise<void> {
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     await document.fonts.ready;
   }, path);
+  await expect(page.getByTestId('opening')).toHaveCount(0);
   await expect(page.getByRole('status').filter({ hasText: /^(Loading…|جارٍ التحميل…)$/ })).toHaveCount(0);
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '../../strings/common';
-import { COLUMN, FONTS, SPACE, TARGET } from '../../theme/metrics';
+import { COLUMN, FONTS, HEADER_HEIGHT, SPACE, TARGET } from '../../theme/metrics';
 
 import { IconButton } from './IconButton';
 import { Label } from './Label';
@@ -50,7 +50,13 @@ export function Header({ title, tab, ornate, actions }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  band: { ...COLUMN, flexDirection: 'row', alignItems: 'center', minHeight: 60, padding: SPACE.xs },
+  band: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: HEADER_HEIGHT,
+    padding: SPACE.xs,
+  },
   ornate: { fontFamily: FONTS.quran, fontSize: 26, lineHeight: 58 },
   side: { flexDirection: 'row', minWidth: TARGET },
 });

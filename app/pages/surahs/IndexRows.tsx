@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { JUZ_STARTS, pageOf } from '@deaf-quran/core/quran/divisions';
 import { type AyahRef, surahOf } from '@deaf-quran/core/quran/surahs';
 
+import { hostPage } from '../../services/page/page';
 import type { SurahMark } from '../../store/watchable';
 import { quranStrings } from '../../strings/quran';
 import { COLUMN, RADIUS, SPACE } from '../../theme/metrics';
@@ -32,7 +33,7 @@ function IndexRow({ number, title, detail, opens, testID, children }: IndexRowPr
     <Tappable
       testID={testID}
       onPress={() => navigation.navigate('Reader', opens)}
-      style={[styles.row, { borderColor: base }]}
+      style={[styles.row, hostPage.drawnInViewOnly, { borderColor: base }]}
     >
       <Star size={48}>
         <Label size={number < 100 ? 'body' : 'small'} bold maxFontSizeMultiplier={1.2}>

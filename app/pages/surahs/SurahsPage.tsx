@@ -1,32 +1,19 @@
 // The first screen: the 114 surahs or the 30 juz, under the masthead.
 import { type ReactNode, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { JUZ_STARTS } from '@deaf-quran/core/quran/divisions';
-import { SURAHS } from '@deaf-quran/core/quran/surahs';
-
-import { selectSurahMarks } from '../../store/watchable';
 import { quranStrings } from '../../strings/quran';
 import { COLUMN } from '../../theme/metrics';
 import { usePalette, useStrings } from '../components/look';
 import { Pills } from '../components/Pills';
-import { useAppSelector } from '../components/useStore';
 
-import { JuzRow, SurahRow } from './IndexRows';
+import { IndexList, type Listing } from './IndexList';
 import { Masthead } from './Masthead';
-
-type Listing = 'surahs' | 'juzs';
-
-const NUMBERS: Record<Listing, number[]> = {
-  surahs: SURAHS.map(({ number }) => number),
-  juzs: JUZ_STARTS.map((_, index) => index + 1),
-};
 
 export function SurahsPage({ footer }: { footer?: ReactNode }) {
   const palette = usePalette();
   const words = useStrings(quranStrings);
-  const marks = useAppSelector(selectSurahMarks);
   const [listing, setListing] = useState<Listing>('surahs');
   const { top, left, right } = useSafeAreaInsets();
   const options = (['surahs', 'juzs'] as const).map((value) => ({ value, label: words[value] }));
@@ -49,18 +36,10 @@ export function SurahsPage({ footer }: { footer?: ReactNode }) {
       ]}
     >
       <View style={[styles.fill, { backgroundColor: palette.sheet }]}>
-        <FlatList
-          data={NUMBERS[listing]}
-          keyExtractor={(number) => `${listing}${number}`}
-          renderItem={({ item }) =>
-            listing === 'surahs' ? <SurahRow number={item} {...marks.get(item)} /> : <JuzRow number={item} />
-          }
-          extraData={marks}
-          ListHeaderComponent={header}
-          initialNumToRender={8}
-          // Wide enough to end up holding every row, so that a fast scroll never shows a gap.
-          windowSize={41}
-        />
+        <ScrollView>
+          {header}
+          <IndexList key={listing} listing={listing} />
+        </ScrollView>
         {footer}
       </View>
     </View>

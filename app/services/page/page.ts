@@ -9,6 +9,7 @@ export const hostPage: HostPage = {
   keepOffline: nothing,
   nameDialog: nothing,
   holdScroll: () => nothing,
+  drawnInViewOnly: {},
   pressOnSpace: {},
   pressableText: (onPress, onLongPress) => ({ onPress, onLongPress }),
 };

@@ -36,6 +36,8 @@ export const hostPage: HostPage = {
     };
   },
 
+  drawnInViewOnly: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 50px' },
+
   pressOnSpace: {
     onKeyDown(event: KeyboardEvent<HTMLElement>) {
       if (event.key !== ' ') return;

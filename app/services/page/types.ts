@@ -13,6 +13,8 @@ export interface HostPage {
   nameDialog(node: View | null, name: string): void;
   /** Call before content is added at the top of a list; call the result after, to keep the view still. */
   holdScroll(list: ScrollView | null): () => void;
+  /** A style for the rows of a long list, so that those out of view cost no layout or paint. */
+  drawnInViewOnly: object;
   /** Props that let the space bar work a switch, a tab or a radio button. */
   pressOnSpace: object;
   /** Props that make a run of text inside a paragraph answer a tap and a long press. */
