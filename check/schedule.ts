@@ -1,6 +1,7 @@
 // Compares the planned alerts, on every platform, with the `schedule` cases of prayer.json.
 import { z } from 'zod';
 
+import { NEW_DEVICE } from '@deaf-quran/core/alerts/alert';
 import { planAlerts } from '@deaf-quran/core/alerts/plan';
 import { type AlertPlatform, PLATFORM_LIMITS } from '@deaf-quran/core/alerts/platforms';
 import { DEFAULT_ALERT_SETTINGS } from '@deaf-quran/core/alerts/settings';
@@ -29,11 +30,8 @@ function problemsOn(platform: AlertPlatform, { given, expect }: PrayerCase): str
   const settings = { ...DEFAULT_ALERT_SETTINGS };
   if (chosen) for (const prayer of PRAYERS) settings[`${prayer}Alert`] = chosen.includes(prayer);
 
-  const fresh = { enabled: true, pausedUntil: null, snooze: null, test: null, wokeFor: null };
   const planned = planAlerts({
-    ...fresh,
-    armed: {},
-    delivered: {},
+    ...NEW_DEVICE,
     now,
     platform,
     settings,

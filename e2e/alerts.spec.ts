@@ -119,6 +119,31 @@ test('with no system notifications the banner still comes, over a dialog, and is
   await expect(page.getByTestId('alert-banner')).toBeHidden();
 });
 
+test.describe('in a browser like Chrome for Android', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the service worker shows the notification, and Dismiss takes it away', async ({ page }) => {
+    await openPrayer(page);
+    await page.evaluate(async () => {
+      await navigator.serviceWorker.ready;
+      window.Notification = new Proxy(Notification, {
+        construct() {
+          throw new TypeError('Illegal constructor');
+        },
+      });
+    });
+    const titles = () =>
+      page.evaluate(async () => {
+        const showing = await (await navigator.serviceWorker.ready).getNotifications();
+        return showing.map(({ title }) => title);
+      });
+    await waitUntilFajr(page);
+    await expect.poll(titles).toEqual(['Fajr prayer · 03:53']);
+    await page.getByRole('button', { name: 'Dismiss' }).click();
+    await expect.poll(titles).toEqual([]);
+  });
+});
+
 test('the banner covers the sign player, on a phone held sideways too', async ({ page }) => {
   await page.setViewportSize({ width: 640, height: 320 });
   await openPrayer(page);
@@ -126,6 +151,8 @@ test('the banner covers the sign player, on a phone held sideways too', async ({
   await expect(page.locator('video')).toBeVisible();
   await waitUntilFajr(page);
   await expect(page.getByRole('heading', { name: 'Time for Fajr prayer' })).toBeInViewport();
+  // However much room large text takes, the answers stay in view.
+  await page.addStyleTag({ content: 'h1 { font-size: 56px !important; line-height: 200px !important }' });
   await expect(page.getByTestId('alert-snooze')).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: 'Dismiss' }).click();
   await expect(page.getByTestId('alert-banner')).toBeHidden();

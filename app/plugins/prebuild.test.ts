@@ -78,7 +78,7 @@ describe('Android', () => {
       'VIBRATE',
       'WAKE_LOCK',
     ]);
-    // notifee's prebuilt core asks for it.
+    // The manifest in notifee's published source asks for it.
     expect(removed).toContain('FOREGROUND_SERVICE');
   });
 
@@ -108,7 +108,9 @@ describe('Android', () => {
   });
 
   it('finds notifee’s core, the makers’ power managers and an icon for each prayer', () => {
-    expect(text(project, 'android/build.gradle')).toContain('"android/libs"');
+    expect(text(project, 'android/build.gradle')).toMatch(
+      /"android\/libs"[^]*exclusiveContent[^]*includeGroup "app.notifee"/,
+    );
     expect(manifest()).toMatch(
       /<queries>[^]*<package android:name="com.miui.securitycenter"\/>[^]*<\/queries>/,
     );

@@ -55,16 +55,22 @@ const POWER_MANAGERS = [
   'com.vivo.permissionmanager',
 ];
 
-/** Node finds notifee wherever npm has hoisted it. */
+/**
+ * Node finds notifee wherever npm has hoisted it. notifee asks for any version of its core, so without
+ * exclusiveContent Gradle would ask every public repository too, and take a higher one from anybody.
+ */
 const NOTIFEE_REPOSITORY = `
+def notifeeManifest = providers.exec {
+  workingDir(rootDir)
+  commandLine("node", "--print", "require.resolve('@notifee/react-native/package.json')")
+}.standardOutput.asText.get().trim()
+def notifeeLibs = new File(new File(notifeeManifest).parentFile, "android/libs")
+
 allprojects {
   repositories {
-    maven {
-      def notifee = providers.exec {
-        workingDir(rootDir)
-        commandLine("node", "--print", "require.resolve('@notifee/react-native/package.json')")
-      }.standardOutput.asText.get().trim()
-      url = new File(new File(notifee).parentFile, "android/libs").toURI()
+    exclusiveContent {
+      forRepository { maven { url = notifeeLibs.toURI() } }
+      filter { includeGroup "app.notifee" }
     }
   }
 }

@@ -4,7 +4,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   type Alert,
   type AlertTimes,
+  type DeviceAlerts,
   LATE_LIMIT_MS,
+  NEW_DEVICE,
   SAME_ALERT_MS,
   type WordedAlert,
 } from '@deaf-quran/core/alerts/alert';
@@ -18,15 +20,7 @@ export interface Outlook {
   failed: boolean;
 }
 
-interface AlertsState {
-  /** "Alerts on this device". */
-  enabled: boolean;
-  pausedUntil: number | null;
-  snooze: Alert | null;
-  test: Alert | null;
-  armed: AlertTimes;
-  delivered: AlertTimes;
-  wokeFor: number | null;
+interface AlertsState extends DeviceAlerts {
   /** Android reports "denied" before it has asked, so the app remembers whether it has. */
   asked: boolean;
   powerManagerSeen: boolean;
@@ -42,13 +36,7 @@ interface AlertsState {
 }
 
 const initialState: AlertsState = {
-  enabled: true,
-  pausedUntil: null,
-  snooze: null,
-  test: null,
-  armed: {},
-  delivered: {},
-  wokeFor: null,
+  ...NEW_DEVICE,
   asked: false,
   powerManagerSeen: false,
   lastSeen: null,

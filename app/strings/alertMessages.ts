@@ -1,9 +1,9 @@
 // The words of the alerts themselves, of their banner, and of the notices that ask for the app to be opened.
 import type { Vibration } from '@deaf-quran/core/alerts/patterns';
-import { countArabic, countEnglish } from '@deaf-quran/core/text/format';
+import { countEnglish } from '@deaf-quran/core/text/format';
 import { defineStrings } from '@deaf-quran/core/text/language';
 
-const MINUTE = { one: 'دقيقة', two: 'دقيقتان', few: 'دقائق', many: 'دقيقة' };
+import { minutesInArabic } from './prayer';
 
 export const alertMessages = defineStrings({
   ar: {
@@ -29,7 +29,7 @@ export const alertMessages = defineStrings({
     dismiss: 'إيقاف',
     snooze: 'ذكّرني بعد ٥ دقائق',
     snoozed: 'سنذكّرك بعد ٥ دقائق',
-    minutes: (count: number) => countArabic(count, MINUTE),
+    minutes: (count: number) => minutesInArabic(count),
     channel: (pattern: string) => `الأذان: ${pattern}`,
     patterns: {
       long: 'هزة طويلة',

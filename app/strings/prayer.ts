@@ -3,7 +3,7 @@ import { countArabic, countEnglish } from '@deaf-quran/core/text/format';
 import { defineStrings } from '@deaf-quran/core/text/language';
 
 /** After another noun, two minutes take the genitive. */
-const minutesInArabic = (count: number, two = 'دقيقتان') =>
+export const minutesInArabic = (count: number, two = 'دقيقتان') =>
   countArabic(count, { one: 'دقيقة', two, few: 'دقائق', many: 'دقيقة' });
 const hoursInArabic = (count: number) =>
   countArabic(count, { one: 'ساعة', two: 'ساعتان', few: 'ساعات', many: 'ساعة' });
@@ -36,7 +36,6 @@ export const prayerStrings = defineStrings({
     takeMethod: 'استخدم هذه الطريقة',
     keepMethod: 'أبقِ طريقتي',
     alertSettingsHint: 'الاهتزاز والتذكير',
-    alertCheckHint: 'افحص جهازك وجرّب تنبيهًا',
   },
   en: {
     title: 'Prayer times',
@@ -65,6 +64,5 @@ export const prayerStrings = defineStrings({
     takeMethod: 'Use this method',
     keepMethod: 'Keep mine',
     alertSettingsHint: 'Vibrations and reminders',
-    alertCheckHint: 'Check this device and feel a test',
   },
 });

@@ -39,6 +39,30 @@ export interface WordedAlert extends Alert {
 /** Instants, by alert id. */
 export type AlertTimes = Record<string, number>;
 
+/** What one device keeps about its alerts. None of it syncs. */
+export interface DeviceAlerts {
+  /** "Alerts on this device". */
+  enabled: boolean;
+  pausedUntil: number | null;
+  snooze: Alert | null;
+  test: Alert | null;
+  /** Handed to the system earlier. Only these may come late, so turning alerts on brings none from the past. */
+  armed: AlertTimes;
+  delivered: AlertTimes;
+  /** The time of the last fajr that the user woke for, whose returns are no longer needed. */
+  wokeFor: number | null;
+}
+
+export const NEW_DEVICE: DeviceAlerts = {
+  enabled: true,
+  pausedUntil: null,
+  snooze: null,
+  test: null,
+  armed: {},
+  delivered: {},
+  wokeFor: null,
+};
+
 export const LATE_LIMIT_MS = 30 * MINUTE_MS;
 export const SNOOZE_MS = 5 * MINUTE_MS;
 export const TEST_DELAY_MS = 10_000;

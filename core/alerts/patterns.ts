@@ -35,10 +35,14 @@ export function waveformOf(vibration: Vibration, durationMs: number): number[] {
 /** An iPhone has one buzz, of this length. */
 const BUZZ_MS = 400;
 
-/** The waits before each buzz that come closest to a waveform: a long pulse becomes a run of buzzes. */
-export function buzzGapsOf(waveform: number[]): number[] {
-  return waveform.flatMap((ms, index) => {
-    if (index % 2 === 0) return [index === 0 ? 0 : ms + BUZZ_MS];
-    return Array.from({ length: Math.max(0, Math.round(ms / BUZZ_MS) - 1) }, () => BUZZ_MS);
+/** When to start each buzz, to come closest to a waveform: a long pulse becomes a run of buzzes. */
+export function buzzTimesOf(waveform: number[]): number[] {
+  const times: number[] = [];
+  let at = 0;
+  waveform.slice(1).forEach((ms, index) => {
+    if (index % 2 === 1) at += ms;
+    else
+      for (let left = Math.max(1, Math.round(ms / BUZZ_MS)); left > 0; left--, at += BUZZ_MS) times.push(at);
   });
+  return times;
 }

@@ -7,8 +7,8 @@ import { PRAYERS } from '../prayer/prayers';
 import { DEFAULT_PRAYER_SETTINGS } from '../prayer/settings';
 import { resolveSetup } from '../prayer/setup';
 
-import { type Alert, isReminder } from './alert';
-import { buzzGapsOf, PATTERN_NAMES, TIMINGS, waveformOf } from './patterns';
+import { type Alert, isReminder, NEW_DEVICE } from './alert';
+import { buzzTimesOf, PATTERN_NAMES, TIMINGS, waveformOf } from './patterns';
 import { planAlerts, type PlanInput } from './plan';
 import { PLATFORM_LIMITS } from './platforms';
 import { type AlertSettings, DEFAULT_ALERT_SETTINGS } from './settings';
@@ -30,13 +30,7 @@ function plan(input: Partial<PlanInput> = {}, settings: Partial<AlertSettings> =
     platform: 'web',
     setup: setupAt(21.4),
     settings: { ...DEFAULT_ALERT_SETTINGS, ...settings },
-    enabled: true,
-    pausedUntil: null,
-    snooze: null,
-    test: null,
-    armed: {},
-    delivered: {},
-    wokeFor: null,
+    ...NEW_DEVICE,
     ...input,
   });
 }
@@ -140,7 +134,7 @@ it('gives waveforms that Android accepts, and buzzes that still tell the pattern
     );
     expect(waveform.reduce((sum, ms) => sum + ms)).toBeLessThanOrEqual(30_000);
   }
-  expect(new Set(PATTERN_NAMES.map((name) => buzzGapsOf(waveformOf(name, 0)).join())).size).toBe(
+  expect(new Set(PATTERN_NAMES.map((name) => buzzTimesOf(waveformOf(name, 0)).join())).size).toBe(
     PATTERN_NAMES.length,
   );
 });

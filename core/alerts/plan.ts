@@ -3,27 +3,17 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../prayer/dates';
 import type { PrayerSetup } from '../prayer/setup';
 import { type PrayerMoment, prayersBetween } from '../prayer/times';
 
-import { type Alert, type AlertTimes, isReminder, SAME_ALERT_MS, staleAt } from './alert';
+import { type Alert, type DeviceAlerts, isReminder, SAME_ALERT_MS, staleAt } from './alert';
 import { alertsAround } from './candidates';
 import { type AlertPlatform, PLATFORM_LIMITS } from './platforms';
 import { type AlertSettings, wantsAlerts } from './settings';
 
-export interface PlanInput {
+export interface PlanInput extends DeviceAlerts {
   now: number;
   platform: AlertPlatform;
   /** Null until there is a place. */
   setup: PrayerSetup | null;
   settings: AlertSettings;
-  /** "Alerts on this device". */
-  enabled: boolean;
-  pausedUntil: number | null;
-  snooze: Alert | null;
-  test: Alert | null;
-  /** Handed to the system earlier. Only these may come late, so turning alerts on brings none from the past. */
-  armed: AlertTimes;
-  delivered: AlertTimes;
-  /** The time of the last fajr that the user woke for, whose returns are no longer needed. */
-  wokeFor: number | null;
 }
 
 const WEEK_MS = 7 * DAY_MS;
@@ -96,11 +86,11 @@ function planWeek(input: PlanInput, setup: PrayerSetup): Alert[] {
   return [...fitInto(slots - KEPT_SLOTS, alerts, start), ...closingNotice(ahead, moments)];
 }
 
-/** In order of time. A test comes whatever the settings say. */
+/** In order of time. A test, put off or not, comes whatever the settings say. */
 export function planAlerts(input: PlanInput): Alert[] {
   const { now, setup, settings, enabled, pausedUntil, snooze, test } = input;
   const week = enabled && setup && wantsAlerts(settings) ? planWeek(input, setup) : [];
-  const resting = !enabled || now < (pausedUntil ?? 0);
+  const resting = snooze?.kind !== 'test' && (!enabled || now < (pausedUntil ?? 0));
   const singles = [resting ? null : snooze, test].flatMap((alert) =>
     alert && isAwaited(alert, input) ? [alert] : [],
   );

@@ -6,6 +6,7 @@ import type { Place } from '../places/place';
 import { addDays, DAY_MS, deviceNoonOf, HOUR_MS, type LocalDate, MINUTE_MS } from './dates';
 import { isRamadan } from './hijri';
 import { utcOffsetAt } from './localTime';
+import { LOW_SUN_LATITUDE, noonToAsrMs } from './lowSunAsr';
 import type { Method } from './methods';
 import { TIME_NAMES, type TimeName } from './prayers';
 import type { PrayerSetup } from './setup';
@@ -39,8 +40,10 @@ const PARAMETERS: Record<Method, () => CalculationParameters> = {
   ...CalculationMethod,
   Algeria: byAngles(18, 17, { maghrib: 3 }),
   France: byAngles(12, 12),
+  Indonesia: byAngles(20, 18, { fajr: 2, sunrise: -3, dhuhr: 3, asr: 2, maghrib: 3, isha: 2 }),
   Jordan: byAngles(18, 18, { maghrib: 5 }),
-  Morocco: byAngles(19, 17, { dhuhr: 5, maghrib: 5 }),
+  Malaysia: byAngles(18, 18, { sunrise: -1, dhuhr: 1 }),
+  Morocco: byAngles(19, 17, { sunrise: -3, dhuhr: 5, maghrib: 5 }),
   Russia: byAngles(16, 15),
   Tunisia: byAngles(18, 18),
 };
@@ -75,7 +78,12 @@ export function sunDay(setup: PrayerSetup, date: LocalDate): SunDay {
     const day = new PrayerTimes(new Coordinates(lat, lng), noon, parameters);
     // adhan rounds the seconds away but leaves the milliseconds.
     const wholeMinute = (name: TimeName) => [name, Math.floor(+day[name] / MINUTE_MS) * MINUTE_MS];
-    return Object.fromEntries(TIME_NAMES.map(wholeMinute)) as Times;
+    const times = Object.fromEntries(TIME_NAMES.map(wholeMinute)) as Times;
+    if (Math.abs(lat) <= LOW_SUN_LATITUDE) return times;
+    const margins = parameters.methodAdjustments;
+    const sunNoon = times.dhuhr - margins.dhuhr * MINUTE_MS;
+    const minutes = Math.round(noonToAsrMs(sunNoon, lat, setup.asrSchool) / MINUTE_MS) + margins.asr;
+    return { ...times, asr: sunNoon + minutes * MINUTE_MS };
   };
 
   const times = timesAt(place.lat, setup.highLatitudeRule);

@@ -124,6 +124,8 @@ describe('methods', () => {
     expect(setupAt(RIYADH)).toMatchObject({ method: 'UmmAlQura', asrSchool: 'shafi' });
     expect(setupAt(KARACHI)).toMatchObject({ method: 'Karachi', asrSchool: 'hanafi' });
     expect(setupAt(CAIRO)).toMatchObject({ method: 'Egyptian', asrSchool: 'shafi' });
+    expect(setupAt({ lat: 3.14, lng: 101.69 }).method).toBe('Malaysia');
+    expect(setupAt({ lat: -6.21, lng: 106.85 }).method).toBe('Indonesia');
     expect(setupAt({ lat: 0, lng: -30 })).toMatchObject({ method: 'MuslimWorldLeague' });
   });
 
@@ -146,6 +148,18 @@ describe('methods', () => {
     expect(dayOf(setup, '2027-06-21')).toEqual({ ...dayOf(south, '2027-06-21'), estimated: true });
     expect(dayOf(setup, '2027-12-21').estimated).toBe(true);
     expect(dayOf(setup, '2027-03-21').estimated).toBe(false);
+  });
+
+  // The expected times are astronomy-engine's.
+  test.each([
+    ['Anchorage', { lat: 61.2181, lng: -149.9003 }, '2026-11-19', '13:56'],
+    ['Nuuk', { lat: 64.1835, lng: -51.7216 }, '2028-12-02', '13:48'],
+    ['Longyearbyen', { lat: 78.2186, lng: 15.6401 }, '2021-02-26', '12:51'],
+  ])('asr is right under the low winter sun of %s', (_name, point, date, clock) => {
+    const setup = setupAt(point, { asrSchool: 'shafi' });
+    const minutesOf = (time: string) => Date.parse(`${date}T${time}Z`) / MINUTE_MS;
+    const asr = localClockOf(dayOf(setup, date).times.asr, setup.place);
+    expect(Math.abs(minutesOf(asr) - minutesOf(clock))).toBeLessThanOrEqual(1);
   });
 
   test('short summer nights are handled in the south too', () => {

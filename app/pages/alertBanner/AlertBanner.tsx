@@ -23,8 +23,9 @@ import { useTicking } from '../components/useTicking';
 
 import { Pulse } from './Pulse';
 
-/** The height that the picture leaves for the rest. */
+/** The height that the picture leaves for the rest, of which only the text grows with the system's setting. */
 const WORDS_AND_ANSWERS = 450;
+const LARGE_ALREADY = 1.3;
 
 export function useHeadline({ kind, prayer }: WordedAlert): string {
   const words = useStrings(alertMessages);
@@ -38,12 +39,13 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
   const headline = useHeadline(alert);
   const time = useMoment()(alert.prayerAt)?.time;
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { deep, glow } = PRAYER_COLOURS[alert.prayer];
   const palette = { ...usePalette(), sheet: deep };
   // As when a sign video is playing. The answers must stay in view.
   const sideways = width > height;
-  const size = Math.min(width * 0.8, sideways ? height / 2 : Math.max(height - WORDS_AND_ANSWERS, 96), 320);
+  const room = sideways ? height / 2 : height - WORDS_AND_ANSWERS * Math.sqrt(fontScale);
+  const size = Math.min(width * 0.8, Math.max(room, 96), 320);
 
   const now = useTicking(staleAt(alert));
   const stale = now >= staleAt(alert);
@@ -60,18 +62,25 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
           accessibilityViewIsModal
           style={[styles.fill, { backgroundColor: deep, paddingTop: top, paddingBottom: bottom }]}
         >
-          <ScrollView contentContainerStyle={[styles.column, sideways && styles.wide]}>
-            <View style={[styles.news, sideways && styles.beside]}>
+          <View style={[styles.column, sideways && styles.wide]}>
+            {/* Only the news scrolls, so that large text never pushes the answers out of view. */}
+            <ScrollView tabIndex={0} contentContainerStyle={[styles.news, sideways && styles.beside]}>
               <Pulse size={size} colour={glow}>
                 <PrayerPicture name={alert.prayer} size={size * 0.66} />
               </Pulse>
               <View style={styles.words}>
-                <Label level={1} size="title" center style={styles.headline}>
+                <Label
+                  level={1}
+                  size="title"
+                  center
+                  maxFontSizeMultiplier={LARGE_ALREADY}
+                  style={styles.headline}
+                >
                   {headline}
                 </Label>
                 {alert.kind === 'suhoor' && <Label center>{words.fajrAt}</Label>}
                 {alert.kind !== 'test' && (
-                  <Label size="display" center>
+                  <Label size="display" center maxFontSizeMultiplier={LARGE_ALREADY}>
                     {time}
                   </Label>
                 )}
@@ -81,7 +90,7 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
                   <PatternPicture vibration={alert.vibration} width={88} colour={glow} />
                 </Row>
               </View>
-            </View>
+            </ScrollView>
             <View style={[styles.answers, sideways && styles.beside]}>
               <Button
                 icon="check-bold"
@@ -101,7 +110,7 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
                 />
               )}
             </View>
-          </ScrollView>
+          </View>
         </Directed>
       </ToneContext>
     </PaletteContext>
@@ -110,7 +119,7 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { ...COLUMN, flexGrow: 1, maxWidth: 480, padding: SPACE.xl, gap: SPACE.lg },
+  column: { ...COLUMN, flex: 1, maxWidth: 480, padding: SPACE.xl, gap: SPACE.lg },
   wide: { maxWidth: COLUMN.maxWidth },
   beside: { flexDirection: 'row', gap: SPACE.xl },
   news: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },

@@ -1,6 +1,7 @@
 // All that Android shows over the lock screen: the banner, with no way into the rest of the app.
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -35,6 +36,15 @@ function Ringing() {
   useEffect(() => {
     if (finished) prayerAlarm?.closeAlertScreen();
   }, [finished]);
+
+  // Back would otherwise go to the app's own navigation, hidden behind the lock, and leave the motor running.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (ringing) void alerts.answer('dismissed', ringing.alert);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [ringing]);
 
   if (!ready || !ringing) return null;
   return (

@@ -33,7 +33,10 @@ export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress():
       >
         <PrayerPicture name={prayer} size={40} />
         <View style={styles.words}>
-          <Label bold>{name}</Label>
+          <Row style={styles.head}>
+            <Label bold>{name}</Label>
+            <Icon name="chevron-down" size={20} />
+          </Row>
           <Row wrap>
             <PatternPicture vibration={vibration} width={52} />
             <Label size="small" soft>
@@ -41,7 +44,6 @@ export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress():
             </Label>
           </Row>
         </View>
-        <Icon name="chevron-down" size={20} />
       </Tappable>
       <AlertToggle prayer={prayer} />
     </Row>
@@ -52,10 +54,13 @@ const styles = StyleSheet.create({
   button: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
     padding: SPACE.sm,
     borderRadius: RADIUS.bar,
   },
-  words: { flex: 1 },
+  // With large text on a narrow phone, the words move under the picture rather than break.
+  words: { flexGrow: 1, flexShrink: 1 },
+  head: { justifyContent: 'space-between' },
 });

@@ -13,8 +13,8 @@ import { useStrings } from './look';
 import { useAlertProblems } from './useAlertProblems';
 import { useAppSelector } from './useStore';
 
-/** The switches are in view beside this banner, and an alert still arrives without the full screen. */
-const SHOWN_ELSEWHERE: Problem[] = ['allOff', 'fullScreen'];
+/** The switches are in view beside this banner. */
+const SHOWN_ELSEWHERE: Problem[] = ['allOff'];
 
 export function BrowserNote() {
   const health = useAppSelector(selectAlertHealth);

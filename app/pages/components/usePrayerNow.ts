@@ -8,19 +8,8 @@ import { clock } from '../../services/clock/clock';
 import { selectTimesCache } from '../../store/place';
 
 import { useAppSelector } from './useStore';
+import { eachSecond } from './useTicking';
 import { useWhileSeen } from './useWhileSeen';
-
-/** Calls the listener at once, and then as each second of the clock begins. Returns the way to stop. */
-export function eachSecond(listener: (now: number) => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  const tick = () => {
-    const now = clock.now();
-    timer = setTimeout(tick, 1000 - (now % 1000));
-    listener(now);
-  };
-  tick();
-  return () => clearTimeout(timer);
-}
 
 export function usePrayerNow(setup: PrayerSetup): PrayerNow {
   const cache = useAppSelector(selectTimesCache);

@@ -15,7 +15,7 @@ import { PRAYER_COLOURS } from '../../theme/prayerColours';
 import { Label } from '../components/Label';
 import { useLanguage, useStrings } from '../components/look';
 import { PrayerPicture } from '../components/PrayerPicture';
-import { eachSecond } from '../components/usePrayerNow';
+import { eachSecond } from '../components/useTicking';
 import { useWhileSeen } from '../components/useWhileSeen';
 
 const RING = 124;
@@ -64,7 +64,10 @@ export function Countdown({ last, next, above, below }: CountdownProps) {
   return (
     <View style={styles.countdown}>
       <View style={styles.ring}>
-        <Ring share={Math.min(1, (seconds * 1000) / (next.at - last.at))} colour={PRAYER_COLOURS[next.prayer].glow} />
+        <Ring
+          share={Math.min(1, (seconds * 1000) / (next.at - last.at))}
+          colour={PRAYER_COLOURS[next.prayer].glow}
+        />
         <PrayerPicture name={next.prayer} size={RING - 2 * STROKE - 12} />
       </View>
       <View style={styles.words}>

@@ -48,7 +48,7 @@ function Times({ setup }: { setup: PrayerSetup }) {
   const navigation = useNavigation();
   const words = useStrings(prayerStrings);
   const alertsTitle = useStrings(alertStrings).title;
-  const checkTitle = useStrings(alertCheckStrings).title;
+  const check = useStrings(alertCheckStrings);
   const methodName = useStrings(methodNames)[setup.method];
   const view = usePrayerNow(setup);
   return (
@@ -68,8 +68,8 @@ function Times({ setup }: { setup: PrayerSetup }) {
         />
         <LinkRow
           icon="bell-check-outline"
-          title={checkTitle}
-          hint={words.alertCheckHint}
+          title={check.title}
+          hint={check.hint}
           onPress={() => navigation.navigate('AlertCheck')}
         />
       </Card>

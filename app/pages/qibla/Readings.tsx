@@ -15,7 +15,11 @@ import type { DialModel } from './dialModel';
 import { useDial } from './useDial';
 
 /** Left and right are the user's own, so these are icons that Arabic does not mirror. */
-const AIM_ICONS: Record<Aim, IconName> = { facing: 'check-circle', left: 'rotate-left', right: 'rotate-right' };
+const AIM_ICONS: Record<Aim, IconName> = {
+  facing: 'check-circle',
+  left: 'rotate-left',
+  right: 'rotate-right',
+};
 
 const wholeDegrees = (degrees: number) => wrapDegrees(Math.round(degrees));
 
@@ -26,7 +30,13 @@ export function AimBanner({ model, bearing }: { model: DialModel; bearing: numbe
   const waiting = useDial(model, ({ sensor }) => sensor === 'waiting');
   const unaimed = waiting ? words.holdFlat : words.fromNorth(`${number(wholeDegrees(bearing))}°`);
   return (
-    <Card testID="qibla-aim" role="status" aria-live="polite" tone={aim === 'facing' ? 'gold' : 'colour'} style={styles.banner}>
+    <Card
+      testID="qibla-aim"
+      role="status"
+      aria-live="polite"
+      tone={aim === 'facing' ? 'gold' : 'colour'}
+      style={styles.banner}
+    >
       <Icon name={aim ? AIM_ICONS[aim] : 'compass-outline'} size={28} />
       <Label size="heading">{aim ? words.aims[aim] : unaimed}</Label>
     </Card>
@@ -50,10 +60,24 @@ function Heading({ model }: { model: DialModel }) {
   const words = useStrings(qiblaStrings);
   const number = useNumber();
   const degrees = useDial(model, ({ heading }) => (heading === null ? null : wholeDegrees(heading)));
-  return <Figure testID="qibla-heading" name={words.heading} value={degrees === null ? '–' : `${number(degrees)}°`} />;
+  return (
+    <Figure
+      testID="qibla-heading"
+      name={words.heading}
+      value={degrees === null ? '–' : `${number(degrees)}°`}
+    />
+  );
 }
 
-export function Figures({ model, bearing, distanceKm }: { model: DialModel; bearing: number; distanceKm: number }) {
+export function Figures({
+  model,
+  bearing,
+  distanceKm,
+}: {
+  model: DialModel;
+  bearing: number;
+  distanceKm: number;
+}) {
   const words = useStrings(qiblaStrings);
   const number = useNumber();
   const distance = number(Number(distanceKm.toFixed(distanceKm < 10 ? 1 : 0)));
@@ -74,6 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.frame,
   },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md, padding: SPACE.md },
   figure: { flexGrow: 1 },
 });

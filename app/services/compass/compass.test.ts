@@ -21,6 +21,7 @@ const phone = vi.hoisted(() => {
     OS: 'android',
     allowed: true,
     hasSensor: true,
+    quarterTurns: 0,
     heading: source(),
     field: source(),
     gravity: source(),
@@ -33,6 +34,16 @@ vi.mock('expo-location', () => ({
   // Without the permission, Android subscribes and then stays silent.
   watchHeadingAsync: async (listener: () => void) =>
     phone.heading.addListener(phone.allowed ? listener : () => {}),
+}));
+vi.mock('../notifications/prayerAlarm', () => ({
+  get prayerAlarm() {
+    return phone.OS === 'android' ? { screenQuarterTurns: () => phone.quarterTurns } : null;
+  },
+}));
+vi.mock('expo-screen-orientation', () => ({
+  Orientation: { PORTRAIT_UP: 1, PORTRAIT_DOWN: 2, LANDSCAPE_LEFT: 3, LANDSCAPE_RIGHT: 4 },
+  // iOS names a landscape by the side of the home button.
+  getOrientationAsync: async () => [1, 4, 2, 3][phone.quarterTurns],
 }));
 vi.mock('expo-sensors', () => ({
   Accelerometer: phone.gravity,
@@ -54,7 +65,7 @@ async function readingsDuring(act: () => void) {
   return readings;
 }
 
-beforeEach(() => void Object.assign(phone, { allowed: true, hasSensor: true }));
+beforeEach(() => void Object.assign(phone, { allowed: true, hasSensor: true, quarterTurns: 0 }));
 
 test('with location allowed, the heading and its accuracy come from expo-location', async () => {
   const readings = await readingsDuring(() => {
@@ -78,6 +89,18 @@ test.each([
   });
   expect(readings).toEqual([{ magneticHeading: expect.closeTo(90), reliable: true }]);
 });
+
+test.each(['android', 'ios'])(
+  'on %s, the heading is that of the screen, whichever way up it is',
+  async (OS) => {
+    // The user faces east throughout, and turns the phone anticlockwise.
+    for (const [quarterTurns, magHeading] of [90, 0, 270, 180].entries()) {
+      Object.assign(phone, { OS, quarterTurns });
+      const readings = await readingsDuring(() => phone.heading.emit({ magHeading, accuracy: 3 }));
+      expect(readings).toEqual([{ magneticHeading: 90, reliable: true }]);
+    }
+  },
+);
 
 test('a phone with no magnetometer says so', async () => {
   phone.hasSensor = false;

@@ -1,16 +1,19 @@
 // The compass on phones: expo-location's heading, or the raw sensors where location is refused.
 import * as Location from 'expo-location';
+import { getOrientationAsync, Orientation } from 'expo-screen-orientation';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
 
 import { isEarthField, magneticHeadingOf, type Vector } from '@deaf-quran/core/qibla/magnetism';
+import { wrapDegrees } from '@deaf-quran/core/qibla/qibla';
 
 import { locator } from '../location/locator';
 import { stopperOf } from '../location/watching';
+import { prayerAlarm } from '../notifications/prayerAlarm';
 
-import type { Compass } from './types';
+import type { Compass, CompassReading } from './types';
 
-type Listener = Parameters<Compass['watch']>[0];
+type Listener = (reading: CompassReading) => void;
 
 const INTERVAL_MS = 60;
 /** On expo-location's scale of 0 to 3. */
@@ -51,9 +54,21 @@ async function start(listener: Listener) {
   ).catch(() => watchSensors(listener));
 }
 
+/** The sensors measure the top of the device, and the dial is read from the top of the screen. */
+async function screenTurn(): Promise<number> {
+  if (prayerAlarm) return 90 * prayerAlarm.screenQuarterTurns();
+  const anticlockwise = [Orientation.LANDSCAPE_RIGHT, Orientation.PORTRAIT_DOWN, Orientation.LANDSCAPE_LEFT];
+  return 90 * (anticlockwise.indexOf(await getOrientationAsync()) + 1);
+}
+
 export const compass: Compass = {
   watch(listener) {
-    const starting = start(listener);
+    const starting = start(({ magneticHeading, reliable }) => {
+      screenTurn().then(
+        (turn) => listener({ magneticHeading: wrapDegrees(magneticHeading + turn), reliable }),
+        () => listener({ magneticHeading, reliable: false }),
+      );
+    });
     starting.catch(() => listener(null));
     return stopperOf(starting);
   },

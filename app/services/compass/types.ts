@@ -1,4 +1,4 @@
-// The direction in which the top of the phone points.
+// The direction in which the top of the screen points.
 export interface CompassReading {
   /** Degrees clockwise from magnetic north. */
   magneticHeading: number;

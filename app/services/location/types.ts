@@ -10,7 +10,7 @@ export interface Locator {
   locate(options: { ask: boolean }): Promise<LocationResult>;
   /** Call it only once allowed. Returns the way to stop. */
   watch(listener: (point: Point) => void): () => void;
-  /** The phone's own IANA zone. */
+  /** The phone's own IANA zone, asked of the system each time, since it changes while the app runs. */
   timeZone(): string | undefined;
   /** Opens the place where a refusal is taken back. A browser has none. */
   openSettings?: () => void;

@@ -11,7 +11,7 @@ const TICK_MS = 1000;
 const PERMISSIONS = { granted: 'granted', denied: 'denied', prompt: 'unasked', default: 'unasked' } as const;
 
 const local = createLocalNotifications();
-const shown = new Map<string, Notification>();
+const shown = new Map<string, { close(): void }>();
 
 /** Plain HTTP reports "denied" although nobody refused. */
 const isAvailable = () => 'Notification' in globalThis && globalThis.isSecureContext;
@@ -49,7 +49,12 @@ async function show(alert: WordedAlert): Promise<void> {
     shown.set(alert.id, notification);
   } catch {
     // Chrome for Android shows notifications only through a service worker.
-    await (await navigator.serviceWorker.getRegistration())?.showNotification(alert.title, options);
+    const worker = await navigator.serviceWorker.getRegistration();
+    await worker?.showNotification(alert.title, options);
+    shown.set(alert.id, {
+      close: () =>
+        void worker?.getNotifications({ tag: alert.id }).then((all) => all.forEach((one) => one.close())),
+    });
   }
 }
 

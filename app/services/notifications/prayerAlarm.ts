@@ -1,4 +1,4 @@
-// The app's own Android module, for the few things that notifee cannot do. Null on iOS.
+// The app's own Android module, for the few things that the libraries cannot do. Null on iOS.
 import { requireOptionalNativeModule } from 'expo';
 
 export interface PrayerAlarm {
@@ -8,6 +8,8 @@ export interface PrayerAlarm {
   canUseFullScreen(): boolean;
   openFullScreenSettings(): void;
   closeAlertScreen(): void;
+  /** How far the device is turned anticlockwise from its natural way up, which for a tablet may be sideways. */
+  screenQuarterTurns(): number;
 }
 
 export const prayerAlarm = requireOptionalNativeModule<PrayerAlarm>('PrayerAlarm');

@@ -123,6 +123,25 @@ describe.each(['android', 'ios'] as const)('on %s', (os) => {
     expect(phone.system.sightings).toMatchObject([{ title: 'Test alert', at: START + 10_000, felt: true }]);
   });
 
+  it('brings back a test that was put off during a pause', async () => {
+    const phone = await readyPhone(os);
+    phone.app().alerts.pause(HOUR_MS);
+    await phone.app().alerts.sendTest();
+    await phone.passUntil(START + 10_000);
+    await phone.press(`test-${START + 10_000}`, 'snooze');
+    await phone.passUntil(START + HOUR_MS);
+    expect(phone.system.sightings.map(({ title }) => title)).toEqual(['Test alert', 'Test alert']);
+  });
+
+  it('keeps its instants when the zone changes while the app is open', async () => {
+    const phone = await readyPhone(os);
+    const dhuhr = timeOf(phone, DHUHR);
+    phone.travelTo(JAKARTA);
+    phone.leave();
+    await phone.quiet();
+    expect([seen(phone), phone.system.stored.get(DHUHR)?.firesAt]).toEqual([['new-zone'], dhuhr]);
+  });
+
   it('comes back from a week’s pause without being opened', async () => {
     const phone = await readyPhone(os);
     phone.app().alerts.pause(7 * DAY_MS);

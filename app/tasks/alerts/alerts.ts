@@ -27,7 +27,7 @@ function choicesIn(state: RootState): unknown[] {
 
 export function createAlerts(context: TaskContext, services: ReconcilerServices & ArrivalServices) {
   const { store, loaded, clock, lifecycle } = context;
-  const { notifications, vibrator, report } = services;
+  const { notifications, vibrator, phoneZone, report } = services;
   let started = false;
   let listening = false;
   let pauseTimer: ReturnType<typeof setTimeout> | undefined;
@@ -94,6 +94,8 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
       watchPause();
       lifecycle.subscribe((inFront) => {
         if (inFront) void onOpen();
+        // A zone that changed under the open app has moved an iPhone's alerts, and this is the last chance.
+        else if (phoneZone() !== saved().lastSeen?.zone) void reconcile();
       });
       await onOpen();
     },
@@ -106,7 +108,10 @@ export function createAlerts(context: TaskContext, services: ReconcilerServices 
 
     /** A real alert, planned and armed like any other, that feels like the next prayer's. */
     async sendTest(): Promise<void> {
-      if (!(await allow())) return;
+      const { health } = saved();
+      const allowed = allow();
+      // A browser may leave its question unanswered for ever, and the page's own banner needs no answer.
+      if (!(health && canAlert(health)) && !(await allowed)) return;
       const prayer = saved().outlook?.next?.prayer ?? 'fajr';
       const at = wholeSecond(clock.now() + TEST_DELAY_MS);
       const vibration = selectSettings(store.getState())[`${prayer}Pattern`];

@@ -1,7 +1,7 @@
 // The alerts task on this device's real notifications and motor.
 import { crashes } from '../../services/crashes/crashes';
+import { locator } from '../../services/location/locator';
 import { notifications } from '../../services/notifications/live';
-import { phoneZone } from '../../services/notifications/phoneZone';
 import { vibrator } from '../../services/vibration/live';
 import { liveContext } from '../liveContext';
 
@@ -10,6 +10,6 @@ import { createAlerts } from './alerts';
 export const alerts = createAlerts(liveContext, {
   notifications,
   vibrator,
-  phoneZone,
+  phoneZone: () => locator.timeZone() ?? 'unknown',
   report: (error) => crashes.report(error, 'alerts'),
 });
