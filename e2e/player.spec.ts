@@ -59,6 +59,9 @@ test('it opens at the ayah asked for, steps by ayah, and keeps the place in anot
   await press(page, 'Previous ayah');
   expect(await shownAyahs(page)).toBe('112-3');
   expect(await videoState(page)).toMatchObject({ currentTime: cueOf(3), paused: true });
+  await page.getByTestId('seek-bar').press('ArrowLeft');
+  expect(await videoState(page)).toMatchObject({ currentTime: cueOf(3) - 5 });
+  await page.getByTestId('seek-bar').press('ArrowRight');
 
   await page.getByRole('button', { name: /Saudi Sign Language.*Signed meaning/ }).click();
   await page.getByRole('radio', { name: /Egyptian/ }).click();
@@ -90,6 +93,33 @@ test('a long passage never shrinks or covers the signer, upright or on its side'
   expect(text?.x).toBeGreaterThanOrEqual(video?.width ?? Infinity);
   await press(page, 'Exit full screen');
   await expect(page.getByRole('heading', { level: 1 }).last()).toBeVisible();
+});
+
+test('it starts in a browser that fetches nothing until asked to play, and offers Play where that needs a tap', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { createElement } = Document.prototype;
+    Document.prototype.createElement = function (this: Document, name: string) {
+      return Object.assign(createElement.call(this, name), name === 'video' && { preload: 'none' });
+    } as typeof createElement;
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      return 'lowPower' in window ? Promise.reject(new DOMException('', 'NotAllowedError')) : play.call(this);
+    };
+  });
+  await page.goto('/watch/112');
+  await expect.poll(async () => (await videoState(page)).currentTime).toBeGreaterThan(0);
+
+  const first = await page.locator('video').elementHandle();
+  await page.evaluate('window.lowPower = true');
+  await page.getByRole('button', { name: /Saudi Sign Language/ }).click();
+  await page.getByRole('radio', { name: /Egyptian/ }).click();
+  await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
+  expect(await first?.getAttribute('src')).toBeNull();
+  await page.evaluate('delete window.lowPower');
+  await press(page, 'Play');
+  await expect.poll(async () => (await videoState(page)).currentTime).toBeGreaterThan(0);
 });
 
 test('a failed load, no connection and no video each have a caption', async ({ page, context }) => {

@@ -2,21 +2,27 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { newAccount, signIn } from './support/account';
+import { visit } from './support/screens';
 import { startServer } from './support/server';
 import { expect, test } from './support/test';
+import { videoState } from './support/video';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const subscribe = (page: Page) => button(page, 'Subscribe').click();
-const playedSeconds = (page: Page) => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
+const playedSeconds = async (page: Page) => (await videoState(page)).currentTime;
 
 async function chooseSignLanguage(page: Page, name: RegExp) {
   await page.getByTestId('coverage').getByRole('button').first().click();
   await page.getByRole('radio', { name }).click();
 }
 
-test('acceptance check 4: the 11th favorite opens the Paywall, and is saved once Pro is bought', async ({ page, context }) => {
+test('acceptance check 4: the 11th favorite opens the Paywall, and is saved once Pro is bought', async ({
+  page,
+  context,
+}) => {
   await page.goto('/quran/2/1');
-  const add = (ayah: number) => button(page, new RegExp(`^Add .*\\b${ayah} to favorites`)).click();
+  const add = (ayah: number) => page.getByLabel(new RegExp(`^Add .*\\b${ayah} to favorites`)).click();
   for (let ayah = 1; ayah <= 11; ayah++) await add(ayah);
   await expect(page.getByTestId('paywall')).toContainText('Free use keeps 10 favorites.');
 
@@ -30,22 +36,29 @@ test('acceptance check 4: the 11th favorite opens the Paywall, and is saved once
   await expect(button(page, /^Remove .*\b11 from favorites/)).toBeVisible();
   await expect(rows).toHaveCount(11);
 
-  await page.goto('/account/subscription');
+  await visit(page, '/account/subscription');
   await button(page, 'End the subscription now').click();
   await expect(page.getByText('Pro has ended')).toBeVisible();
-  await list.reload();
-  await expect(rows).toHaveCount(11);
+  await visit(page, '/favorites');
+  await expect(page.getByTestId(/^favorite-/)).toHaveCount(11);
 });
 
 test('acceptance check 5: a locked surah shows the Paywall, and plays after a purchase', async ({ page }) => {
   const receipts = new Set<string>();
-  page.on('request', (request) => request.url().endsWith('/verify') && receipts.add(request.postDataJSON().receipt));
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/verify') && receipts.add(request.postDataJSON().receipt),
+  );
   await page.goto('/watch/1');
   await expect(page.getByTestId('paywall')).toContainText('Watch Surah Al-Fatiha');
   await expect(page.getByTestId('price')).toHaveText('$19.99');
   await button(page, 'Subscribe').dblclick();
   await expect.poll(() => playedSeconds(page)).toBeGreaterThan(0.2);
   expect(receipts.size).toBe(1);
+  const controlsTop = (await page.getByTestId('seek-bar').boundingBox())?.y ?? 0;
+  const noticeBottom = () =>
+    page.getByTestId('notice').evaluate((notice) => notice.getBoundingClientRect().bottom);
+  await expect.poll(noticeBottom).toBeLessThan(controlsTop);
 
   await page.reload();
   await expect(page.locator('video')).toBeVisible();
@@ -54,10 +67,11 @@ test('acceptance check 5: a locked surah shows the Paywall, and plays after a pu
 
 test('the download that asked for Pro starts after the purchase', async ({ page }) => {
   await page.goto('/watch/114');
+  await page.getByTestId('passage').waitFor();
   await button(page, /^Download/).click();
   await expect(page.getByTestId('paywall')).toContainText('Download and watch offline');
   await subscribe(page);
-  await expect(page.getByText('On this phone').first()).toBeVisible();
+  await expect(page.getByText('On this device').first()).toBeVisible();
 });
 
 test("the Paywall counts real videos in the user's sign language, and warns of another", async ({ page }) => {
@@ -106,33 +120,28 @@ test('a payment during an outage says "confirming", and then plays the video by 
   await expect.poll(() => playedSeconds(page)).toBeGreaterThan(0);
 });
 
-test("signing in gives Pro to the account's other device, and only a confirmed Restore moves it", async ({ page, browser, request }) => {
-  const password = 'a long test password';
-  async function signIn(on: Page, email: string) {
-    await request.post('/api/auth/signup', { data: { email, password, displayName: 'Maryam' } });
-    await on.goto('/account/sign-in');
-    await on.getByLabel('Email').fill(email);
-    await on.getByLabel('Password', { exact: true }).fill(password);
-    await button(on, 'Sign in').click();
-    await expect(on).not.toHaveURL(/sign-in/);
-  }
-  const [first, second] = [1, 2].map(() => `${crypto.randomUUID()}@example.org`) as [string, string];
+test("signing in gives Pro to the account's other device, and only a confirmed Restore moves it", async ({
+  page,
+  browser,
+  server,
+}) => {
+  const [first, second] = await Promise.all([newAccount(server.url), newAccount(server.url)]);
   const tablet = await browser.newPage();
-  await signIn(tablet, first);
-  await tablet.goto('/account');
-  await page.goto('/paywall');
+  await Promise.all([tablet.goto('/account').then(() => signIn(tablet, first)), page.goto('/paywall')]);
   await subscribe(page);
   await expect(page.getByTestId('notice')).toContainText('Pro is on');
+  await button(page, 'Close').click();
+  await visit(page, '/account');
   await signIn(page, first);
   await expect(tablet.getByTestId('subscription-card')).toContainText(/Pro is active.*Renews on/);
 
-  await page.goto('/account/delete');
+  await visit(page, '/account/delete');
   await expect(page.getByText('The store goes on billing you')).toBeVisible();
-  await page.goto('/account');
+  await visit(page, '/account');
   await button(page, 'Sign out').click();
   await button(page, 'Sign out').last().click();
   await signIn(page, second);
-  await page.goto('/account/subscription');
+  await visit(page, '/account/subscription');
   await button(page, 'Restore').click();
   await expect(tablet.getByTestId('subscription-card')).toContainText('Pro is active');
   await button(page, 'Move it to my account').click();
@@ -141,7 +150,10 @@ test("signing in gives Pro to the account's other device, and only a confirmed R
 });
 
 test('under serve the browser sells nothing, promises no video, and links the terms', async ({ page }) => {
-  const server = await startServer('serve', { TERMS_URL: 'https://example.org/terms', PRIVACY_URL: 'https://example.org/privacy' });
+  const server = await startServer('serve', {
+    TERMS_URL: 'https://example.org/terms',
+    PRIVACY_URL: 'https://example.org/privacy',
+  });
   try {
     await page.goto(`${server.url}/paywall`);
     const paywall = page.getByTestId('paywall');
@@ -166,7 +178,7 @@ test.describe('in Arabic on a small phone', () => {
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await button(page, 'اشترك').press('Enter');
     await expect(page.getByTestId('notice')).toContainText('برو يعمل الآن');
-    await page.goto('/account/subscription');
+    await visit(page, '/account/subscription');
     await expect(page.getByText(/يتجدد في/)).toBeVisible();
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   });

@@ -19,6 +19,8 @@ export interface PaywallParams {
   /** A surah's number, a lesson's id, a favorite's ref, or media ids joined by commas. */
   ref?: string;
   ayah?: string;
+  /** Which of the surah's videos, where one was chosen. */
+  video?: string;
 }
 
 export type StackRoutes = {

@@ -13,6 +13,7 @@ export type DownloadFailure =
   | 'connection'
   | 'damaged'
   | 'noSpace'
+  | 'noStorage'
   | 'needsPro'
   | 'withdrawn'
   /** It was whole once, and the file is gone, as after restoring the phone from a backup. */

@@ -4,10 +4,14 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BillingInfo } from '@deaf-quran/core/api/billing';
 import { bestOf, type Entitlement, isPro } from '@deaf-quran/core/pro/entitlement';
 import { trustedNow, type TrustedTime } from '@deaf-quran/core/pro/trustedTime';
+import type { FavoriteTarget } from '@deaf-quran/core/sync/favorites';
 
 import type { Waiting } from '../services/billing/confirmer';
 
 import { signedOut } from './session';
+
+/** What a user set out to do when the Paywall stopped them, where it needs no screen. */
+export type Errand = { favorite: FavoriteTarget } | { download: string[] };
 
 interface ProState {
   /** From this device's own purchase. It outlasts signing out. */
@@ -18,6 +22,8 @@ interface ProState {
   heldElsewhere: boolean;
   time: TrustedTime;
   waiting: Waiting;
+  /** Of the purchase under way, which may outlast the Paywall and the app. */
+  errand: Errand | null;
   /** The operator's settings, as last heard. */
   info: BillingInfo | null;
 }
@@ -28,6 +34,7 @@ const initialState: ProState = {
   heldElsewhere: false,
   time: { mark: 0, aheadMs: 0 },
   waiting: null,
+  errand: null,
   info: null,
 };
 
@@ -45,6 +52,7 @@ export const proSlice = createSlice({
     builder.addCase(signedOut, (state) => {
       state.account = null;
       state.heldElsewhere = false;
+      state.errand = null;
     }),
   selectors: {
     selectPro: (state) => state,

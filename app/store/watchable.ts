@@ -5,7 +5,7 @@ import type { Media, SignVideo } from '@deaf-quran/core/api/content';
 import { isLesson, isSurahVideo, needsPro, pickVideo } from '@deaf-quran/core/signs/media';
 
 import { selectPublished } from './catalogue';
-import { selectSaved } from './downloads';
+import { selectJob, selectSaved } from './downloads';
 import { selectIsPro } from './pro';
 
 type State = Parameters<typeof selectPublished>[0] &
@@ -35,11 +35,18 @@ const NO_VIDEOS: SignVideo[] = [];
 export const selectSurahVideos = (state: State, surah: number): SignVideo[] =>
   selectVideosBySurah(state).get(surah) ?? NO_VIDEOS;
 
-/** The video that the player opens for a viewer of this sign language. */
-export const selectSurahVideo = (state: State, surah: number, signLanguage: string | null) =>
+/** The video that the player opens: the one that was chosen, or else the best for this sign language. */
+export const selectSurahVideo = (state: State, surah: number, signLanguage: string | null, chosen?: string) =>
+  selectSurahVideos(state, surah).find(({ id }) => id === chosen) ??
   pickVideo(selectSurahVideos(state, surah), signLanguage, ({ id }) => id in selectSaved(state));
 
 export const selectIsLocked = (state: State, media: Media): boolean => needsPro(media) && !selectIsPro(state);
+
+/** Of these videos, the versions that are still to be downloaded. */
+export const selectLacking = (state: State, ids: string[]): Media[] =>
+  ids
+    .flatMap((id) => selectJob(state, id)?.media ?? selectPublished(state).get(id) ?? [])
+    .filter(({ id, checksum }) => selectSaved(state)[id]?.media.checksum !== checksum);
 
 /** Downloads whose video has since been replaced, as their new versions. */
 export const selectUpdates = createSelector([selectPublished, selectSaved], (published, saved) =>

@@ -93,7 +93,7 @@ export class File extends Entry {
   static createDownloadTask(url: string, destination: File, options: TaskOptions) {
     return new DownloadTask(url, destination, options);
   }
-  private get content() {
+  get content() {
     const content = phone.files.get(this.uri);
     if (!content) throw new Error(`No such file: ${this.uri}`);
     return content;
@@ -103,9 +103,6 @@ export class File extends Entry {
   }
   get size() {
     return phone.files.get(this.uri)?.length ?? 0;
-  }
-  get md5() {
-    return createHash('md5').update(this.content).digest('hex');
   }
   textSync() {
     return this.content.toString();
@@ -123,6 +120,13 @@ export class File extends Entry {
     this.delete();
     this.uri = target.uri;
   }
+}
+
+/** Takes a turn of the event loop, as the phone's own thread does. */
+export async function checksumOf(uri: string): Promise<string> {
+  const { content } = new File(uri);
+  await new Promise((resolve) => setImmediate(resolve));
+  return createHash('md5').update(content).digest('hex');
 }
 
 export const Paths = {

@@ -47,8 +47,10 @@ export const videosSchema = z.object({ videos: z.array(signVideoSchema) });
 export const lessonsSchema = z.object({ lessons: z.array(lessonSchema) });
 
 export const linkSchema = z.object({
-  /** From the server's root. Asking again extends the grant behind the address and gives the same address. */
+  /** A whole address. Asking again extends the grant behind it and gives the same address. */
   url: z.string(),
+  /** The same from the server's root, which stays right behind a proxy that hides the public host. */
+  path: z.string(),
   /** Null for a free video, whose link lasts while it stays free. */
   expiresAt: z.iso.datetime().nullable(),
   /** The version that `url` serves, which may be newer than the caller's catalogue. */

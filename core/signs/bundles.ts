@@ -29,6 +29,8 @@ export function oneForEachSurah(
   );
 }
 
+export const idsOf = (all: Media[]) => all.map(({ id }) => id);
+
 export function totalBytes(all: Media[]): number {
   return all.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
 }

@@ -203,6 +203,14 @@ describe.each(['android', 'ios'] as const)('on %s', (platform) => {
     await expectWhole(OTHER);
   });
 
+  test('one that failed while the server was away goes on once another gets through', async () => {
+    const answer = { status: 502, body: 'Bad gateway' };
+    await download(VIDEO, { answer }, { answer }, { answer });
+    expect(app.job(VIDEO)?.failure).toBe('connection');
+    await download(OTHER);
+    await expectWhole();
+  });
+
   test('a new version is offered, and the old one plays until the new one is whole', async () => {
     await download(VIDEO);
     const old = await publishedBytes(server, VIDEO);

@@ -1,6 +1,7 @@
 // The phone's purchase code against the real server and the mock stores: nobody is paid but locked.
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { addFavorite, selectFavorites } from '../../app/store/library';
 import { proChanged } from '../../app/store/pro';
 import { fakeStoreBilling } from '../../app/testing/storeBilling';
 import { DAY_MS, HOUR_MS } from '../../server/billing/schedule';
@@ -31,7 +32,10 @@ describe.each(['apple', 'google'] as const)('with %s', (platform) => {
     const phone = newPhone(world, platform);
     const app = await open(phone);
     expect(await app.purchases.getOffer()).toEqual({ store: platform, price: 'SAR 74.99' });
-    expect(await Promise.all([app.purchases.purchase(), app.purchases.purchase()])).toEqual(['subscribed', 'subscribed']);
+    expect(await Promise.all([app.purchases.purchase(), app.purchases.purchase()])).toEqual([
+      'subscribed',
+      'subscribed',
+    ]);
     expect(phone.shop.charges).toHaveLength(1);
     await app.close();
 
@@ -102,7 +106,11 @@ describe.each(['apple', 'google'] as const)('with %s', (platform) => {
     app.signOut();
     app.signIn(b);
     expect(await app.purchases.restore()).toBe('restored');
-    expect([app.isPro(), app.state().heldElsewhere, await tablet.purchases.recheck()]).toEqual([true, true, true]);
+    expect([app.isPro(), app.state().heldElsewhere, await tablet.purchases.recheck()]).toEqual([
+      true,
+      true,
+      true,
+    ]);
 
     await app.purchases.restore(true);
     expect([app.state().account?.pro, app.state().heldElsewhere]).toEqual([true, false]);
@@ -110,7 +118,11 @@ describe.each(['apple', 'google'] as const)('with %s', (platform) => {
   });
 
   it('a receipt that the server refuses gives nothing, and is left with the store', async () => {
-    const phone = newPhone(world, platform, fakeStoreBilling(platform, async () => ({ receipt: 'not-a-real-receipt' })));
+    const phone = newPhone(
+      world,
+      platform,
+      fakeStoreBilling(platform, async () => ({ receipt: 'not-a-real-receipt' })),
+    );
     const app = await open(phone);
     expect(await app.purchases.purchase()).toBe('refused');
     expect([app.status(), phone.shop.sales[0]?.finished]).toEqual(['free', false]);
@@ -122,6 +134,39 @@ describe.each(['apple', 'google'] as const)('with %s', (platform) => {
     expect(await app.purchases.restore()).toBe('nothingToRestore');
     phone.shop.failures.getPurchases = platform === 'apple' ? 'STOREKIT_NETWORK' : 'PLAY_12';
     expect(await app.purchases.restore()).toBe('unreachable');
+  });
+});
+
+describe('the 11th favorite, for which Pro was bought', () => {
+  const errand = { favorite: { kind: 'ayah', ref: '2:11' } } as const;
+  const favorites = (app: RunningApp) => selectFavorites(app.store.getState()).length;
+  async function atTheLimit() {
+    const phone = newPhone(world, 'apple');
+    const app = await open(phone);
+    for (let ayah = 1; ayah <= 10; ayah++)
+      app.store.dispatch(addFavorite({ kind: 'ayah', ref: `2:${ayah}` }));
+    return { phone, app };
+  }
+
+  it('is saved when the payment is confirmed after a restart', async () => {
+    const { phone, app } = await atTheLimit();
+    phone.reachesServer = false;
+    expect([await app.purchases.purchase(errand), favorites(app)]).toEqual(['confirming', 10]);
+    await app.close();
+    phone.reachesServer = true;
+    const again = await open(phone);
+    expect([favorites(again), again.state().errand]).toEqual([11, null]);
+  });
+
+  it.each([
+    ['STOREKIT_PENDING', 11],
+    ['STOREKIT_CANCELLED', 10],
+  ])('after %s and a later payment leaves %i favorites', async (code, count) => {
+    const { phone, app } = await atTheLimit();
+    phone.shop.failures.purchase = code;
+    await app.purchases.purchase(errand);
+    phone.shop.add(await saleFrom(world, 'apple'));
+    expect([await app.purchases.recheck(), favorites(app)]).toEqual([true, count]);
   });
 });
 
@@ -162,7 +207,11 @@ describe('the payment sheet', () => {
 
   it('a slow Play payment gives Pro only once it is paid', async () => {
     const purchase = world.google.buy({ state: 'PENDING' });
-    const phone = newPhone(world, 'google', fakeStoreBilling('google', async () => ({ receipt: purchase.token, pending: true })));
+    const phone = newPhone(
+      world,
+      'google',
+      fakeStoreBilling('google', async () => ({ receipt: purchase.token, pending: true })),
+    );
     const app = await open(phone);
     expect(await app.purchases.purchase()).toBe('pending');
     await app.purchases.refresh();
@@ -177,7 +226,11 @@ describe('the payment sheet', () => {
   it('R3: an expired transaction gives no Pro and no message, is finished, and the user can buy again', async () => {
     const { receipt } = await world.apple.buy({ status: 2, expiresDate: world.now() - DAY_MS });
     const sales = [{ receipt, ended: true }, await saleFrom(world, 'apple')];
-    const phone = newPhone(world, 'apple', fakeStoreBilling('apple', async () => sales.shift() ?? { receipt: '' }));
+    const phone = newPhone(
+      world,
+      'apple',
+      fakeStoreBilling('apple', async () => sales.shift() ?? { receipt: '' }),
+    );
     const app = await open(phone);
     expect(await app.purchases.purchase()).toBe('stale');
     expect([app.isPro(), app.successMessages(), phone.shop.sales[0]?.finished]).toEqual([false, 0, true]);

@@ -16,7 +16,7 @@ import { wantsToRun } from '../../app/tasks/downloads/holds';
 import { createSources } from '../../app/tasks/downloads/sources';
 import { testContext } from '../../app/testing/context';
 import { fakeNetwork, fakeStorage } from '../../app/testing/device';
-import { killApp, phone } from '../../app/testing/expoFileSystem';
+import { checksumOf, killApp, phone } from '../../app/testing/expoFileSystem';
 import { proGranted } from '../../app/testing/pro';
 import { mediaPath } from '../../server/content/files';
 import type { TestServer } from '../../server/testing/testServer';
@@ -45,6 +45,7 @@ export async function launchApp(launch: Launch) {
   const files = createPhoneFiles({
     resumesFrom: phone.platform === 'android' ? 'partLength' : 'pauseData',
     excludeFromBackup: (uri) => excluded.add(uri),
+    checksumOf,
   });
   const purchases = { ready: async () => undefined, recheck: async () => (await recheck?.(api)) ?? false };
   const askServer = createLinks(context, content, purchases);

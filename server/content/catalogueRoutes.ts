@@ -49,8 +49,10 @@ export function catalogueRoutes(api: Api, context: Context): void {
         const pro = await findPro(context, request);
         if (!pro && needsPro(media)) throw new Refusal(403, 'pro_required', 'This video needs Pro.');
         const grant = pro && needsPro(media) ? await extendGrant(context, pro, media) : null;
+        const path = linkPath(context, { id: media.id, version: media.version, grant: grant?.id ?? FREE });
         return {
-          url: linkPath(context, { id: media.id, version: media.version, grant: grant?.id ?? FREE }),
+          url: `${request.protocol}://${request.host}${path}`,
+          path,
           expiresAt: grant && new Date(grant.expiresAt).toISOString(),
           media,
           ayahCues: cues,

@@ -24,7 +24,7 @@ afterEach(() => server.close());
 const askLink = (id: string, pass?: string, token?: string) =>
   server.call('POST', `/api/videos/${id}/link`, { token, headers: pass ? { 'x-pro-pass': pass } : {} });
 const urlOf = async (id: string, pass?: string, token?: string) =>
-  linkSchema.parse((await askLink(id, pass, token)).body).url;
+  linkSchema.parse((await askLink(id, pass, token)).body).path;
 const statusOf = async (url: string) => (await server.call('GET', url)).status;
 const fileOf = (id: string) => readFileSync(mediaPath(server.context, id, 1));
 const videos = async () => videosSchema.parse((await server.call('GET', '/api/videos')).body).videos;
@@ -128,6 +128,24 @@ describe('a link', () => {
     expect(await statusOf(await urlOf(LOCKED, pass))).toBe(200);
     expect(await statusOf(await urlOf(LOCKED, undefined, token))).toBe(200);
     expect(await statusOf(await urlOf(LESSON))).toBe(200);
+  });
+
+  test('is a whole address, and behind a proxy names the public host', async () => {
+    const ask = async (headers = {}) => {
+      const address = `${await server.listen()}/api/videos/${FREE}/link`;
+      return linkSchema.parse(await (await fetch(address, { method: 'POST', headers })).json());
+    };
+    const direct = await fetch((await ask()).url);
+    expect(Buffer.from(await direct.arrayBuffer()).equals(fileOf(FREE))).toBe(true);
+    const { url, path } = await ask({ 'x-forwarded-proto': 'https', 'x-forwarded-host': 'quran.example' });
+    expect(url).toBe(`https://quran.example${path}`);
+  });
+
+  test('is refused with 403 when its ending is altered', async () => {
+    const url = await urlOf(LOCKED, (await buyPro(server)).pass);
+    for (const altered of [`${url}x`, url.replace(/4$/, '5'), url.replace('.mp4', '')]) {
+      expect(await statusOf(altered)).toBe(403);
+    }
   });
 
   test('expires, and asking again revives the same address', async () => {

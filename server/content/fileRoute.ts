@@ -39,7 +39,7 @@ export function fileRoute(api: Api, context: Context): void {
   const part = z.string().max(100);
 
   api.get(
-    '/media/:id/:version/:grant/:signature.mp4',
+    '/media/:id/:version/:grant/:signature',
     {
       compress: false,
       config: { rateLimit: false },

@@ -23,12 +23,13 @@ export function digest(context: Context, purpose: string, ...parts: (string | nu
     .slice(0, 24);
 }
 
+/** The address's last part is its signature, with the ending by which players know the format. */
 const signatureOf = (context: Context, { id, version, grant }: LinkTarget) =>
-  digest(context, 'media link', id, version, grant);
+  `${digest(context, 'media link', id, version, grant)}.mp4`;
 
 /** A user's link holds no expiry, since iOS resumes a download only at the address where it began. */
 export function linkPath(context: Context, target: LinkTarget): string {
-  return `/api/media/${target.id}/${target.version}/${target.grant}/${signatureOf(context, target)}.mp4`;
+  return `/api/media/${target.id}/${target.version}/${target.grant}/${signatureOf(context, target)}`;
 }
 
 export function isSigned(context: Context, target: LinkTarget, signature: string): boolean {

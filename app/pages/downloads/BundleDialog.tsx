@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Media } from '@deaf-quran/core/api/content';
 import { JUZ_STARTS } from '@deaf-quran/core/quran/divisions';
-import { oneForEachSurah, surahsInJuz, totalBytes } from '@deaf-quran/core/signs/bundles';
+import { idsOf, oneForEachSurah, surahsInJuz, totalBytes } from '@deaf-quran/core/signs/bundles';
 import { formatBytes } from '@deaf-quran/core/text/format';
 
 import { selectPublishedLessons, selectPublishedVideos } from '../../store/catalogue';
@@ -40,10 +40,12 @@ export function BundleDialog({ of, freeBytes = Infinity, onClose }: BundleDialog
   const videos = oneForEachSurah(useAppSelector(selectPublishedVideos), signDialect, ({ id }) => id in saved);
 
   const lacking = (all: Media[]) => all.filter(({ id, checksum }) => saved[id]?.media.checksum !== checksum);
-  const juzs = JUZ_STARTS.map((_, index) => {
-    const surahs = surahsInJuz(index + 1);
-    return { number: index + 1, wanted: lacking(videos.filter(({ surah }) => surahs.includes(surah))) };
-  }).filter(({ wanted }) => wanted.length > 0);
+  const juzs = (of === 'juz' ? JUZ_STARTS : [])
+    .map((_, index) => {
+      const surahs = surahsInJuz(index + 1);
+      return { number: index + 1, wanted: lacking(videos.filter(({ surah }) => surahs.includes(surah))) };
+    })
+    .filter(({ wanted }) => wanted.length > 0);
   const [chosen, setChosen] = useState<number>();
   const juz = juzs.find(({ number }) => number === chosen) ?? juzs.at(-1);
 
@@ -59,7 +61,7 @@ export function BundleDialog({ of, freeBytes = Infinity, onClose }: BundleDialog
   const foreign = wanted.filter(({ signLanguage }) => signDialect && signLanguage !== signDialect).length;
   function confirm(): void {
     onClose();
-    startDownloads(wanted.map(({ id }) => id));
+    startDownloads(idsOf(wanted));
   }
   return (
     <Dialog
@@ -79,7 +81,12 @@ export function BundleDialog({ of, freeBytes = Infinity, onClose }: BundleDialog
       )}
       <Titled icon="video-outline" title={words.videos(wanted.length)} hint={size(total)} />
       {foreign > 0 && <Titled icon="sign-language" title={words.otherLanguage(words.videos(foreign))} />}
-      {metered && <Titled icon={wifiOnly ? 'wifi' : 'signal-cellular-3'} title={wifiOnly ? words.willWait : words.usesMobileData} />}
+      {metered && (
+        <Titled
+          icon={wifiOnly ? 'wifi' : 'signal-cellular-3'}
+          title={wifiOnly ? words.willWait : words.usesMobileData}
+        />
+      )}
       {total > room && <Caption kind="warning" text={words.tooBig(size(room))} />}
     </Dialog>
   );

@@ -9,67 +9,70 @@ import { selectBytesSoFar } from '../../store/downloads';
 import { downloadStrings } from '../../strings/downloads';
 import { holdOf } from '../../tasks/downloads/holds';
 import { RADIUS, SPACE } from '../../theme/metrics';
+import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
 import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
 import { Label } from '../components/Label';
 import { useInks, useLanguage, useNumber, useStrings } from '../components/look';
 import { Tappable } from '../components/Tappable';
 import { useAppSelector } from '../components/useStore';
 
 import { DownloadStatus } from './DownloadStatus';
-import { STANDING_ICONS, useDownload, useMediaName } from './useDownload';
+import { STANDING_ICONS, useDownloads, useMediaName } from './useDownload';
 import { useStartDownloads } from './useStartDownloads';
 
-export function DownloadButton({ media }: { media: Media }) {
+/** `compact` is an icon alone, which on mobile data shows the size in its dialog. */
+export function DownloadButton({ media, compact }: { media: Media; compact?: boolean }) {
   const language = useLanguage();
   const number = useNumber();
   const words = useStrings(downloadStrings);
   const { well } = useInks();
   const name = useMediaName()(media);
-  const startDownloads = useStartDownloads();
-  const { standing, conditions } = useDownload(media.id);
+  const { conditions, downloadOf } = useDownloads();
+  const download = downloadOf(media.id);
+  const { standing } = download;
   const percent = useAppSelector((state) =>
     Math.floor((100 * selectBytesSoFar(state, media.id)) / media.sizeBytes),
   );
   const [open, setOpen] = useState(false);
+  const startDownloads = useStartDownloads(() => setOpen(false));
 
   function start(): void {
     startDownloads([media.id]);
-    // The Paywall must not open beneath the dialog, and a download that waits must say so.
-    if (!conditions.pro) setOpen(false);
-    else if (holdOf({ media, status: 'queued', bytes: 0 }, conditions)) setOpen(true);
+    // A download that waits must say so.
+    if (conditions.pro && holdOf({ media, status: 'queued', bytes: 0 }, conditions)) setOpen(true);
   }
 
-  const detail = !standing
-    ? formatBytes(media.sizeBytes, language)
-    : standing === 'downloading' && words.percent(number(percent));
+  const size = formatBytes(media.sizeBytes, language);
+  const detail = !standing ? size : standing === 'downloading' && words.percent(number(percent));
+  const icon = standing ? STANDING_ICONS[standing] : conditions.pro ? 'download' : 'download-lock';
+  const label = standing ? words.states[standing] : words.download;
+  const press = standing || (compact && conditions.metered) ? () => setOpen(true) : start;
   return (
     <>
-      <Tappable
-        testID="download"
-        onPress={standing ? () => setOpen(true) : start}
-        style={[styles.button, { backgroundColor: well }]}
-      >
-        <Icon
-          name={standing ? STANDING_ICONS[standing] : conditions.pro ? 'download' : 'download-lock'}
-          size={20}
-        />
-        <View style={styles.words}>
-          <Label size="small" bold>
-            {standing ? words.states[standing] : words.download}
-          </Label>
-          {detail && (
-            <Label size="small" soft>
-              {detail}
+      {compact ? (
+        <IconButton testID="download" icon={icon} label={label} onPress={press} />
+      ) : (
+        <Tappable testID="download" onPress={press} style={[styles.button, { backgroundColor: well }]}>
+          <Icon name={icon} size={20} />
+          <View style={styles.words}>
+            <Label size="small" bold>
+              {label}
             </Label>
-          )}
-        </View>
-      </Tappable>
+            {detail && (
+              <Label size="small" soft>
+                {detail}
+              </Label>
+            )}
+          </View>
+        </Tappable>
+      )}
       <Dialog visible={open} icon="download" title={name} onClose={() => setOpen(false)}>
         {standing ? (
-          <DownloadStatus media={media} onStart={start} />
+          <DownloadStatus {...download} media={media} onStart={start} />
         ) : (
-          <Label center>{words.cancelled}</Label>
+          <Button icon="download" label={words.downloadSize(size)} onPress={start} />
         )}
       </Dialog>
     </>

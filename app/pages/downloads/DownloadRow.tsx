@@ -21,10 +21,15 @@ import { Star } from '../components/Star';
 import { Titled } from '../components/Titled';
 
 import { DownloadStatus } from './DownloadStatus';
-import { useDownload, useMediaName } from './useDownload';
+import { type Download, useMediaName } from './useDownload';
 import { useStartDownloads } from './useStartDownloads';
 
-function Download({ media, onDelete }: { media: Media; onDelete(media: Media): void }) {
+interface DownloadRowProps extends Download {
+  media: Media;
+  onDelete(media: Media): void;
+}
+
+export const DownloadRow = memo(function DownloadRow({ media, onDelete, ...download }: DownloadRowProps) {
   const navigation = useNavigation();
   const language = useLanguage();
   const number = useNumber();
@@ -32,7 +37,7 @@ function Download({ media, onDelete }: { media: Media; onDelete(media: Media): v
   const { remove } = useStrings(commonStrings);
   const name = useMediaName()(media);
   const startDownloads = useStartDownloads();
-  const { standing, saved, conditions } = useDownload(media.id);
+  const { standing, saved, pro } = download;
   const video = isSurahVideo(media) ? media : undefined;
 
   const play = () =>
@@ -61,21 +66,26 @@ function Download({ media, onDelete }: { media: Media; onDelete(media: Media): v
         {saved && (
           <Row style={styles.buttons}>
             <IconButton
-              icon={conditions.pro ? 'play-circle' : 'lock'}
-              label={words.named(conditions.pro ? words.play : words.states.locked, name)}
+              icon={pro ? 'play-circle' : 'lock'}
+              label={words.named(pro ? words.play : words.states.locked, name)}
               onPress={play}
             />
-            <IconButton icon="delete-outline" label={words.named(remove, name)} onPress={() => onDelete(media)} />
+            <IconButton
+              icon="delete-outline"
+              label={words.named(remove, name)}
+              onPress={() => onDelete(media)}
+            />
           </Row>
         )}
       </Titled>
       {standing !== 'done' && standing !== 'locked' && (
-        <DownloadStatus media={media} onStart={() => startDownloads([media.id])} />
+        <DownloadStatus {...download} media={media} onStart={() => startDownloads([media.id])} />
       )}
     </Card>
   );
-}
+});
 
-export const DownloadRow = memo(Download);
-
-const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.sm }, buttons: { gap: 0 } });
+const styles = StyleSheet.create({
+  card: { marginTop: SPACE.sm, padding: SPACE.md, gap: SPACE.sm },
+  buttons: { gap: 0 },
+});

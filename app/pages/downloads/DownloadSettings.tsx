@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '@deaf-quran/core/text/format';
 
 import { selectCatalogueKnown } from '../../store/catalogue';
-import { selectBytesUsed, selectSaved, wifiOnlyChanged } from '../../store/downloads';
+import { selectBytesUsed, selectSaved, selectWifiOnly, wifiOnlyChanged } from '../../store/downloads';
+import { selectIsPro } from '../../store/pro';
 import { downloadStrings } from '../../strings/downloads';
 import { downloads } from '../../tasks/downloads/live';
 import { SPACE } from '../../theme/metrics';
@@ -22,64 +23,75 @@ import { useAppDispatch, useAppSelector } from '../components/useStore';
 import { useCatalogue } from '../player/useCatalogue';
 
 import { BundleDialog } from './BundleDialog';
-import { useConditions } from './useDownload';
 
-export function DownloadSettings() {
+const useFreeBytes = () =>
+  useQuery({ queryKey: ['freeBytes'], queryFn: downloads.freeBytes, refetchInterval: 2000 }).data;
+
+function ProNeeded() {
   const navigation = useNavigation();
+  const words = useStrings(downloadStrings);
+  const hasFiles = useAppSelector((state) => Object.keys(selectSaved(state)).length > 0);
+  const onPress = () => navigation.navigate('Paywall', { want: 'download' });
+  return (
+    <Caption
+      kind="warning"
+      icon="lock"
+      text={hasFiles ? words.lapsed : words.proOnly}
+      hint={hasFiles ? words.lapsedHint : undefined}
+      action={{ label: words.getPro, icon: 'crown', onPress }}
+    />
+  );
+}
+
+function Space() {
   const dispatch = useAppDispatch();
   const language = useLanguage();
   const words = useStrings(downloadStrings);
+  const wifiOnly = useAppSelector(selectWifiOnly);
+  const used = useAppSelector((state) => formatBytes(selectBytesUsed(state), language));
+  const freeBytes = useFreeBytes() ?? Infinity;
+  const free = Number.isFinite(freeBytes) ? words.free(formatBytes(freeBytes, language)) : undefined;
+  return (
+    <SettingCard testID="space-used" icon="harddisk" title={words.used} hint={free} value={used}>
+      <ToggleRow
+        icon="wifi"
+        title={words.wifiOnly}
+        hint={words.wifiOnlyHint}
+        value={wifiOnly}
+        onChange={(value) => dispatch(wifiOnlyChanged(value))}
+      />
+    </SettingCard>
+  );
+}
+
+function Bundles() {
+  const words = useStrings(downloadStrings);
   const catalogue = useCatalogue();
   const known = useAppSelector(selectCatalogueKnown);
-  const { pro, wifiOnly } = useConditions();
-  const usedBytes = useAppSelector(selectBytesUsed);
-  const savedCount = useAppSelector((state) => Object.keys(selectSaved(state)).length);
-  const { data: freeBytes } = useQuery({
-    queryKey: ['freeBytes'],
-    queryFn: downloads.freeBytes,
-    refetchInterval: 2000,
-  });
+  const freeBytes = useFreeBytes();
   const [bundle, setBundle] = useState<'juz' | 'everything' | null>(null);
+  if (!known) return <Pending {...catalogue} />;
+  return (
+    <Card>
+      <LinkRow icon="book-open-variant" title={words.aJuz} onPress={() => setBundle('juz')} />
+      <LinkRow
+        icon="download-multiple"
+        title={words.everything}
+        hint={words.everythingHint}
+        onPress={() => setBundle('everything')}
+      />
+      {bundle && <BundleDialog of={bundle} freeBytes={freeBytes} onClose={() => setBundle(null)} />}
+    </Card>
+  );
+}
+
+export function DownloadSettings() {
+  const pro = useAppSelector(selectIsPro);
   return (
     <View style={styles.head}>
-      {!pro && (
-        <Caption
-          kind="warning"
-          icon="lock"
-          text={savedCount > 0 ? words.lapsed : words.proOnly}
-          hint={savedCount > 0 ? words.lapsedHint : undefined}
-          action={{ label: words.getPro, icon: 'crown', onPress: () => navigation.navigate('Paywall', { want: 'download' }) }}
-        />
-      )}
-      <SettingCard
-        testID="space-used"
-        icon="harddisk"
-        title={words.used}
-        hint={freeBytes !== undefined && Number.isFinite(freeBytes) ? words.free(formatBytes(freeBytes, language)) : undefined}
-        value={formatBytes(usedBytes, language)}
-      >
-        <ToggleRow
-          icon="wifi"
-          title={words.wifiOnly}
-          hint={words.wifiOnlyHint}
-          value={wifiOnly}
-          onChange={(value) => dispatch(wifiOnlyChanged(value))}
-        />
-      </SettingCard>
-      {known ? (
-        <Card>
-          <LinkRow icon="book-open-variant" title={words.aJuz} onPress={() => setBundle('juz')} />
-          <LinkRow
-            icon="download-multiple"
-            title={words.everything}
-            hint={words.everythingHint}
-            onPress={() => setBundle('everything')}
-          />
-        </Card>
-      ) : (
-        <Pending {...catalogue} />
-      )}
-      {bundle && <BundleDialog of={bundle} freeBytes={freeBytes} onClose={() => setBundle(null)} />}
+      {!pro && <ProNeeded />}
+      <Space />
+      <Bundles />
     </View>
   );
 }

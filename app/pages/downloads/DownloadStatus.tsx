@@ -19,39 +19,46 @@ import { ProgressBar } from '../components/ProgressBar';
 import { Row } from '../components/Row';
 import { useAppSelector } from '../components/useStore';
 
-import { type Standing, STANDING_ICONS, useDownload, useMediaName } from './useDownload';
+import { type Download, type Standing, STANDING_ICONS, useMediaName } from './useDownload';
 
-interface DownloadStatusProps {
+interface DownloadStatusProps extends Download {
   media: Media;
   /** Starts, resumes or retries it, or opens the Paywall. */
   onStart(): void;
 }
 
-export function DownloadStatus({ media, onStart }: DownloadStatusProps) {
+export function DownloadStatus({ media, standing, job, saved, update, pro, onStart }: DownloadStatusProps) {
   const { id } = media;
   const language = useLanguage();
   const words = useStrings(downloadStrings);
   const common = useStrings(commonStrings);
   const name = useMediaName()(media);
-  const { standing, job, saved, update, conditions } = useDownload(id);
   const bytes = useAppSelector((state) => selectBytesSoFar(state, id));
   if (!standing) return null;
 
   const size = (amount: number) => formatBytes(amount, language);
   const whole = (job?.media ?? update ?? media).sizeBytes;
-  const retry: ButtonProps = conditions.pro
+  const retry: ButtonProps = pro
     ? { label: common.retry, icon: 'refresh', onPress: onStart }
     : { label: words.getPro, icon: 'crown', onPress: onStart };
   const offers: Partial<Record<Standing, ButtonProps>> = {
     outdated: { label: words.update(size(whole)), icon: 'download', onPress: onStart },
-    wifi: { label: words.downloadNow(size(whole - bytes)), icon: 'download', onPress: () => downloads.downloadNow([id]) },
+    wifi: {
+      label: words.downloadNow(size(whole - bytes)),
+      icon: 'download',
+      onPress: () => downloads.downloadNow([id]),
+    },
     pro: retry,
     locked: retry,
   };
   const failed = job?.status === 'failed';
   const offer = failed && standing !== 'withdrawn' ? retry : offers[standing];
   const cancel = job && (
-    <IconButton icon="close" label={words.named(words.cancel, name)} onPress={() => void downloads.cancel([id])} />
+    <IconButton
+      icon="close"
+      label={words.named(words.cancel, name)}
+      onPress={() => void downloads.cancel([id])}
+    />
   );
 
   return (
@@ -78,7 +85,11 @@ export function DownloadStatus({ media, onStart }: DownloadStatusProps) {
               <IconButton icon="download" label={words.named(words.resume, name)} onPress={onStart} />
             ) : (
               job && (
-                <IconButton icon="pause" label={words.named(words.pause, name)} onPress={() => downloads.pause([id])} />
+                <IconButton
+                  icon="pause"
+                  label={words.named(words.pause, name)}
+                  onPress={() => downloads.pause([id])}
+                />
               )
             )}
           </>
@@ -86,7 +97,7 @@ export function DownloadStatus({ media, onStart }: DownloadStatusProps) {
         {cancel}
       </Row>
       {job && !failed && <ProgressBar label={words.named(words.download, name)} value={bytes / whole} />}
-      {job && saved && conditions.pro && (
+      {job && saved && pro && (
         <Label size="small" soft>
           {words.oldStillPlays}
         </Label>

@@ -1,146 +1,73 @@
-// The Downloads manager: what is on its way, what is on the phone, and the space that it takes.
-import { useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+// The Downloads manager, which asks before it deletes anything.
+import { useDeferredValue, useState } from 'react';
 
-import type { Media } from '@deaf-quran/core/api/content';
-import { totalBytes } from '@deaf-quran/core/signs/bundles';
-import { isSurahVideo } from '@deaf-quran/core/signs/media';
+import { idsOf, totalBytes } from '@deaf-quran/core/signs/bundles';
 import { formatBytes } from '@deaf-quran/core/text/format';
 
-import { selectJobs, selectSaved } from '../../store/downloads';
-import { selectIsPro } from '../../store/pro';
-import { selectUpdates } from '../../store/watchable';
 import { commonStrings } from '../../strings/common';
 import { downloadStrings } from '../../strings/downloads';
 import { downloads } from '../../tasks/downloads/live';
-import { COLUMN, SPACE } from '../../theme/metrics';
-import { Button } from '../components/Button';
 import { Dialog } from '../components/Dialog';
-import { Label } from '../components/Label';
-import { useLanguage, useNumber, useStrings } from '../components/look';
+import { useLanguage, useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
-import { useAppSelector } from '../components/useStore';
 
-import { DownloadRow } from './DownloadRow';
-import { DownloadSettings } from './DownloadSettings';
-import { QueueButtons } from './QueueButtons';
-import { useMediaName } from './useDownload';
+import { DownloadList, type Removal } from './DownloadList';
+import { useDownloads, useMediaName } from './useDownload';
 
-const idsOf = (all: Media[]) => all.map(({ id }) => id);
-/** Surahs in the Quran's order, then lessons in theirs. */
-const rankOf = (media: Media) => (isSurahVideo(media) ? media.surah : 1000 + media.order);
-
-export function DownloadsPage() {
+function RemovalDialog({ of, onClose }: { of: Removal; onClose(): void }) {
   const language = useLanguage();
-  const number = useNumber();
   const words = useStrings(downloadStrings);
   const common = useStrings(commonStrings);
   const nameOf = useMediaName();
-  const jobs = useAppSelector(selectJobs);
-  const saved = useAppSelector(selectSaved);
-  const pro = useAppSelector((state) => selectIsPro(state));
-  const [asking, setAsking] = useState<Media | 'deleteAll' | 'cancelAll' | null>(null);
-
+  const { jobs, saved } = useDownloads();
   const coming = jobs.map(({ media }) => media);
-  const comingIds = idsOf(coming);
   const kept = Object.values(saved).map(({ media }) => media);
-  const settled = kept.filter(({ id }) => !comingIds.includes(id)).sort((a, b) => rankOf(a) - rankOf(b));
-  const updates = useAppSelector(selectUpdates).filter(({ id }) => !comingIds.includes(id));
-  const size = (all: Media[]) => formatBytes(totalBytes(all), language);
-  const sections = [
-    {
-      key: 'coming',
-      title: words.onTheWay,
-      data: coming,
-      buttons: jobs.length > 1 && <QueueButtons jobs={jobs} onCancelAll={() => setAsking('cancelAll')} />,
-    },
-    {
-      key: 'kept',
-      title: words.onPhone,
-      data: settled,
-      buttons: pro && updates.length > 1 && (
-        <Button
-          kind="outline"
-          icon="update"
-          label={words.updateAll(size(updates))}
-          onPress={() => downloads.enqueue(idsOf(updates))}
-        />
-      ),
-    },
-  ].filter(({ data }) => data.length > 0);
 
-  function questionOf(about: NonNullable<typeof asking>) {
-    if (about === 'cancelAll') {
-      return { title: words.askCancelAll, label: words.cancelAll, act: () => downloads.cancel(comingIds) };
+  function question() {
+    if (of === 'cancelAll') {
+      return {
+        title: words.askCancelAll,
+        label: words.cancelAll,
+        act: () => downloads.cancel(idsOf(coming)),
+      };
     }
-    const all = about === 'deleteAll';
-    const doomed = all ? kept : kept.filter(({ id }) => id === about.id);
+    const all = of === 'deleteAll';
+    const doomed = all ? kept : kept.filter(({ id }) => id === of.id);
     return {
-      title: all ? words.askDeleteAll : words.askDelete(nameOf(about)),
-      text: words.frees(size(doomed)),
+      title: all ? words.askDeleteAll : words.askDelete(nameOf(of)),
+      text: words.frees(formatBytes(totalBytes(doomed), language)),
       label: common.remove,
       act: () => downloads.remove(idsOf(all ? [...kept, ...coming] : doomed)),
     };
   }
-  const question = asking && questionOf(asking);
-
+  const { label, act, ...asked } = question();
+  function onPress(): void {
+    onClose();
+    void act();
+  }
   return (
-    <Screen title={words.title} scroll={false}>
-      <SectionList
-        sections={sections}
-        stickySectionHeadersEnabled={false}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={DownloadSettings}
-        renderSectionHeader={({ section: { title, data, buttons } }) => (
-          <View style={styles.heading}>
-            <Label size="heading" level={2}>{`${title} (${number(data.length)})`}</Label>
-            {buttons}
-          </View>
-        )}
-        renderItem={({ item }) => (
-          <View style={styles.row}>
-            <DownloadRow media={item} onDelete={setAsking} />
-          </View>
-        )}
-        ListEmptyComponent={<StateView icon="download-outline" title={words.empty} hint={words.emptyHint} />}
-        ListFooterComponent={
-          kept.length > 0 ? (
-            <Button
-              kind="danger"
-              icon="delete-outline"
-              label={words.deleteAll}
-              onPress={() => setAsking('deleteAll')}
-              style={styles.deleteAll}
-            />
-          ) : null
-        }
-      />
-      {question && (
-        <Dialog
-          visible
-          icon="delete-outline"
-          title={question.title}
-          text={question.text}
-          confirm={{
-            kind: 'danger',
-            icon: 'delete-outline',
-            label: question.label,
-            onPress() {
-              setAsking(null);
-              void question.act();
-            },
-          }}
-          onClose={() => setAsking(null)}
-        />
-      )}
-    </Screen>
+    <Dialog
+      visible
+      icon="delete-outline"
+      {...asked}
+      confirm={{ kind: 'danger', icon: 'delete-outline', label, onPress }}
+      onClose={onClose}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  list: { ...COLUMN, flexGrow: 1, padding: SPACE.lg },
-  heading: { gap: SPACE.sm, paddingTop: SPACE.lg },
-  row: { paddingTop: SPACE.sm },
-  deleteAll: { marginTop: SPACE.xl },
-});
+/** The rows follow a moment behind, so that a tap which changes all of them is answered first. */
+function LaggingList({ onRemove }: { onRemove(what: Removal): void }) {
+  return <DownloadList all={useDeferredValue(useDownloads())} onRemove={onRemove} />;
+}
+
+export function DownloadsPage() {
+  const { title } = useStrings(downloadStrings);
+  const [asking, setAsking] = useState<Removal | null>(null);
+  return (
+    <Screen title={title} scroll={false}>
+      <LaggingList onRemove={setAsking} />
+      {asking && <RemovalDialog of={asking} onClose={() => setAsking(null)} />}
+    </Screen>
+  );
+}

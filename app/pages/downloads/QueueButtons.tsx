@@ -11,15 +11,15 @@ import { Button } from '../components/Button';
 import { useLanguage, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 
-import { useConditions } from './useDownload';
+import { useDownloads } from './useDownload';
 import { useStartDownloads } from './useStartDownloads';
 
 const idsOf = (jobs: DownloadJob[]) => jobs.map(({ media }) => media.id);
 
-export function QueueButtons({ jobs, onCancelAll }: { jobs: DownloadJob[]; onCancelAll(): void }) {
+export function QueueButtons({ onCancelAll }: { onCancelAll(): void }) {
   const language = useLanguage();
   const words = useStrings(downloadStrings);
-  const conditions = useConditions();
+  const { jobs, conditions } = useDownloads();
   const startDownloads = useStartDownloads();
   const held = jobs.filter((job) => holdOf(job, conditions) === 'wifi');
   const heldBytes = held.reduce((total, { media, bytes }) => total + media.sizeBytes - bytes, 0);
@@ -35,9 +35,19 @@ export function QueueButtons({ jobs, onCancelAll }: { jobs: DownloadJob[]; onCan
         />
       )}
       {jobs.some(wantsToRun) ? (
-        <Button {...shared} icon="pause" label={words.pauseAll} onPress={() => downloads.pause(idsOf(jobs))} />
+        <Button
+          {...shared}
+          icon="pause"
+          label={words.pauseAll}
+          onPress={() => downloads.pause(idsOf(jobs))}
+        />
       ) : (
-        <Button {...shared} icon="download" label={words.resumeAll} onPress={() => startDownloads(idsOf(jobs))} />
+        <Button
+          {...shared}
+          icon="download"
+          label={words.resumeAll}
+          onPress={() => startDownloads(idsOf(jobs))}
+        />
       )}
       <Button {...shared} icon="close" label={words.cancelAll} onPress={onCancelAll} />
     </Row>

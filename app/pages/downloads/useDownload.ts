@@ -1,11 +1,18 @@
-// Where one video's download stands, as the single word that its caption, icon and buttons follow.
-import { useSyncExternalStore } from 'react';
+// Where each video's download stands, as the single word that its caption, icon and buttons follow.
+import { useMemo, useSyncExternalStore } from 'react';
 
 import type { Media } from '@deaf-quran/core/api/content';
 import { isSurahVideo } from '@deaf-quran/core/signs/media';
 
 import { network } from '../../services/network/network';
-import { type DownloadFailure, selectJob, selectSaved, selectWifiOnly } from '../../store/downloads';
+import {
+  type DownloadFailure,
+  type DownloadJob,
+  type SavedVideo,
+  selectJobs,
+  selectSaved,
+  selectWifiOnly,
+} from '../../store/downloads';
 import { selectIsPro } from '../../store/pro';
 import { selectUpdates } from '../../store/watchable';
 import { quranStrings } from '../../strings/quran';
@@ -14,7 +21,8 @@ import type { IconName } from '../../theme/icons';
 import { useStrings } from '../components/look';
 import { useAppSelector } from '../components/useStore';
 
-export type Standing = 'done' | 'outdated' | 'locked' | 'queued' | 'downloading' | 'paused' | Hold | DownloadFailure;
+export type Standing =
+  'done' | 'outdated' | 'locked' | 'queued' | 'downloading' | 'paused' | Hold | DownloadFailure;
 
 export const STANDING_ICONS: Record<Standing, IconName> = {
   done: 'cellphone-check',
@@ -29,6 +37,7 @@ export const STANDING_ICONS: Record<Standing, IconName> = {
   connection: 'alert-circle',
   damaged: 'alert-circle',
   noSpace: 'alert-circle',
+  noStorage: 'alert-circle',
   needsPro: 'lock',
   withdrawn: 'alert-circle',
   missing: 'alert-circle',
@@ -37,22 +46,43 @@ export const STANDING_ICONS: Record<Standing, IconName> = {
 export function useConditions(): Conditions {
   const connection = useSyncExternalStore(network.subscribe, network.current);
   const pro = useAppSelector((state) => selectIsPro(state));
-  return { ...connection, pro, wifiOnly: useAppSelector(selectWifiOnly) };
+  const wifiOnly = useAppSelector(selectWifiOnly);
+  return useMemo(() => ({ ...connection, pro, wifiOnly }), [connection, pro, wifiOnly]);
 }
 
-export function useDownload(id: string) {
-  const conditions = useConditions();
-  const job = useAppSelector((state) => selectJob(state, id));
-  const saved = useAppSelector((state) => selectSaved(state)[id]);
-  const update = useAppSelector((state) => selectUpdates(state).find((media) => media.id === id));
+/** All that a row shows of one download but its progress. Flat, so that a row can tell when nothing changed. */
+export interface Download {
+  standing: Standing | null;
+  job: DownloadJob | undefined;
+  saved: SavedVideo | undefined;
+  /** The newer version of a saved video. */
+  update: Media | undefined;
+  pro: boolean;
+}
 
-  function standingNow(): Standing | null {
-    if (job?.status === 'failed') return job.failure ?? 'connection';
-    if (job) return holdOf(job, conditions) ?? job.status;
-    if (!saved) return null;
-    return !conditions.pro ? 'locked' : update ? 'outdated' : 'done';
-  }
-  return { standing: standingNow(), job, saved, update, conditions };
+function standingOf({ job, saved, update }: Omit<Download, 'standing' | 'pro'>, conditions: Conditions) {
+  if (job?.status === 'failed') return job.failure ?? 'connection';
+  if (job) return holdOf(job, conditions) ?? job.status;
+  if (!saved) return null;
+  return !conditions.pro ? 'locked' : update ? 'outdated' : 'done';
+}
+
+export function useDownloads() {
+  const conditions = useConditions();
+  const jobs = useAppSelector(selectJobs);
+  const saved = useAppSelector(selectSaved);
+  const updates = useAppSelector(selectUpdates);
+  return useMemo(() => {
+    function downloadOf(id: string): Download {
+      const records = {
+        job: jobs.find(({ media }) => media.id === id),
+        saved: saved[id],
+        update: updates.find((media) => media.id === id),
+      };
+      return { ...records, standing: standingOf(records, conditions), pro: conditions.pro };
+    }
+    return { conditions, jobs, saved, updates, downloadOf };
+  }, [conditions, jobs, saved, updates]);
 }
 
 export function useMediaName(): (media: Media) => string {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { noticeClosed, selectNotice } from '../../store/notices';
+import { noticeClosed, selectClearance, selectNotice } from '../../store/notices';
 import { commonStrings } from '../../strings/common';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from '../components/Button';
@@ -58,12 +58,17 @@ const TYPES = { notice: () => <NoticeCard /> };
 export function Notices() {
   const notice = useAppSelector(selectNotice);
   const dispatch = useAppDispatch();
+  const clearance = useAppSelector(selectClearance);
   const { bottom } = useSafeAreaInsets();
 
+  const bottomOffset = Math.max(bottom + ABOVE_BARS, clearance + SPACE.xs);
+
+  useEffect(
+    () => (notice ? Toast.show({ type: 'notice', bottomOffset }) : Toast.hide()),
+    [notice, bottomOffset],
+  );
   useEffect(() => {
-    if (!notice) return Toast.hide();
-    Toast.show({ type: 'notice' });
-    if (notice.sticky) return;
+    if (!notice || notice.sticky) return;
     const timer = setTimeout(
       () => dispatch(noticeClosed()),
       readingTime(notice.text) + (notice.undo ? UNDO_TIME : 0),
@@ -71,16 +76,7 @@ export function Notices() {
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
 
-  return (
-    <Toast
-      config={TYPES}
-      type="notice"
-      position="bottom"
-      bottomOffset={bottom + ABOVE_BARS}
-      autoHide={false}
-      swipeable={false}
-    />
-  );
+  return <Toast config={TYPES} type="notice" position="bottom" autoHide={false} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,6 @@ import { Pending, StateView } from '../components/StateView';
 import { useAppSelector } from '../components/useStore';
 import { useCatalogue } from '../player/useCatalogue';
 import { useProGate } from '../player/useProGate';
-import { VideoDetails } from '../player/VideoDetails';
 import { Viewer } from '../player/Viewer';
 import type { PageProps } from '../routes';
 
@@ -27,7 +26,11 @@ export function LessonPage({ navigation, route: { params } }: PageProps<'Lesson'
   useProGate(locked, { want: 'lesson', ref: params.id });
 
   if (!lesson || locked) {
-    const action = { label: words.toLessons, icon: 'school', onPress: () => navigation.popTo('Lessons') } as const;
+    const action = {
+      label: words.toLessons,
+      icon: 'school',
+      onPress: () => navigation.popTo('Lessons'),
+    } as const;
     return (
       <Screen title={words.lesson}>
         {catalogue.settled && !locked ? (
@@ -41,12 +44,7 @@ export function LessonPage({ navigation, route: { params } }: PageProps<'Lesson'
 
   const next = lessons.slice(place + 1).find(({ signLanguage }) => signLanguage === lesson.signLanguage);
   return (
-    <Viewer
-      key={lesson.id}
-      title={words.lessonNumber(number(place + 1))}
-      media={lesson}
-      details={<VideoDetails media={lesson} />}
-    >
+    <Viewer key={lesson.id} title={words.lessonNumber(number(place + 1))} media={lesson}>
       {() => (
         <Card tone="paper" style={styles.card}>
           <Label size="heading" level={2} center>

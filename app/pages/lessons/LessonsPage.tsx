@@ -32,7 +32,10 @@ function LessonRow({ lesson, place, onPress }: { lesson: Lesson; place: number; 
   const { onPhone } = useStrings(downloadStrings);
   const locked = useAppSelector((state) => selectIsLocked(state, lesson));
   const kept = useAppSelector((state) => lesson.id in selectSaved(state));
-  const facts = [signLanguageName(lesson.signLanguage)[language], formatDuration(lesson.durationSec, language)];
+  const facts = [
+    signLanguageName(lesson.signLanguage)[language],
+    formatDuration(lesson.durationSec, language),
+  ];
   const star = (
     <Star size={44}>
       <Label size="small" bold maxFontSizeMultiplier={1.2}>
@@ -63,7 +66,11 @@ export function LessonsPage({ navigation }: PageProps<'Lessons'>) {
         data={lessons}
         contentContainerStyle={styles.list}
         renderItem={({ item, index }) => (
-          <LessonRow lesson={item} place={index + 1} onPress={() => navigation.navigate('Lesson', { id: item.id })} />
+          <LessonRow
+            lesson={item}
+            place={index + 1}
+            onPress={() => navigation.navigate('Lesson', { id: item.id })}
+          />
         )}
         ListEmptyComponent={
           catalogue.settled ? (

@@ -1,5 +1,5 @@
 // What else Pro gives, a picture each. What the catalogue lacks is left out.
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { signLanguageName } from '@deaf-quran/core/signs/languages';
 
@@ -15,15 +15,17 @@ import { useLanguage, usePalette, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 import { Star } from '../components/Star';
 import { useAppSelector } from '../components/useStore';
+import { useTextScale } from '../components/useTextScale';
 
 /** Four fit across the smallest phone, and large text makes two rows of them. */
 const NARROWEST = 68;
 
 function Benefit({ icon, title }: { icon: IconName; title: string }) {
   const { gold, well } = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { scale, ruler } = useTextScale();
   return (
-    <View role="listitem" style={[styles.benefit, { flexBasis: NARROWEST * fontScale }]}>
+    <View role="listitem" style={[styles.benefit, { flexBasis: NARROWEST * scale }]}>
+      {ruler}
       <Star size={56} fill={well} stroke={gold}>
         <Icon name={icon} size={24} colour={gold} />
       </Star>
@@ -40,7 +42,9 @@ export function Benefits() {
   const { signDialect } = useAppSelector(selectProfile);
   const hasVideo = useAppSelector(selectPublished).size > 0;
   const lessons = useAppSelector(selectPublishedLessons).filter(({ proOnly }) => proOnly);
-  const lessonLanguages = new Set(lessons.map(({ signLanguage }) => signLanguageName(signLanguage)[language]));
+  const lessonLanguages = new Set(
+    lessons.map(({ signLanguage }) => signLanguageName(signLanguage)[language]),
+  );
 
   return (
     <>

@@ -44,7 +44,11 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
   const { running, run, outcome } = checkout;
   const underWay = status === 'pending' || status === 'confirming';
 
-  const signIn: ButtonProps = { label: words.signIn, icon: 'login', onPress: () => navigation.navigate('SignIn') };
+  const signIn: ButtonProps = {
+    label: words.signIn,
+    icon: 'login',
+    onPress: () => navigation.navigate('SignIn'),
+  };
   const tryAgain: ButtonProps = { label: common.retry, icon: 'refresh', busy: isFetching, onPress: retry };
 
   return (
@@ -53,12 +57,22 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
         <OutcomeCaption outcome={outcome} />
       ) : (
         needsAttention && (
-          <Caption testID={`status-${status}`} kind="warning" icon={icon} text={text} hint={hint} action={underWay ? undefined : manage} />
+          <Caption
+            testID={`status-${status}`}
+            kind="warning"
+            icon={icon}
+            text={text}
+            hint={hint}
+            action={underWay ? undefined : manage}
+          />
         )
       )}
       <LanguageNote media={media} />
       {problem && (
-        <OutcomeCaption outcome={problem} action={problem !== 'phoneOnly' ? tryAgain : isGuest ? signIn : undefined} />
+        <OutcomeCaption
+          outcome={problem}
+          action={problem !== 'phoneOnly' ? tryAgain : isGuest ? signIn : undefined}
+        />
       )}
       {!offer && !problem && (
         <Row role="status" style={styles.waiting}>
@@ -72,7 +86,7 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
             <Row wrap style={styles.price}>
               <Label testID="price" size="display" maxFontSizeMultiplier={1.4} style={styles.amount}>
                 {/* A real store has already written its price for the user's region. */}
-{offer.store === 'local' ? localDigits(offer.price, language) : offer.price}
+                {offer.store === 'local' ? localDigits(offer.price, language) : offer.price}
               </Label>
               <Label>{words.perYear}</Label>
             </Row>
@@ -94,10 +108,20 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
       )}
       <Row wrap style={styles.links}>
         {problem !== 'phoneOnly' && (
-          <Button kind="plain" label={restore} busy={running === 'restore'} disabled={running !== undefined} onPress={() => run('restore')} />
+          <Button
+            kind="plain"
+            label={restore}
+            busy={running === 'restore'}
+            disabled={running !== undefined}
+            onPress={() => run('restore')}
+          />
         )}
-        {termsUrl ? <Button kind="plain" role="link" label={words.terms} onPress={() => open(termsUrl)} /> : null}
-        {privacyUrl ? <Button kind="plain" role="link" label={words.privacy} onPress={() => open(privacyUrl)} /> : null}
+        {termsUrl ? (
+          <Button kind="plain" role="link" label={words.terms} onPress={() => open(termsUrl)} />
+        ) : null}
+        {privacyUrl ? (
+          <Button kind="plain" role="link" label={words.privacy} onPress={() => open(privacyUrl)} />
+        ) : null}
       </Row>
     </>
   );

@@ -29,7 +29,8 @@ export function Coverage() {
 
   const nameOf = (code: SignLanguage) => signLanguageName(code)[language];
   const countOf = (code: SignLanguage) => coverage[code]?.surahs ?? 0;
-  const counted = (code: SignLanguage) => (countOf(code) ? `${nameOf(code)} (${number(countOf(code))})` : nameOf(code));
+  const counted = (code: SignLanguage) =>
+    countOf(code) ? `${nameOf(code)} (${number(countOf(code))})` : nameOf(code);
   const fullestFirst = [...SIGN_LANGUAGES].sort((a, b) => countOf(b) - countOf(a));
   const surahs = access.filter((entry) => entry !== 'none').length;
 

@@ -1,5 +1,5 @@
 // The head of the Pro screens: a gold medallion on a lattice of stars, over a headline.
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
 
@@ -15,7 +15,15 @@ const TILE = 48;
 const LATTICE = 'M24 0l7 7h10v10l7 7l-7 7v10H31l-7 7l-7-7H7V31l-7-7l7-7V7h10z';
 const LATTICE_HEIGHT = 96;
 
-export function Hero({ icon, title, hint }: { icon: IconName; title: string; hint: string }) {
+export const Hero = memo(function Hero({
+  icon,
+  title,
+  hint,
+}: {
+  icon: IconName;
+  title: string;
+  hint: string;
+}) {
   const { base, gold, onGold } = usePalette();
   // Two heroes can be in one page, and a pattern in the hidden one would not draw.
   const id = useId().replace(/\W/g, '');
@@ -50,7 +58,7 @@ export function Hero({ icon, title, hint }: { icon: IconName; title: string; hin
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: {

@@ -15,7 +15,9 @@ export function LanguageNote({ media }: { media: Media[] }) {
   const foreign = media.filter(({ signLanguage }) => signLanguage !== signDialect);
   if (foreign.length === 0) return null;
 
-  const names = [...new Set(foreign.map(({ signLanguage }) => signLanguageName(signLanguage)[language]))].join(words.comma);
+  const names = [
+    ...new Set(foreign.map(({ signLanguage }) => signLanguageName(signLanguage)[language])),
+  ].join(words.comma);
   return (
     <Caption
       testID="language-note"

@@ -10,6 +10,7 @@ import { Caption } from '../components/Caption';
 import { Card } from '../components/Card';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
+import { useTextScale } from '../components/useTextScale';
 import type { PageProps } from '../routes';
 import { DemoStore } from '../subscription/DemoStore';
 import { MoveDialog } from '../subscription/MoveDialog';
@@ -26,15 +27,21 @@ import { useWant } from './useWant';
 const ROOM_TO_PIN = 640;
 
 // Made once, so that the steps of a purchase do not redraw it.
-const WHAT_PRO_GIVES = (<><Benefits /><Coverage /></>);
+const WHAT_PRO_GIVES = (
+  <>
+    <Benefits />
+    <Coverage />
+  </>
+);
 
 export function PaywallPage(props: PageProps<'Paywall'>) {
   const words = useStrings(paywallStrings);
   const want = useWant(props);
   const status = useStatus();
   const selling = useOffer();
-  const checkout = useCheckout();
-  const { height, fontScale } = useWindowDimensions();
+  const checkout = useCheckout(want.errand);
+  const { height } = useWindowDimensions();
+  const { scale, ruler } = useTextScale();
   const hasOffer = selling.offer !== undefined;
 
   // Again when the price arrives, since that may be the end of an outage.
@@ -56,7 +63,8 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
   ) : (
     <BuyPanel {...selling} checkout={checkout} media={want.media} />
   );
-  const pinned = height / fontScale >= ROOM_TO_PIN;
+  const ended = status.status === 'expired' || status.status === 'refunded';
+  const pinned = height / scale >= ROOM_TO_PIN;
 
   return (
     <Screen title={words.title} testID="paywall" footer={pinned && panel}>
@@ -65,10 +73,12 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
       ) : (
         <Hero icon={want.icon} title={want.title} hint={want.reason} />
       )}
+      {ended && <Caption icon={status.icon} text={status.text} hint={status.hint} />}
       {WHAT_PRO_GIVES}
       <Caption icon="hand-heart-outline" text={words.staysFree} />
       {!pinned && <Card>{panel}</Card>}
       {selling.offer?.store === 'local' && <DemoStore />}
+      {ruler}
       <MoveDialog checkout={checkout} />
     </Screen>
   );

@@ -25,8 +25,16 @@ const SHAPES: Record<SurahAccess, string> = {
 function Tiles({ kind, cells }: { kind: SurahAccess; cells: [column: number, row: number][] }) {
   const { gold, onGold, accent, frame } = usePalette();
   if (cells.length === 0) return null;
-  const d = cells.map(([column, row]) => `M${(column + 0.5) * CELL} ${(row + 0.5) * CELL}${SHAPES[kind]}`).join('');
-  return <Path d={d} fill={{ pro: gold, free: accent, none: frame }[kind]} stroke={kind === 'pro' ? onGold : 'none'} />;
+  const d = cells
+    .map(([column, row]) => `M${(column + 0.5) * CELL} ${(row + 0.5) * CELL}${SHAPES[kind]}`)
+    .join('');
+  return (
+    <Path
+      d={d}
+      fill={{ pro: gold, free: accent, none: frame }[kind]}
+      stroke={kind === 'pro' ? onGold : 'none'}
+    />
+  );
 }
 
 export function SurahMosaic({ access }: { access: SurahAccess[] }) {
@@ -52,7 +60,9 @@ export function SurahMosaic({ access }: { access: SurahAccess[] }) {
             <Svg aria-hidden width={CELL} height={CELL}>
               <Tiles kind={kind} cells={[[0, 0]]} />
             </Svg>
-            <Label size="small" bold={kind === 'pro'}>{legend[kind](cellsOf(kind).length)}</Label>
+            <Label size="small" bold={kind === 'pro'}>
+              {legend[kind](cellsOf(kind).length)}
+            </Label>
           </Row>
         ))}
       </Row>

@@ -6,49 +6,57 @@ import { FREE_FAVORITE_LIMIT } from '@deaf-quran/core/pro/entitlement';
 import { parseAyahRef, surahOf } from '@deaf-quran/core/quran/surahs';
 import { isLesson } from '@deaf-quran/core/signs/media';
 
-import { addFavorite, selectProfile } from '../../store/library';
-import { noticeShown } from '../../store/notices';
+import { selectProfile } from '../../store/library';
+import type { Errand } from '../../store/pro';
 import type { RootState } from '../../store/store';
 import { selectMedia, selectSurahVideo } from '../../store/watchable';
 import { paywallStrings } from '../../strings/paywall';
-import { proNoticeStrings } from '../../strings/proNotices';
-import { downloads } from '../../tasks/downloads/live';
+import { runErrand } from '../../tasks/purchases/errand';
 import type { IconName } from '../../theme/icons';
 import { useLanguage, useStrings } from '../components/look';
 import { useAppDispatch, useAppSelector } from '../components/useStore';
 import type { PageProps, PaywallParams } from '../routes';
 
-export interface Want {
+interface Want {
   icon: IconName;
   title: string;
   /** Why it is locked. */
   reason: string;
   media: Media[];
+  errand?: Errand;
   finish(): void;
 }
 
-function mediaOf(state: RootState, { want, ref = '' }: PaywallParams): Media[] {
+function mediaOf(state: RootState, { want, ref = '', video: chosen }: PaywallParams): Media[] {
   if (want === 'watch') {
-    const video = selectSurahVideo(state, Number(ref), selectProfile(state).signDialect);
+    const video = selectSurahVideo(state, Number(ref), selectProfile(state).signDialect, chosen);
     return video ? [video] : [];
   }
-  return want === 'lesson' || want === 'download' ? ref.split(',').flatMap((id) => selectMedia(state, id) ?? []) : [];
+  return want === 'lesson' || want === 'download'
+    ? ref.split(',').flatMap((id) => selectMedia(state, id) ?? [])
+    : [];
 }
 
 /** The parameters may come from a link, so whatever makes no sense gives the plain Paywall. */
 export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
   const params = route.params ?? {};
-  const { want, kind, ref = '', ayah } = params;
+  const { want, kind, ref = '', ayah, video } = params;
   const { reasons, needsPro, videoNeedsPro, favoritesFull, oneSubscription } = useStrings(paywallStrings);
-  const notices = useStrings(proNoticeStrings);
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const media = useAppSelector((state) => mediaOf(state, params), shallowEqual);
   const [first] = media;
   const surah = surahOf(Number(ref));
   const leave = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
-  const locked = { media, reason: needsPro };
   const plain: Want = { media, icon: 'crown', title: reasons.none, reason: oneSubscription, finish: leave };
+  const locked = { ...plain, reason: needsPro };
+  const running = (errand: Errand) => ({
+    errand,
+    finish() {
+      dispatch(runErrand(errand));
+      leave();
+    },
+  });
 
   if (want === 'watch' && surah) {
     const title = reasons.watch(language === 'ar' ? surah.nameAr : surah.nameEn);
@@ -56,29 +64,33 @@ export function useWant({ navigation, route }: PageProps<'Paywall'>): Want {
       ...plain,
       // Until the catalogue shows the video, the headline does not promise it.
       ...(first && { icon: 'sign-language', title, reason: videoNeedsPro }),
-      finish: () => navigation.replace('Player', { surah: surah.number, ayah: Number(ayah) || undefined }),
+      finish: () =>
+        navigation.replace('Player', { surah: surah.number, ayah: Number(ayah) || undefined, video }),
     };
   }
   if (want === 'lesson' && first && isLesson(first)) {
-    return { ...locked, icon: 'school', title: reasons.lesson(first.title), finish: () => navigation.replace('Lesson', { id: ref }) };
+    return {
+      ...locked,
+      icon: 'school',
+      title: reasons.lesson(first.title),
+      finish: () => navigation.replace('Lesson', { id: ref }),
+    };
   }
   if (want === 'lessons') {
     return { ...locked, icon: 'school', title: reasons.lessons, finish: () => navigation.popTo('Lessons') };
   }
   if (want === 'download') {
-    const finish = () => {
-      downloads.enqueue(media.map(({ id }) => id));
-      if (first) dispatch(noticeShown({ icon: 'download', text: notices.downloadQueued }));
-      leave();
+    const download = media.map(({ id }) => id);
+    return {
+      ...locked,
+      icon: 'cellphone-arrow-down',
+      title: reasons.download,
+      ...(first && running({ download })),
     };
-    return { ...locked, icon: 'cellphone-arrow-down', title: reasons.download, finish };
   }
   if (want === 'favorite' && ((kind === 'ayah' && parseAyahRef(ref)) || (kind === 'dhikr' && ref))) {
-    const finish = () => {
-      if (dispatch(addFavorite({ kind, ref })) === 'saved') dispatch(noticeShown({ icon: 'star', text: notices.favoriteSaved }));
-      leave();
-    };
-    return { media, icon: 'star', title: reasons.favorite, reason: favoritesFull(FREE_FAVORITE_LIMIT), finish };
+    const reason = favoritesFull(FREE_FAVORITE_LIMIT);
+    return { media, icon: 'star', title: reasons.favorite, reason, ...running({ favorite: { kind, ref } }) };
   }
   return plain;
 }

@@ -62,7 +62,7 @@ beforeAll(async () => {
   jest.spyOn(api, 'post').mockImplementation(async (path, ...rest) => {
     const media = [...videos, ...lessons].find(({ id }) => path === `/videos/${id}/link`);
     return media
-      ? { url: `/${media.id}`, media, ayahCues: 'surah' in media ? ayahCues : [] }
+      ? { path: `/${media.id}`, media, ayahCues: 'surah' in media ? ayahCues : [] }
       : post(path, ...rest);
   });
 });

@@ -19,7 +19,6 @@ import type { PageProps } from '../routes';
 import { PassageText } from './PassageText';
 import { useCatalogue } from './useCatalogue';
 import { useProGate } from './useProGate';
-import { VideoDetails } from './VideoDetails';
 import { Viewer } from './Viewer';
 
 export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'>) {
@@ -30,15 +29,19 @@ export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'
   const ayah = params.ayah && ayahExists(params.surah, params.ayah) ? params.ayah : undefined;
   const catalogue = useCatalogue();
   const videos = useAppSelector((state) => selectSurahVideos(state, params.surah));
-  const picked = useAppSelector((state) =>
-    selectSurahVideo(state, params.surah, selectProfile(state).signDialect),
+  const video = useAppSelector((state) =>
+    selectSurahVideo(state, params.surah, selectProfile(state).signDialect, params.video),
   );
-  const video = videos.find(({ id }) => id === params.video) ?? picked;
   const kept = useAppSelector((state) =>
     videos.find((other) => other !== video && other.id in selectSaved(state) && selectIsPro(state)),
   );
   const locked = useAppSelector((state) => video !== undefined && selectIsLocked(state, video));
-  useProGate(locked, { want: 'watch', ref: String(params.surah), ayah: ayah?.toString() });
+  useProGate(locked, {
+    want: 'watch',
+    ref: String(params.surah),
+    ayah: ayah?.toString(),
+    video: params.video,
+  });
   const shownAyah = useRef(ayah);
 
   if (!surah) {
@@ -76,7 +79,8 @@ export function PlayerPage({ navigation, route: { params } }: PageProps<'Player'
       title={title}
       media={video}
       startAyah={ayah}
-      details={<VideoDetails media={video} choices={videos} onChoose={switchTo} />}
+      choices={videos}
+      onChoose={switchTo}
       onWatchKept={kept && (() => switchTo(kept))}
     >
       {(passage) => (

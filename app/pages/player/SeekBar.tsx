@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatDuration } from '@deaf-quran/core/signs/duration';
 
+import { hostPage } from '../../services/page/page';
 import { videoStrings } from '../../strings/videos';
 import { SPACE, TARGET } from '../../theme/metrics';
 import { Label } from '../components/Label';
@@ -13,6 +14,8 @@ import { Row } from '../components/Row';
 
 import type { Playback } from './playback';
 import { usePlaybackField } from './usePlayback';
+
+const KEY_SECONDS = 5;
 
 interface SeekBarProps {
   playback: Playback;
@@ -45,6 +48,7 @@ export function SeekBar({ playback, durationSec, children }: SeekBarProps) {
         aria-valuenow={Math.floor(seconds)}
         aria-valuetext={shown}
         disabled={!started}
+        {...(started && hostPage.stepOnArrows((direction) => playback.seekBy(direction * KEY_SECONDS)))}
         tapToSeek
         value={drag?.from ?? seconds}
         maximumValue={durationSec}

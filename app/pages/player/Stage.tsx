@@ -4,33 +4,31 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Media } from '@deaf-quran/core/api/content';
 import type { Passage } from '@deaf-quran/core/signs/timeline';
 
 import { deviceScreen } from '../../services/screen/screen';
 import { videoStrings } from '../../strings/videos';
 import { COLUMN, SPACE } from '../../theme/metrics';
-import { Directed } from '../components/Directed';
 import { Header } from '../components/Header';
 import { Label } from '../components/Label';
 import { usePalette, useStrings } from '../components/look';
+import { useTextScale } from '../components/useTextScale';
+import { DownloadButton } from '../downloads/DownloadButton';
 
+import { Controls } from './Controls';
 import type { PlaybackFailure, PlaybackPlan } from './playback';
-import { SeekBar } from './SeekBar';
-import { SpeedButton, SpeedChoices } from './Speed';
-import { Transport } from './Transport';
 import { usePlayback, usePlaybackField } from './usePlayback';
+import { VideoDetails, type VideoDetailsProps } from './VideoDetails';
 
-/** Below this height, the speeds become one button and the details scroll, to leave the text room. */
+/** Below this height, counted in lines of text, the speeds and the download become one button each. */
 const ROOMY_HEIGHT = 720;
+/** From this height up, the signer can have half of the window and still leave the text room. */
+const TALL_HEIGHT = 960;
 /** Five buttons side by side. */
 const NARROWEST_PANEL = 270;
 
-export interface StageProps {
+export interface StageProps extends Omit<VideoDetailsProps, 'compact'> {
   title: string;
-  media: Media;
-  /** The video's language and its download. */
-  details: ReactNode;
   /** What is read beside the video: for a surah, this passage or its opening. */
   children(passage: Passage | undefined): ReactNode;
 }
@@ -44,25 +42,27 @@ interface Playing {
 
 export function Stage({
   title,
-  media,
-  details,
   children,
   uri,
   passages,
   start,
   onFailure,
+  ...details
 }: StageProps & Playing) {
+  const { media } = details;
   const words = useStrings(videoStrings);
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const { player, playback } = usePlayback(
+  const { scale, ruler } = useTextScale();
+  const { player, playback, view } = usePlayback(
     uri,
     { passages, start, durationMs: media.durationSec * 1000 },
     onFailure,
   );
   const passage = usePlaybackField(playback, 'passage');
   const started = usePlaybackField(playback, 'started');
+  const buffering = usePlaybackField(playback, 'buffering');
 
   const text = useRef<ScrollView>(null);
   useEffect(() => void text.current?.scrollTo({ y: 0, animated: false }), [passage]);
@@ -75,21 +75,28 @@ export function Stage({
   );
 
   const sideBySide = window.width > window.height;
-  const roomy = window.height / window.fontScale >= ROOMY_HEIGHT && !fullScreen;
+  const roomy = window.height / scale >= ROOMY_HEIGHT && !fullScreen;
   const margin = Math.max(insets.left, insets.right);
   const shape = media.width / media.height;
   const widest = Math.min(window.height * shape, window.width - 2 * margin - NARROWEST_PANEL);
+  const share = fullScreen ? 0.6 : window.height / scale >= TALL_HEIGHT ? 0.5 : 0.4;
   const picture = sideBySide
     ? { width: fullScreen ? widest : Math.min(widest, window.width * 0.56) }
-    : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : 0.4)) };
+    : { height: Math.min(window.width / shape, window.height * share) };
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.base, paddingHorizontal: margin }]}>
-      {fullScreen ? <View style={{ height: insets.top }} /> : <Header title={title} />}
+      {fullScreen ? (
+        <View style={{ height: insets.top }} />
+      ) : (
+        <Header title={title} actions={!roomy && <DownloadButton compact media={media} />} />
+      )}
+      {ruler}
       <View style={[styles.fill, sideBySide && styles.beside]}>
         <View testID="signer" style={[styles.picture, picture]}>
           {/* A texture, since Android's default surface ignores the stack's transitions. */}
           <VideoView
+            ref={view}
             player={player}
             nativeControls={false}
             contentFit="contain"
@@ -98,7 +105,7 @@ export function Stage({
             allowsVideoFrameAnalysis={false}
             style={styles.video}
           />
-          {!started && (
+          {!started && buffering && (
             <Label role="status" center>
               {words.loading}
             </Label>
@@ -106,28 +113,29 @@ export function Stage({
         </View>
         <View style={styles.fill}>
           <View style={[styles.fill, { backgroundColor: palette.sheet }]}>
-            {roomy && <View style={styles.details}>{details}</View>}
+            {roomy && (
+              <View style={styles.details}>
+                <VideoDetails {...details} />
+              </View>
+            )}
             <ScrollView ref={text} tabIndex={0} contentContainerStyle={styles.text}>
+              {!roomy && <VideoDetails compact {...details} />}
               {children(passages[passage])}
-              {fullScreen && <Label level={1} bold center>{title}</Label>}
-              {!roomy && details}
+              {fullScreen && (
+                <Label level={1} bold center>
+                  {title}
+                </Label>
+              )}
             </ScrollView>
           </View>
-          <View style={[styles.controls, { paddingBottom: insets.bottom + SPACE.sm }]}>
-            {/* Time runs left to right in Arabic players too. */}
-            <Directed rtl={false}>
-              <SeekBar playback={playback} durationSec={media.durationSec}>
-                {!roomy && <SpeedButton playback={playback} />}
-              </SeekBar>
-              <Transport
-                playback={playback}
-                passageCount={passages.length}
-                fullScreen={fullScreen}
-                onFullScreen={setFullScreen}
-              />
-              {roomy && <SpeedChoices playback={playback} />}
-            </Directed>
-          </View>
+          <Controls
+            playback={playback}
+            durationSec={media.durationSec}
+            compact={!roomy}
+            passageCount={passages.length}
+            fullScreen={fullScreen}
+            onFullScreen={setFullScreen}
+          />
         </View>
       </View>
     </View>
@@ -141,5 +149,4 @@ const styles = StyleSheet.create({
   video: { position: 'absolute', width: '100%', height: '100%' },
   details: { ...COLUMN, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
   text: { ...COLUMN, flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
-  controls: { ...COLUMN, paddingHorizontal: SPACE.sm },
 });

@@ -49,7 +49,7 @@ function PlayKey({ playback }: { playback: Playback }) {
   return <Key disc="white" icon="play" word={words.play} onPress={playback.play} />;
 }
 
-interface TransportProps {
+export interface TransportProps {
   playback: Playback;
   /** With none, as in a lesson, the buttons step by seconds and repeat the whole video. */
   passageCount: number;
@@ -94,7 +94,7 @@ export function Transport({ playback, passageCount, fullScreen, onFullScreen }: 
         },
       ];
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Key
         role="switch"
         aria-checked={repeat}
@@ -119,7 +119,8 @@ export function Transport({ playback, passageCount, fullScreen, onFullScreen }: 
 
 const styles = StyleSheet.create({
   row: { gap: 0 },
-  key: { flex: 1, alignItems: 'center' },
+  // A browser enlarges the words without limit, so a key grows to hold its own.
+  key: { flex: 1, minWidth: 'auto', alignItems: 'center' },
   disc: {
     width: TARGET,
     height: TARGET,
@@ -127,5 +128,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  word: { fontSize: 12 },
+  word: { fontSize: 12, paddingHorizontal: 2 },
 });

@@ -21,14 +21,16 @@ import { Titled } from '../components/Titled';
 import { useAppSelector } from '../components/useStore';
 import { DownloadButton } from '../downloads/DownloadButton';
 
-interface VideoDetailsProps {
+export interface VideoDetailsProps {
   media: Media;
   /** All of the surah's videos, this one among them. */
   choices?: SignVideo[];
   onChoose?(video: SignVideo): void;
+  /** One small line, with no download button. */
+  compact?: boolean;
 }
 
-export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProps) {
+export function VideoDetails({ media, choices = [], onChoose, compact }: VideoDetailsProps) {
   const language = useLanguage();
   const words = useStrings(videoStrings);
   const { onPhone } = useStrings(downloadStrings);
@@ -40,7 +42,13 @@ export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProp
   const lacksTheirs =
     signDialect && [media, ...choices].every(({ signLanguage }) => signLanguage !== signDialect);
 
-  const showing = (
+  const kind = lacksTheirs ? `${kindOf(media)} · ${words.notInYours}` : kindOf(media);
+  const showing = compact ? (
+    <Row style={styles.line}>
+      <Label size="small" center maxFontSizeMultiplier={1.3}>{`${nameOf(media)} · ${kind}`}</Label>
+      {choices.length > 1 && <Icon name="chevron-down" size={20} />}
+    </Row>
+  ) : (
     <Row style={styles.showing}>
       <Icon name="sign-language" />
       <View style={styles.words}>
@@ -48,7 +56,7 @@ export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProp
           {nameOf(media)}
         </Label>
         <Label size="small" soft>
-          {lacksTheirs ? `${kindOf(media)} · ${words.notInYours}` : kindOf(media)}
+          {kind}
         </Label>
       </View>
       {choices.length > 1 && <Icon name="chevron-down" />}
@@ -65,7 +73,7 @@ export function VideoDetails({ media, choices = [], onChoose }: VideoDetailsProp
           showing
         )}
       </View>
-      <DownloadButton media={media} />
+      {!compact && <DownloadButton media={media} />}
       <Dialog
         visible={choosing}
         icon="sign-language"
@@ -100,6 +108,7 @@ const styles = StyleSheet.create({
   details: { justifyContent: 'space-between' },
   language: { flexGrow: 1, flexBasis: 170 },
   showing: { gap: SPACE.sm },
+  line: { gap: SPACE.xs, justifyContent: 'center' },
   words: { flexShrink: 1 },
   choices: { gap: SPACE.sm },
 });

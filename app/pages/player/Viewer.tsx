@@ -18,6 +18,7 @@ import { useAppSelector } from '../components/useStore';
 
 import { Stage, type StageProps } from './Stage';
 import { useSource } from './useSource';
+import { VideoDetails } from './VideoDetails';
 
 interface ViewerProps extends StageProps {
   startAyah?: number;
@@ -27,7 +28,7 @@ interface ViewerProps extends StageProps {
 
 /** One video for the life of the component: key it by the media's id. */
 export function Viewer({ startAyah = 1, onWatchKept, ...stage }: ViewerProps) {
-  const { media, title, details } = stage;
+  const { media, title, choices, onChoose } = stage;
   const navigation = useNavigation();
   const language = useLanguage();
   const words = useStrings(videoStrings);
@@ -83,7 +84,7 @@ export function Viewer({ startAyah = 1, onWatchKept, ...stage }: ViewerProps) {
   };
   return (
     <Screen title={title}>
-      {details}
+      <VideoDetails media={media} choices={choices} onChoose={onChoose} />
       <StateView {...(found ? reasons[found] : { title: words.loading })} />
       {found && onWatchKept && (
         <Button kind="outline" icon="cellphone-check" label={words.watchKept} onPress={onWatchKept} />

@@ -3,6 +3,8 @@ import type { VideoPlayer } from 'expo-video';
 
 import { OPENING, type Passage, passageAt } from '@deaf-quran/core/signs/timeline';
 
+import type { VideoSurface } from '../../services/video/types';
+
 export interface PlaybackState {
   /** False until the first frame can be shown. */
   started: boolean;
@@ -57,6 +59,8 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
     ...placeAt(startMs),
   };
   let playWhenReady = !start.paused;
+  let surface: VideoSurface | undefined;
+  let patience: ReturnType<typeof setTimeout> | undefined;
 
   function set(change: Partial<PlaybackState>): void {
     if (Object.entries(change).every(([key, value]) => state[key as keyof PlaybackState] === value)) return;
@@ -82,10 +86,17 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
     else set(place);
   }
 
+  /** Where playing needs a tap, as on an iPhone in Low Power Mode, the Play button takes the spinner's place. */
+  async function askToPlay(): Promise<void> {
+    if ((await surface?.play()) !== false) return;
+    clearTimeout(patience);
+    set({ buffering: false });
+  }
+
   function play(): void {
     playWhenReady = true;
     if (state.ended) seek(state.repeat ? startOf(state.passage) : 0);
-    if (state.started) player.play();
+    void askToPlay();
   }
 
   function pause(): void {
@@ -107,12 +118,13 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
     if (!first) return;
     if (startMs > 0) seek(startMs);
     setSpeed(state.speed);
-    if (playWhenReady) player.play();
+    if (playWhenReady) void askToPlay();
+    else player.pause();
   }
 
   /** Starts listening to the player, and gives the way to stop. */
-  function attach(onFailure: (failure: PlaybackFailure) => void): () => void {
-    let patience: ReturnType<typeof setTimeout> | undefined;
+  function attach(shownOn: VideoSurface, onFailure: (failure: PlaybackFailure) => void): () => void {
+    surface = shownOn;
     function fail(message: string): void {
       const atMs = state.seconds * 1000;
       const viewing = { atMs, speed: state.speed, repeat: state.repeat, paused: !playWhenReady };
@@ -147,6 +159,7 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
     return () => {
       clearTimeout(patience);
       subscriptions.forEach((subscription) => subscription.remove());
+      shownOn.close();
       // In the browser the player's timer would otherwise run for good.
       player.timeUpdateEventInterval = 0;
     };
@@ -154,6 +167,8 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
 
   return {
     attach,
+    /** Safari on an iPhone fetches no picture until it is asked to play. */
+    load: () => void (state.started || askToPlay()),
     seek,
     play,
     pause,

@@ -1,9 +1,10 @@
 // Gives a page a playing video, which pauses and lets the screen sleep when another page covers it.
 import { useIsFocused } from '@react-navigation/native';
-import { useVideoPlayer } from 'expo-video';
-import { useEffect, useEffectEvent, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { useVideoPlayer, type VideoView } from 'expo-video';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 
 import { deviceScreen } from '../../services/screen/screen';
+import { openSurface } from '../../services/video/surface';
 
 import {
   createPlayback,
@@ -17,14 +18,19 @@ import {
 export function usePlayback(uri: string, plan: PlaybackPlan, onFailure: (failure: PlaybackFailure) => void) {
   const player = useVideoPlayer(uri);
   const [playback] = useState(() => createPlayback(player, plan));
+  const view = useRef<VideoView>(null);
   const fail = useEffectEvent(onFailure);
   // A layout effect, because its clean-up must come before expo-video releases the player.
-  useLayoutEffect(() => playback.attach((failure) => fail(failure)), [playback]);
+  useLayoutEffect(
+    () => playback.attach(openSurface(player, view.current), (failure) => fail(failure)),
+    [player, playback],
+  );
+  useEffect(() => playback.load(), [playback]);
 
   const focused = useIsFocused();
   useEffect(() => (focused ? deviceScreen.keepAwake() : playback.pause()), [focused, playback]);
 
-  return { player, playback };
+  return { player, playback, view };
 }
 
 /** Redraws the caller only when this one field changes. */

@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 
 import type { PaywallParams } from '../routes';
 
-export function useProGate(locked: boolean, { want, ref, ayah }: PaywallParams): void {
+export function useProGate(locked: boolean, { want, ref, ayah, video }: PaywallParams): void {
   const navigation = useNavigation();
   const focused = useIsFocused();
   useEffect(() => {
-    if (locked && focused) navigation.dispatch(StackActions.replace('Paywall', { want, ref, ayah }));
-  }, [locked, focused, navigation, want, ref, ayah]);
+    if (locked && focused) navigation.dispatch(StackActions.replace('Paywall', { want, ref, ayah, video }));
+  }, [locked, focused, navigation, want, ref, ayah, video]);
 }

@@ -17,6 +17,12 @@ export function BillingWarning() {
   const manage = useManageButton(billed ?? best);
   if (!billed) return null;
   return (
-    <Caption kind="warning" icon="credit-card-clock-outline" text={words.keepsBilling} hint={words.keepsBillingHint} action={manage} />
+    <Caption
+      kind="warning"
+      icon="credit-card-clock-outline"
+      text={words.keepsBilling}
+      hint={words.keepsBillingHint}
+      action={manage}
+    />
   );
 }

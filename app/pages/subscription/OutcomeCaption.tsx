@@ -26,7 +26,12 @@ const LOOKS: Record<Outcome, ['success' | 'warning' | 'error', IconName]> = {
 
 export function OutcomeCaption({ outcome, action }: { outcome: Outcome; action?: ButtonProps }) {
   const { outcomes, statuses } = useStrings(subscriptionStrings);
-  const words = { ...outcomes, asked: statuses.pending, pending: statuses.pending, confirming: statuses.confirming }[outcome];
+  const words = {
+    ...outcomes,
+    asked: statuses.pending,
+    pending: statuses.pending,
+    confirming: statuses.confirming,
+  }[outcome];
   const [kind, icon] = LOOKS[outcome];
   return <Caption testID={`outcome-${outcome}`} kind={kind} icon={icon} action={action} {...words} />;
 }

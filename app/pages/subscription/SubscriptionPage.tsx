@@ -45,7 +45,13 @@ export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
         />
       )}
       {needsAttention && (
-        <Button kind="outline" icon="refresh" label={words.checkNow} busy={recheck.isPending} onPress={() => recheck.mutate()} />
+        <Button
+          kind="outline"
+          icon="refresh"
+          label={words.checkNow}
+          busy={recheck.isPending}
+          onPress={() => recheck.mutate()}
+        />
       )}
       {needsAttention && recheck.data === false && <OutcomeCaption outcome="offline" />}
       {manage && (
@@ -53,18 +59,30 @@ export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
           <Button kind={needsAttention ? 'gold' : 'outline'} {...manage} />
         </SettingCard>
       )}
-      {heldElsewhere && <Caption kind="warning" icon="account-switch" text={words.elsewhere} hint={words.elsewhereHint} />}
+      {heldElsewhere && (
+        <Caption kind="warning" icon="account-switch" text={words.elsewhere} hint={words.elsewhereHint} />
+      )}
       {status !== 'free' && (
         <Card>
           {pro && isGuest && !entitlement.test && (
-            <LinkRow icon="devices" title={words.signIn} hint={words.signInHint} onPress={() => navigation.navigate('SignIn')} />
+            <LinkRow
+              icon="devices"
+              title={words.signIn}
+              hint={words.signInHint}
+              onPress={() => navigation.navigate('SignIn')}
+            />
           )}
           <LinkRow icon="download" title={words.downloads} onPress={() => navigation.navigate('Downloads')} />
         </Card>
       )}
       {problem !== 'phoneOnly' && (
         <SettingCard icon="restore" title={words.restoreTitle} hint={words.restoreHint}>
-          <Button kind="outline" label={words.restore} busy={checkout.running !== undefined} onPress={() => checkout.run('restore')} />
+          <Button
+            kind="outline"
+            label={words.restore}
+            busy={checkout.running !== undefined}
+            onPress={() => checkout.run('restore')}
+          />
           {checkout.outcome && <OutcomeCaption outcome={checkout.outcome} />}
         </SettingCard>
       )}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { outcomeOf } from '../../services/billing/billingService';
 import { haptics } from '../../services/haptics/haptics';
-import { selectIsPro, selectPro } from '../../store/pro';
+import { type Errand, selectIsPro, selectPro } from '../../store/pro';
 import { purchases } from '../../tasks/purchases/live';
 import { useAppSelector } from '../components/useStore';
 
@@ -21,15 +21,26 @@ export function useOffer() {
     refetchInterval: ({ state }) =>
       state.error !== null && ['offline', 'unreachable'].includes(outcomeOf(state.error)) && OFFER_RETRY_MS,
   });
-  return { offer: error ? undefined : data, problem: error ? outcomeOf(error) : undefined, retry: () => void refetch(), isFetching };
+  return {
+    offer: error ? undefined : data,
+    problem: error ? outcomeOf(error) : undefined,
+    retry: () => void refetch(),
+    isFetching,
+  };
 }
 
-export function useCheckout() {
+export function useCheckout(errand?: Errand) {
   const heldElsewhere = useAppSelector((state) => selectPro(state).heldElsewhere);
   const pro = useAppSelector(selectIsPro);
   const [answered, setAnswered] = useState(false);
-  const { mutate, data: outcome, variables: action, isPending } = useMutation({
-    mutationFn: (next: Action) => (next === 'purchase' ? purchases.purchase() : purchases.restore(next === 'move')),
+  const {
+    mutate,
+    data: outcome,
+    variables: action,
+    isPending,
+  } = useMutation({
+    mutationFn: (next: Action) =>
+      next === 'purchase' ? purchases.purchase(errand) : purchases.restore(next === 'move'),
     onSuccess: (result) => {
       if (result === 'subscribed' || result === 'restored') haptics.success();
     },

@@ -14,7 +14,8 @@ import { useAppDispatch, useAppSelector } from '../components/useStore';
 export function useOpenLink(): (url: string) => void {
   const dispatch = useAppDispatch();
   const { linkFailed } = useStrings(subscriptionStrings);
-  return (url) => void Linking.openURL(url).catch(() => dispatch(noticeShown({ icon: 'link-off', text: linkFailed })));
+  return (url) =>
+    void Linking.openURL(url).catch(() => dispatch(noticeShown({ icon: 'link-off', text: linkFailed })));
 }
 
 /** None for the demo's store, which has no such page. */
@@ -23,5 +24,10 @@ export function useManageButton({ source }: Entitlement): ButtonProps | undefine
   const { manage } = useStrings(subscriptionStrings);
   const open = useOpenLink();
   if (source !== 'apple' && source !== 'google') return undefined;
-  return { label: manage[source], icon: 'open-in-new', role: 'link', onPress: () => open(manageUrl(source, info)) };
+  return {
+    label: manage[source],
+    icon: 'open-in-new',
+    role: 'link',
+    onPress: () => open(manageUrl(source, info)),
+  };
 }

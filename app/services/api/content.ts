@@ -15,7 +15,7 @@ export function createContentApi(api: Api) {
 
     async link(id: string, signal?: AbortSignal): Promise<MediaLink> {
       const link = await api.post<MediaLink>(`/videos/${id}/link`, undefined, { signal });
-      return { ...link, url: api.baseUrl + link.url };
+      return { ...link, url: api.baseUrl + link.path };
     },
   };
 }

@@ -163,7 +163,10 @@ export function createBillingService({ calls, fronts, pass, ledger }: Parts): Bi
     }
 
     // An unknown pass ends nothing until the receipt has had its say.
-    ledger.record({ ...standing, device: standing.device ?? (failure ? ledger.read().device : null) }, userId);
+    ledger.record(
+      { ...standing, device: standing.device ?? (failure ? ledger.read().device : null) },
+      userId,
+    );
     if (failure) throw failure;
     return standing;
   }

@@ -13,7 +13,12 @@ export type Waiting = 'pending' | 'confirming' | null;
 
 /** Where billing keeps what it learns. */
 export interface Ledger {
-  read(): { info: BillingInfo | null; waiting: Waiting; device: Entitlement | null; userId: string | undefined };
+  read(): {
+    info: BillingInfo | null;
+    waiting: Waiting;
+    device: Entitlement | null;
+    userId: string | undefined;
+  };
   note(change: { info: BillingInfo } | { waiting: Waiting }): void;
   /** `userId` is who was signed in when the server was asked. */
   record(standing: Standing, userId: string | undefined): void;

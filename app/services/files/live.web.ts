@@ -2,14 +2,14 @@
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import { StorageFullError, type Transfer, type VideoFiles } from './types';
+import { NoStorageError, StorageFullError, type Transfer, type VideoFiles } from './types';
 
 const PREFIX = 'video:';
 const KEPT = '/kept';
 const PIECE_BYTES = 2 * 1024 * 1024;
 const STALL_MS = 60_000;
 
-/** Browsers offer Cache Storage only on HTTPS and loopback. Elsewhere there is no room, and nothing kept. */
+/** Browsers offer Cache Storage only on HTTPS and loopback. */
 const available = () => 'caches' in globalThis;
 const exists = async (name: string) => available() && (await caches.has(PREFIX + name));
 const pieceKey = (offset: number) => `/piece/${offset}`;
@@ -84,7 +84,7 @@ export const videoFiles: VideoFiles = {
   partBytes,
   remove,
   async freeBytes() {
-    if (!available()) return 0;
+    if (!available()) throw new NoStorageError();
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
   },

@@ -19,9 +19,11 @@ interface Phone {
    */
   resumesFrom: 'partLength' | 'pauseData';
   excludeFromBackup(folderUri: string): void;
+  /** MD5, read on another thread. `File.md5` would stop the whole app for as long as it takes. */
+  checksumOf(fileUri: string): Promise<string>;
 }
 
-export function createPhoneFiles({ resumesFrom, excludeFromBackup }: Phone): VideoFiles {
+export function createPhoneFiles({ resumesFrom, excludeFromBackup, checksumOf }: Phone): VideoFiles {
   // Looked up each time and never stored: iOS moves the documents folder when the app is updated.
   const folder = () => new Directory(Paths.document, 'videos');
   const file = (name: string, role: keyof typeof ENDINGS) => new File(folder(), name + ENDINGS[role]);
@@ -94,7 +96,7 @@ export function createPhoneFiles({ resumesFrom, excludeFromBackup }: Phone): Vid
     partBytes: async (name) => sizeOf(file(name, 'part')) ?? readNote(name)?.bytes ?? 0,
     async fingerprint(name) {
       const found = [file(name, 'kept'), file(name, 'part')].find(({ exists }) => exists);
-      return found ? { sizeBytes: found.size, checksum: found.md5 ?? '' } : null;
+      return found ? { sizeBytes: found.size, checksum: await checksumOf(found.uri) } : null;
     },
     async keep(name) {
       if (!file(name, 'kept').exists) file(name, 'part').rename(name + ENDINGS.kept);

@@ -39,3 +39,6 @@ export interface VideoFiles {
 
 /** Thrown where the platform says in so many words that storage is full. */
 export class StorageFullError extends Error {}
+
+/** Thrown by a browser that gives this page nowhere to keep files. */
+export class NoStorageError extends Error {}

@@ -11,5 +11,6 @@ export const hostPage: HostPage = {
   holdScroll: () => nothing,
   drawnInViewOnly: {},
   pressOnSpace: {},
+  stepOnArrows: () => ({}),
   pressableText: (onPress, onLongPress) => ({ onPress, onLongPress }),
 };

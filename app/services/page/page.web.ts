@@ -4,6 +4,7 @@ import type { KeyboardEvent } from 'react';
 import type { HostPage } from './types';
 
 const LONG_PRESS_MS = 500;
+const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
 
 let pressTimer: ReturnType<typeof setTimeout> | undefined;
 const endPress = () => clearTimeout(pressTimer);
@@ -45,6 +46,16 @@ export const hostPage: HostPage = {
       event.currentTarget.click();
     },
   },
+
+  stepOnArrows: (onStep) => ({
+    tabIndex: 0,
+    onKeyDown(event: KeyboardEvent) {
+      const direction = ARROWS[event.key];
+      if (!direction) return;
+      event.preventDefault();
+      onStep(direction);
+    },
+  }),
 
   pressableText: (onPress, onLongPress) => ({
     onPress,

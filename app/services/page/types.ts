@@ -17,6 +17,8 @@ export interface HostPage {
   drawnInViewOnly: object;
   /** Props that let the space bar work a switch, a tab or a radio button. */
   pressOnSpace: object;
+  /** Props that let the arrow keys move a slider, by -1 or 1. */
+  stepOnArrows(onStep: (direction: number) => void): object;
   /** Props that make a run of text inside a paragraph answer a tap and a long press. */
   pressableText(onPress: () => void, onLongPress: () => void): TextProps;
 }

@@ -8,12 +8,12 @@ import {
   jobsCancelled,
   jobsChanged,
   jobsQueued,
-  selectJob,
   selectJobs,
   selectSaved,
   selectWifiOnly,
 } from '../../store/downloads';
 import { selectIsPro } from '../../store/pro';
+import { selectLacking } from '../../store/watchable';
 import type { TaskContext } from '../context';
 
 import { applyCorrections } from './corrections';
@@ -55,14 +55,22 @@ export function createDownloads(context: TaskContext, services: FetcherServices 
   }
 
   function followStore(): void {
-    let seen = { pro: isPro(), published: selectPublished(store.getState()) };
+    const look = () => ({
+      pro: isPro(),
+      published: selectPublished(store.getState()),
+      saved: selectSaved(store.getState()),
+    });
+    let seen = look();
     store.subscribe(() => {
       const before = seen;
-      seen = { pro: isPro(), published: selectPublished(store.getState()) };
+      seen = look();
       const renewed = seen.pro && !before.pro;
       if (seen.pro && (renewed || seen.published !== before.published))
         void applyCorrections(context, requestLink);
       if (renewed) retryAfter('needsPro');
+      // A server can go and come back with no change of network. A finished download shows that it has.
+      if (seen.saved !== before.saved && Object.keys(seen.saved).some((id) => !before.saved[id]))
+        retryAfter('connection');
       queue.advance();
     });
   }
@@ -86,13 +94,7 @@ export function createDownloads(context: TaskContext, services: FetcherServices 
     },
 
     /** Starts, resumes, retries or updates each one. What is already on the phone is left alone. */
-    enqueue(ids: string[]): void {
-      const state = store.getState();
-      const wanted = ids.flatMap((id) => selectJob(state, id)?.media ?? selectPublished(state).get(id) ?? []);
-      store.dispatch(
-        jobsQueued(wanted.filter(({ id, checksum }) => selectSaved(state)[id]?.media.checksum !== checksum)),
-      );
-    },
+    enqueue: (ids: string[]) => void store.dispatch(jobsQueued(selectLacking(store.getState(), ids))),
 
     pause: (ids: string[]) =>
       change((job) => ids.includes(job.media.id) && wantsToRun(job), { status: 'paused' }),

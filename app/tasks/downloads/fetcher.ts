@@ -1,7 +1,7 @@
 // Takes one download from wherever it stands to a verified file, or to the reason why there is none.
 import type { Media } from '@deaf-quran/core/api/content';
 
-import { StorageFullError, type VideoFiles } from '../../services/files/types';
+import { NoStorageError, StorageFullError, type VideoFiles } from '../../services/files/types';
 import {
   type DownloadFailure,
   jobFinished,
@@ -80,6 +80,7 @@ export function createFetcher({ store, clock }: TaskContext, shelf: Shelf, servi
       await files.keep(fileNameOf(media));
       return 'done';
     } catch (error) {
+      if (error instanceof NoStorageError) return 'noStorage';
       // A disk that fills midway looks like any broken transfer. The next try's check of the space finds it.
       return error instanceof StorageFullError ? 'noSpace' : 'connection';
     }
@@ -109,6 +110,7 @@ export function createFetcher({ store, clock }: TaskContext, shelf: Shelf, servi
           await shelf.discard(earlier);
           return outcome;
         }
+        if (outcome === 'noStorage') return outcome;
         if (outcome === 'damaged' || outcome === 'noSpace') await files.remove(fileNameOf(media));
         const bytes = await files.partBytes(fileNameOf(media));
         store.dispatch(jobsChanged({ ids: [id], change: { bytes } }));

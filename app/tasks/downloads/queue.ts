@@ -25,7 +25,7 @@ export function createQueue({ store }: TaskContext, conditions: () => Conditions
     tally = { done: 0, failed: 0 };
     const words = downloadStrings[selectLanguage(store.getState())];
     if (failed > 0) store.dispatch(noticeShown({ icon: 'alert-circle', text: words.someFailed }));
-    // A single video says so on its own button, where a caption would cover the player's controls.
+    // A single video says so on its own button.
     else if (done > 1) store.dispatch(noticeShown({ icon: 'check-circle', text: words.allDone }));
   }
 

@@ -1,4 +1,4 @@
-// Keeps what billing learns in the store, and announces a purchase once, when it turns Pro on.
+// Keeps what billing learns in the store, and when a purchase turns Pro on, says so once and runs its errand.
 import type { Ledger } from '../../services/billing/confirmer';
 import { selectLanguage } from '../../store/device';
 import { selectSession } from '../../store/library';
@@ -7,6 +7,8 @@ import { sameJson } from '../../store/persistence/sameJson';
 import { proChanged, selectIsPro, selectPro } from '../../store/pro';
 import { proNoticeStrings } from '../../strings/proNotices';
 import type { TaskContext } from '../context';
+
+import { runErrand } from './errand';
 
 export function createLedger({ store, clock, flush }: TaskContext): Ledger {
   const signedInUser = () => selectSession(store.getState())?.userId;
@@ -24,13 +26,14 @@ export function createLedger({ store, clock, flush }: TaskContext): Ledger {
     },
     note: change,
     record({ device, account, heldElsewhere }, userId) {
-      const awaited = selectPro(store.getState()).waiting !== null && !isPro();
+      const { waiting, errand } = selectPro(store.getState());
+      const awaited = waiting !== null && !isPro();
       // An answer for someone who has since signed out says nothing of the present account.
       change(userId === signedInUser() ? { device, account, heldElsewhere } : { device });
-      if (awaited && isPro()) {
-        const text = proNoticeStrings[selectLanguage(store.getState())].subscribed;
-        store.dispatch(noticeShown({ icon: 'crown', text }));
-      }
+      if (!awaited || !isPro()) return;
+      const text = proNoticeStrings[selectLanguage(store.getState())].subscribed;
+      store.dispatch(errand ? runErrand(errand) : noticeShown({ icon: 'crown', text }));
+      change({ errand: null });
     },
     flush,
   };

@@ -7,7 +7,7 @@ import type { StoreFronts } from '../../services/billing/storeFront';
 import type { Network } from '../../services/network/network';
 import type { Secrets } from '../../services/secrets/types';
 import { selectSession } from '../../store/library';
-import { selectEntitlement, selectIsPro } from '../../store/pro';
+import { type Errand, proChanged, selectEntitlement, selectIsPro } from '../../store/pro';
 import type { TaskContext } from '../context';
 import { createRetrier } from '../sync/retrier';
 
@@ -23,6 +23,9 @@ interface PurchaseServices {
   /** Hears that the account's entitlement changed on the server. */
   onTouched(listener: () => void): void;
 }
+
+/** A payment may yet come of these. A sheet can fail after the store has taken the money. */
+const UNSETTLED: Outcome[] = ['confirming', 'pending', 'failed', 'unreachable'];
 
 export function createPurchases(context: TaskContext, services: PurchaseServices) {
   const { store, loaded, lifecycle, clock } = context;
@@ -55,10 +58,17 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
   function alone(work: () => Promise<Outcome>): Promise<Outcome> {
     return (underWay ??= loaded.then(work).then((outcome) => {
       underWay = undefined;
-      // A sheet can fail after the store has taken the money.
-      if (['confirming', 'pending', 'failed', 'unreachable'].includes(outcome)) void refresh();
+      if (UNSETTLED.includes(outcome)) void refresh();
       return outcome;
     }));
+  }
+
+  async function buyFor(errand: Errand | null): Promise<Outcome> {
+    // Kept before the sheet opens, since the app may be gone by the time the store answers.
+    store.dispatch(proChanged({ errand }));
+    const outcome = await billing.purchase();
+    if (outcome !== 'asked' && !UNSETTLED.includes(outcome)) store.dispatch(proChanged({ errand: null }));
+    return outcome;
   }
 
   function watch(): void {
@@ -94,7 +104,7 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
     },
     ready,
     getOffer: () => loaded.then(billing.getOffer),
-    purchase: () => alone(billing.purchase),
+    purchase: (errand: Errand | null = null) => alone(() => buyFor(errand)),
     restore: (move = false) => alone(() => billing.restore(move)),
     /** Silently asks the store and the server again. True when they have just agreed on Pro. */
     recheck: async () => (await refresh()) && selectIsPro(store.getState(), clock.now()),

@@ -1,0 +1,103 @@
+// The downloads on their way and those on the phone, under the page's settings.
+import { memo } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { Media } from '@deaf-quran/core/api/content';
+import { idsOf, totalBytes } from '@deaf-quran/core/signs/bundles';
+import { isSurahVideo } from '@deaf-quran/core/signs/media';
+import { formatBytes } from '@deaf-quran/core/text/format';
+
+import { downloadStrings } from '../../strings/downloads';
+import { downloads } from '../../tasks/downloads/live';
+import { COLUMN, SPACE } from '../../theme/metrics';
+import { Button } from '../components/Button';
+import { Label } from '../components/Label';
+import { useLanguage, useNumber, useStrings } from '../components/look';
+import { StateView } from '../components/StateView';
+
+import { DownloadRow } from './DownloadRow';
+import { DownloadSettings } from './DownloadSettings';
+import { QueueButtons } from './QueueButtons';
+import type { useDownloads } from './useDownload';
+
+export type Removal = Media | 'deleteAll' | 'cancelAll';
+
+interface DownloadListProps {
+  all: ReturnType<typeof useDownloads>;
+  onRemove(what: Removal): void;
+}
+
+/** Surahs in the Quran's order, then lessons in theirs. */
+const rankOf = (media: Media) => (isSurahVideo(media) ? media.surah : 1000 + media.order);
+
+// Made once, so that a change in the list does not redraw it.
+const SETTINGS = <DownloadSettings />;
+
+export const DownloadList = memo(function DownloadList({ all, onRemove }: DownloadListProps) {
+  const { conditions, jobs, saved, updates, downloadOf } = all;
+  const language = useLanguage();
+  const number = useNumber();
+  const words = useStrings(downloadStrings);
+
+  const coming = jobs.map(({ media }) => media);
+  const comingIds = new Set(idsOf(coming));
+  const kept = Object.values(saved).map(({ media }) => media);
+  const offered = updates.filter(({ id }) => !comingIds.has(id));
+  const sections = [
+    {
+      key: 'coming',
+      title: words.onTheWay,
+      data: coming,
+      buttons: jobs.length > 1 && <QueueButtons onCancelAll={() => onRemove('cancelAll')} />,
+    },
+    {
+      key: 'kept',
+      title: words.onPhone,
+      data: kept.filter(({ id }) => !comingIds.has(id)).sort((a, b) => rankOf(a) - rankOf(b)),
+      buttons: (
+        <>
+          {conditions.pro && offered.length > 1 && (
+            <Button
+              kind="outline"
+              icon="update"
+              label={words.updateAll(formatBytes(totalBytes(offered), language))}
+              onPress={() => downloads.enqueue(idsOf(offered))}
+            />
+          )}
+          <Button
+            kind="outline"
+            icon="delete-outline"
+            label={words.deleteAll}
+            onPress={() => onRemove('deleteAll')}
+          />
+        </>
+      ),
+    },
+  ].filter(({ data }) => data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      stickySectionHeadersEnabled={false}
+      // "Pause all" changes every row that is drawn, so few are drawn beyond the screen.
+      windowSize={5}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={SETTINGS}
+      renderSectionHeader={({ section: { title, data, buttons } }) => (
+        <View style={styles.heading}>
+          <Label size="heading" level={2}>{`${title} (${number(data.length)})`}</Label>
+          {buttons}
+        </View>
+      )}
+      renderItem={({ item }) => <DownloadRow {...downloadOf(item.id)} media={item} onDelete={onRemove} />}
+      ListEmptyComponent={<StateView icon="download-outline" title={words.empty} hint={words.emptyHint} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: { ...COLUMN, flexGrow: 1, padding: SPACE.lg },
+  heading: { gap: SPACE.sm, paddingTop: SPACE.lg },
+});
