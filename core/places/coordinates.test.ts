@@ -19,6 +19,9 @@ test.each([
   ['', '21.42, 39.83'],
 ])('%j and %j in two fields', (lat, lng) => expect(readCoordinates(lat, lng)).toEqual(near(21.42, 39.83)));
 
+test('a minus after its number, as right-to-left text shows it', () =>
+  expect(readCoordinates('٥١٫٥', '٠٫١٣-')).toEqual(near(51.5, -0.13)));
+
 test.each([
   '21.42, 39.83',
   '21.42,39.83',

@@ -40,7 +40,8 @@ function clean(text: string): string {
 
 function anglesIn(text: string): Angle[] {
   if (text.length > MAX_COORDINATES_LENGTH) return [];
-  if (!isLink(text)) return readAngles(text);
+  // Right-to-left text shows a minus after its number, and people type what they see.
+  if (!isLink(text)) return readAngles(text.replace(/^([\d.,]+)-$/, '-$1'));
   const link = text.replace(/%2c/g, ',').replace(/%20/g, ' ');
   const [, lat, lng] = LINK_FORMS.map((form) => new RegExp(form).exec(link)).find(Boolean) ?? [];
   return lat && lng ? [{ degrees: Number(lat) }, { degrees: Number(lng) }] : [];

@@ -24,7 +24,7 @@ const NAMES = defineStrings({
 
 const pick = (names: string, index: number) => names.split('|')[index] ?? '';
 
-export function weekdayName(date: LocalDate, language: Language): string {
+function weekdayName(date: LocalDate, language: Language): string {
   return pick(NAMES[language].weekdays, new Date(date).getUTCDay());
 }
 

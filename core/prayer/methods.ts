@@ -60,7 +60,7 @@ const COUNTRIES_BY_METHOD: Partial<Record<Method, string>> = {
 const LATE_ASR_COUNTRIES = 'PK IN BD AF NP UZ TJ KG KZ TM';
 
 /** Beyond this latitude, summer twilight lasts all night. */
-export const HIGH_LATITUDE = 48;
+const HIGH_LATITUDE = 48;
 
 export function methodOfNumber(number: number | null): Method | undefined {
   return METHODS.find((method) => METHOD_NUMBERS[method] === number);

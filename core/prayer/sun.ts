@@ -23,7 +23,7 @@ export interface SunDay {
 }
 
 /** The highest whole latitude at which every method is in order all year. */
-export const FALLBACK_LATITUDE = 62;
+const FALLBACK_LATITUDE = 62;
 const RAMADAN_ISHA_MINUTES = 30;
 /** The middle-of-the-night rule makes isha meet fajr, give or take the change from one day to the next. */
 const LONGEST_SPAN_MS = DAY_MS + 15 * MINUTE_MS;

@@ -8,7 +8,7 @@ import { PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
 
 import { alertMessages } from '../../strings/alertMessages';
 import { alerts } from '../../tasks/alerts/live';
-import { COLUMN, SPACE } from '../../theme/metrics';
+import { COLUMN, RADIUS, SPACE } from '../../theme/metrics';
 import { PRAYER_COLOURS } from '../../theme/prayerColours';
 import { Button } from '../components/Button';
 import { Directed } from '../components/Directed';
@@ -64,7 +64,11 @@ export function AlertBanner({ alert }: { alert: WordedAlert }) {
         >
           <View style={[styles.column, sideways && styles.wide]}>
             {/* Only the news scrolls, so that large text never pushes the answers out of view. */}
-            <ScrollView tabIndex={0} contentContainerStyle={[styles.news, sideways && styles.beside]}>
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroll}
+              contentContainerStyle={[styles.news, sideways && styles.beside]}
+            >
               <Pulse size={size} colour={glow}>
                 <PrayerPicture name={alert.prayer} size={size * 0.66} />
               </Pulse>
@@ -122,6 +126,7 @@ const styles = StyleSheet.create({
   column: { ...COLUMN, flex: 1, maxWidth: 480, padding: SPACE.xl, gap: SPACE.lg },
   wide: { maxWidth: COLUMN.maxWidth },
   beside: { flexDirection: 'row', gap: SPACE.xl },
+  scroll: { borderRadius: RADIUS.frame },
   news: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   words: { flexShrink: 1, maxWidth: '100%', alignItems: 'center', gap: SPACE.sm },
   headline: { fontSize: 28, lineHeight: 42 },
