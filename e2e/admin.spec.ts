@@ -128,6 +128,30 @@ test('an upload resumes after the tab is reloaded, and marks made by key are sav
   line.close();
 });
 
+test('a dropped file is queued, and an upload that hangs with no error starts again', async ({ page }) => {
+  await page.clock.install();
+  await openAdmin(page);
+  await tab(page, 'Uploads').click();
+  const dataTransfer = await page.evaluateHandle(
+    (bytes) => {
+      const dropped = new DataTransfer();
+      dropped.items.add(new File([new Uint8Array(bytes)], '114.mp4'));
+      return dropped;
+    },
+    Array.from(clipOf('').buffer),
+  );
+  await page.getByText('Drop video files here').dispatchEvent('drop', { dataTransfer });
+
+  let parts = 0;
+  await page.route('**/api/admin/uploads/*', async (route) => {
+    if (route.request().method() !== 'PATCH' || parts++ > 0) await route.continue();
+  });
+  await button(page, 'Upload').click();
+  await expect.poll(() => parts).toBe(1);
+  await page.clock.fastForward('01:00');
+  await expect(page.getByRole('link', { name: 'Mark ayahs' })).toBeVisible();
+});
+
 test('lessons are queued, titled, ordered, published, replaced and removed', async ({ page, request }) => {
   const lessons = async () => (await (await request.get('/api/lessons')).json()).lessons;
   await openAdmin(page);

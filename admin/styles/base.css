@@ -116,6 +116,7 @@ h1:focus-visible {
   font:
     1.375rem/2.45 AmiriQuran,
     serif;
+  overflow-wrap: normal;
 }
 .as-typed {
   white-space: pre-wrap;

@@ -55,6 +55,8 @@ function placesWith(texts: string[], needle: string): number[] {
 }
 
 function plainPlacesWith({ fuse, plain }: SearchIndex, folded: string): number[] {
+  // fuse.js lists and scores every occurrence, and a pair of letters can have tens of thousands.
+  if (folded.replaceAll(' ', '').length <= 2) return placesWith(plain.folded, folded);
   // Even a miss costs fuse.js several plain scans, and a miss has the looser steps still to come.
   if (!plain.folded.some((text) => text.includes(folded))) return [];
   // In fuse.js's extended syntax this asks for the exact phrase. Folding has left no operator in it.

@@ -98,5 +98,6 @@ kbd {
 }
 .cue-table td.quran {
   width: 100%;
+  min-width: 12em;
   font-size: 1.125rem;
 }
