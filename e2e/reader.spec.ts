@@ -107,6 +107,16 @@ test('page mode turns through the mushaf, and keeps the ayah when the mode or th
   expect(await depthOf(page, '2:257')).toBeLessThan(30);
 });
 
+test('scrolling down a long page moves the reading position', async ({ page }) => {
+  await page.goto('/quran/26/1');
+  await page.getByRole('button', { name: 'Show pages' }).click();
+  await expect(page.getByTestId('page-number')).toContainText('Page 367');
+  await page.getByTestId('reader').hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(page).not.toHaveURL(/\/26\/1$/);
+  await expect(ayah(page, `26:${page.url().split('/').at(-1)}`)).toBeInViewport();
+});
+
 test('the juz list opens a juz at its first ayah, and the bar copies the exact text', async ({
   page,
   context,

@@ -46,6 +46,7 @@ export async function buildWeb(): Promise<void> {
     inlineWorkboxRuntime: true,
     sourcemap: false,
     disableDevLogs: true,
+    importScripts: ['alert-click.js'],
     clientsClaim: true,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [APP_LINKS],

@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     minHeight: HEADER_HEIGHT,
     padding: SPACE.xs,
   },
-  ornate: { fontFamily: FONTS.quran, fontSize: 26, lineHeight: 58 },
+  ornate: { fontFamily: FONTS.quran, fontSize: 26, lineHeight: 58, marginTop: -SPACE.md },
   side: { flexDirection: 'row', minWidth: TARGET },
 });

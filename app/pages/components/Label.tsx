@@ -53,10 +53,13 @@ export function Label({
   );
 }
 
+/** Breaks a long word rather than run out of its box. */
+const WRAPS = { flexShrink: 1, minWidth: 0, maxWidth: '100%' } as const;
+
 const sizes = StyleSheet.create(TYPE);
 const styles = StyleSheet.create({
-  regular: { fontFamily: FONTS.regular, flexShrink: 1 },
-  bold: { fontFamily: FONTS.bold, flexShrink: 1 },
+  regular: { fontFamily: FONTS.regular, ...WRAPS },
+  bold: { fontFamily: FONTS.bold, ...WRAPS },
   center: { textAlign: 'center' },
   fill: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 // Tabs that rise from the sheet beneath them. Pass them as a Screen's toolbar.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACE } from '../../theme/metrics';
 
@@ -24,6 +24,7 @@ export function Pills<Value>({
   testID,
 }: PillsProps<Value>) {
   const palette = usePalette();
+  const roomy = useWindowDimensions().width >= 380;
   const joined =
     ground === 'sheet'
       ? { fill: palette.sheet, ink: palette.onColour }
@@ -46,7 +47,7 @@ export function Pills<Value>({
                 : { borderColor: palette.ornament },
             ]}
           >
-            {option.icon && <Icon name={option.icon} size={18} colour={ink} />}
+            {option.icon && roomy && <Icon name={option.icon} size={18} colour={ink} />}
             <Label bold={chosen} center colour={ink} maxFontSizeMultiplier={1.5} style={styles.words}>
               {option.label}
             </Label>
@@ -58,21 +59,24 @@ export function Pills<Value>({
 }
 
 const styles = StyleSheet.create({
-  pills: { justifyContent: 'center', alignItems: 'stretch', gap: SPACE.sm },
-  pill: {
-    flexGrow: 1,
-    flexShrink: 1,
-    maxWidth: 140,
-    flexDirection: 'row',
+  pills: {
     flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
+    rowGap: SPACE.xs,
+    justifyContent: 'center',
+    alignItems: 'stretch',
     columnGap: SPACE.xs,
-    paddingHorizontal: SPACE.sm,
+  },
+  pill: {
+    minWidth: 76,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopStartRadius: RADIUS.frame,
     borderTopEndRadius: RADIUS.frame,
   },
-  words: { fontSize: 15 },
+  words: { fontSize: 15, paddingHorizontal: 2 },
 });

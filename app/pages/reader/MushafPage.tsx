@@ -1,5 +1,5 @@
 // One of the mushaf's 604 pages, as flowing text in a frame. A tap on an ayah brings up its action bar.
-import { useRef, useState } from 'react';
+import { Fragment } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { displayAyah } from '@deaf-quran/core/quran/display';
@@ -18,24 +18,14 @@ import { useFavoriteActions } from '../components/useFavorite';
 import { Basmala } from './Basmala';
 import { PageTurner, useSwipe } from './PageTurner';
 import type { ReadingViewProps } from './types';
+import { usePageScroll } from './usePageScroll';
 
-/** The page's ayahs as paragraphs: a new one for each surah, and for the ayah that the page opens at. */
-function paragraphsOf(page: number, opening: AyahRef): AyahRef[][] {
-  const paragraphs: AyahRef[][] = [];
-  for (const ref of ayahsOnPage(page)) {
-    const breaks = ref.ayah === 1 || formatAyahRef(ref) === formatAyahRef(opening);
-    if (breaks || paragraphs.length === 0) paragraphs.push([]);
-    paragraphs.at(-1)?.push(ref);
-  }
-  return paragraphs;
-}
-
-export function MushafPage({ text, size, at, onRead, onJump }: ReadingViewProps) {
+export function MushafPage(props: ReadingViewProps) {
+  const { text, size, at, onRead, onJump } = props;
   const palette = usePalette();
   const { save } = useFavoriteActions();
-  const [opening] = useState(at);
-  const scroller = useRef<ScrollView>(null);
-  const page = pageOf(opening);
+  const page = pageOf(at);
+  const { paragraphs, measure, scrollProps } = usePageScroll(page, props);
   const bar = useAyahBar({ ...at, text: ayahText(text, at) });
 
   function turn(by: number) {
@@ -44,16 +34,19 @@ export function MushafPage({ text, size, at, onRead, onJump }: ReadingViewProps)
   }
   const swipe = useSwipe(turn);
 
+  // See-through, or a line's ground would cover the low marks of the line above.
+  const chosen = { color: palette.accent, backgroundColor: `${palette.accent}1a` };
   const run = (ref: AyahRef) => (
     <Text
       key={ref.ayah}
       testID={ayahTestId(ref)}
-      style={
-        formatAyahRef(ref) === formatAyahRef(at) && { color: palette.accent, backgroundColor: palette.tint }
-      }
+      style={formatAyahRef(ref) === formatAyahRef(at) && chosen}
       {...hostPage.pressableText(
         () => onRead(ref),
-        () => save({ kind: 'ayah', ref: formatAyahRef(ref) }),
+        () => {
+          onRead(ref);
+          save({ kind: 'ayah', ref: formatAyahRef(ref) });
+        },
       )}
     >
       {`${displayAyah(ayahText(text, ref), ref.ayah)} `}
@@ -63,16 +56,9 @@ export function MushafPage({ text, size, at, onRead, onJump }: ReadingViewProps)
   return (
     <View style={styles.column}>
       <View {...swipe} style={[styles.frame, { backgroundColor: palette.paper, borderColor: palette.frame }]}>
-        <ScrollView ref={scroller} testID="reader" contentContainerStyle={styles.page}>
-          {paragraphsOf(page, opening).map(([first = opening, ...rest], index) => (
-            <View
-              key={formatAyahRef(first)}
-              // Only a paragraph can be measured on phones, which is why the opening ayah starts one.
-              onLayout={({ nativeEvent }) => {
-                if (index === 0 || formatAyahRef(first) !== formatAyahRef(opening)) return;
-                scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
-              }}
-            >
+        <ScrollView {...scrollProps} testID="reader" contentContainerStyle={styles.page}>
+          {paragraphs.map(([first = at, ...rest], index) => (
+            <Fragment key={first.surah}>
               {first.ayah === 1 && (
                 <>
                   <View style={[styles.ribbon, { backgroundColor: palette.base }]}>
@@ -83,10 +69,12 @@ export function MushafPage({ text, size, at, onRead, onJump }: ReadingViewProps)
                   <Basmala text={text} surah={first.surah} size={size} />
                 </>
               )}
-              <ArabicText size={size} center>
-                {[first, ...rest].map(run)}
-              </ArabicText>
-            </View>
+              <View onLayout={(event) => measure(index, event)}>
+                <ArabicText size={size} center>
+                  {[first, ...rest].map(run)}
+                </ArabicText>
+              </View>
+            </Fragment>
           ))}
         </ScrollView>
       </View>

@@ -59,7 +59,7 @@ function VideoBadge({ locked, onPhone }: SurahMark) {
   return (
     <View
       role="img"
-      aria-label={said.join(', ')}
+      aria-label={said.join('. ')}
       style={[styles.badge, { backgroundColor: locked ? palette.gold : palette.paper }]}
     >
       <Glyph name="video" size={20} colour={ink} />

@@ -1,7 +1,11 @@
 // The browser page around the app, and the few abilities that react-native-web leaves out.
 import type { KeyboardEvent } from 'react';
+import { BackHandler } from 'react-native';
 
 import type { HostPage } from './types';
+
+// Dialogs listen for Android's back button, which react-native-web answers with a logged error.
+BackHandler.addEventListener = () => ({ remove: () => undefined });
 
 const LONG_PRESS_MS = 500;
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
