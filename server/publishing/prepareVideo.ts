@@ -35,9 +35,11 @@ const REWRITER = new URL(`rewriteProcess${extname(import.meta.url)}`, import.met
 async function rewriteApart(from: string, to: string): Promise<boolean> {
   const execArgv = REWRITER.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [];
   const child = fork(REWRITER, [from, to], { execArgv });
-  let outcome: RewriteOutcome = { failure: 'The rewriting process ended with no answer' };
-  child.on('message', (message: RewriteOutcome) => (outcome = message));
+  const answers: RewriteOutcome[] = [];
+  child.on('message', (answer: RewriteOutcome) => answers.push(answer));
   await once(child, 'close');
+  const [outcome] = answers;
+  if (!outcome) throw new Error('The rewriting process ended with no answer');
   if ('failure' in outcome) throw Object.assign(new Error(outcome.failure), { code: outcome.code });
   return outcome.copied;
 }
