@@ -129,4 +129,11 @@ test('a Wi-Fi portal is never kept as the video, and a broken download goes on a
   await page.getByRole('button', { name: /^Resume: / }).click();
   expect((await resumed).headers()['content-range']).toMatch(/^bytes 5000-/);
   await expect(page.getByRole('heading', { name: 'On this device (1)' })).toBeVisible();
+
+  // As on a page that is served over plain HTTP.
+  await page.evaluate('delete window.caches');
+  await visit(page, '/watch/114');
+  await page.getByTestId('passage').waitFor();
+  await page.getByTestId('download').click();
+  await expect(page.getByTestId('download')).toContainText('This browser cannot keep videos');
 });

@@ -35,6 +35,7 @@ test('acceptance check 4: the 11th favorite opens the Paywall, and is saved once
   await expect(page.getByTestId('notice')).toContainText('Saved to favorites');
   await expect(button(page, /^Remove .*\b11 from favorites/)).toBeVisible();
   await expect(rows).toHaveCount(11);
+  await list.close();
 
   await visit(page, '/account/subscription');
   await button(page, 'End the subscription now').click();
@@ -138,7 +139,7 @@ test("signing in gives Pro to the account's other device, and only a confirmed R
   await visit(page, '/account/delete');
   await expect(page.getByText('The store goes on billing you')).toBeVisible();
   await visit(page, '/account');
-  await button(page, 'Sign out').click();
+  await button(page, 'Sign out').press('Enter');
   await button(page, 'Sign out').last().click();
   await signIn(page, second);
   await visit(page, '/account/subscription');
@@ -176,6 +177,11 @@ test.describe('in Arabic on a small phone', () => {
     await page.goto('/paywall');
     await expect(page.getByTestId('price')).toBeVisible();
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    await page.getByRole('radio', { name: 'يفشل' }).press('Space');
+    await page.getByTestId('price').evaluate((price) => price.scrollIntoView());
+    await button(page, 'اشترك').press('Enter');
+    await expect(page.getByTestId('outcome-failed')).toBeInViewport();
+    await page.getByRole('radio', { name: 'ينجح' }).press('Space');
     await button(page, 'اشترك').press('Enter');
     await expect(page.getByTestId('notice')).toContainText('برو يعمل الآن');
     await visit(page, '/account/subscription');

@@ -44,7 +44,7 @@ export const SIGN_LANGUAGE_NAMES: Record<SignLanguage, Strings<string>> = {
   xml: { ar: 'لغة الإشارة الماليزية', en: 'Malaysian Sign Language' },
 };
 
-export function isSignLanguage(code: unknown): code is SignLanguage {
+function isSignLanguage(code: unknown): code is SignLanguage {
   return SIGN_LANGUAGES.some((known) => known === code);
 }
 

@@ -51,8 +51,10 @@ export function DownloadStatus({ media, standing, job, saved, update, pro, onSta
     pro: retry,
     locked: retry,
   };
-  const failed = job?.status === 'failed';
-  const offer = failed && standing !== 'withdrawn' ? retry : offers[standing];
+  const offerButton = (offer?: ButtonProps) =>
+    offer && (
+      <Button kind="outline" aria-label={words.named(offer.label, name)} style={styles.grow} {...offer} />
+    );
   const cancel = job && (
     <IconButton
       icon="close"
@@ -60,51 +62,61 @@ export function DownloadStatus({ media, standing, job, saved, update, pro, onSta
       onPress={() => void downloads.cancel([id])}
     />
   );
+  const oldStillPlays = job && saved && pro && (
+    <Label size="small" soft>
+      {words.oldStillPlays}
+    </Label>
+  );
 
+  if (job?.status === 'failed') {
+    return (
+      <View style={styles.status}>
+        <Caption kind="error" icon={STANDING_ICONS[standing]} text={words.states[standing]} />
+        {oldStillPlays}
+        <Row style={styles.line}>
+          {standing !== 'withdrawn' && standing !== 'noStorage' && offerButton(retry)}
+          {cancel}
+        </Row>
+      </View>
+    );
+  }
   return (
     <View style={styles.status}>
       <Row style={styles.line}>
-        {failed ? (
-          <View style={styles.fill}>
-            <Caption kind="error" icon={STANDING_ICONS[standing]} text={words.states[standing]} />
-          </View>
+        <Icon name={STANDING_ICONS[standing]} size={20} />
+        <View style={styles.fill}>
+          <Label size="small" bold aria-live="polite">
+            {words.states[standing]}
+          </Label>
+          {job && (
+            <Label size="small" soft>
+              {words.soFar(size(bytes), size(whole))}
+            </Label>
+          )}
+        </View>
+        {job?.status === 'paused' ? (
+          <IconButton icon="download" label={words.named(words.resume, name)} onPress={onStart} />
         ) : (
-          <>
-            <Icon name={STANDING_ICONS[standing]} size={20} />
-            <View style={styles.fill}>
-              <Label size="small" bold aria-live="polite">
-                {words.states[standing]}
-              </Label>
-              {job && (
-                <Label size="small" soft>
-                  {words.soFar(size(bytes), size(whole))}
-                </Label>
-              )}
-            </View>
-            {job?.status === 'paused' ? (
-              <IconButton icon="download" label={words.named(words.resume, name)} onPress={onStart} />
-            ) : (
-              job && (
-                <IconButton
-                  icon="pause"
-                  label={words.named(words.pause, name)}
-                  onPress={() => downloads.pause([id])}
-                />
-              )
-            )}
-          </>
+          job && (
+            <IconButton
+              icon="pause"
+              label={words.named(words.pause, name)}
+              onPress={() => downloads.pause([id])}
+            />
+          )
         )}
         {cancel}
       </Row>
-      {job && !failed && <ProgressBar label={words.named(words.download, name)} value={bytes / whole} />}
-      {job && saved && pro && (
-        <Label size="small" soft>
-          {words.oldStillPlays}
-        </Label>
-      )}
-      {offer && <Button kind="outline" aria-label={words.named(offer.label, name)} {...offer} />}
+      {job && <ProgressBar label={words.named(words.download, name)} value={bytes / whole} />}
+      {oldStillPlays}
+      {offerButton(offers[standing])}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: SPACE.sm }, line: { gap: SPACE.sm }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  status: { gap: SPACE.sm },
+  line: { gap: SPACE.sm, justifyContent: 'flex-end' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

@@ -27,9 +27,11 @@ import { LanguageNote } from './LanguageNote';
 interface BuyPanelProps extends ReturnType<typeof useOffer> {
   checkout: Checkout;
   media: Media[];
+  /** At the foot of the screen. In a page that scrolls, news goes under Subscribe, where it is in view. */
+  pinned: boolean;
 }
 
-export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }: BuyPanelProps) {
+export function BuyPanel({ offer, problem, retry, isFetching, checkout, media, pinned }: BuyPanelProps) {
   const words = useStrings(paywallStrings);
   const { restore } = useStrings(subscriptionStrings);
   const common = useStrings(commonStrings);
@@ -51,22 +53,25 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
   };
   const tryAgain: ButtonProps = { label: common.retry, icon: 'refresh', busy: isFetching, onPress: retry };
 
+  const news =
+    outcome && outcome !== problem ? (
+      <OutcomeCaption outcome={outcome} />
+    ) : (
+      needsAttention && (
+        <Caption
+          testID={`status-${status}`}
+          kind="warning"
+          icon={icon}
+          text={text}
+          hint={hint}
+          action={underWay ? undefined : manage}
+        />
+      )
+    );
+
   return (
     <>
-      {outcome && outcome !== problem ? (
-        <OutcomeCaption outcome={outcome} />
-      ) : (
-        needsAttention && (
-          <Caption
-            testID={`status-${status}`}
-            kind="warning"
-            icon={icon}
-            text={text}
-            hint={hint}
-            action={underWay ? undefined : manage}
-          />
-        )
-      )}
+      {(pinned || !offer) && news}
       <LanguageNote media={media} />
       {problem && (
         <OutcomeCaption
@@ -101,6 +106,7 @@ export function BuyPanel({ offer, problem, retry, isFetching, checkout, media }:
               style={styles.subscribe}
             />
           </Row>
+          {!pinned && news}
           <Label size="small" center>
             {words.renewal[offer.store]}
           </Label>

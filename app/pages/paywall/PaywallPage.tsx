@@ -58,13 +58,13 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
     want.finish();
   }, [done, want]);
 
+  const pinned = height / scale >= ROOM_TO_PIN;
   const panel = arrivedWithPro ? (
     <Button kind="gold" icon="check" label={words.proceed} onPress={want.finish} />
   ) : (
-    <BuyPanel {...selling} checkout={checkout} media={want.media} />
+    <BuyPanel {...selling} checkout={checkout} media={want.media} pinned={pinned} />
   );
   const ended = status.status === 'expired' || status.status === 'refunded';
-  const pinned = height / scale >= ROOM_TO_PIN;
 
   return (
     <Screen title={words.title} testID="paywall" footer={pinned && panel}>

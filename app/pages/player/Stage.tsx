@@ -24,6 +24,8 @@ import { VideoDetails, type VideoDetailsProps } from './VideoDetails';
 const ROOMY_HEIGHT = 720;
 /** From this height up, the signer can have half of the window and still leave the text room. */
 const TALL_HEIGHT = 960;
+/** Very large text on a small phone: the buttons lose their words, so that some of the ayah shows. */
+const CRAMPED_WIDTH = 190;
 /** Five buttons side by side. */
 const NARROWEST_PANEL = 270;
 
@@ -76,13 +78,14 @@ export function Stage({
 
   const sideBySide = window.width > window.height;
   const roomy = window.height / scale >= ROOMY_HEIGHT && !fullScreen;
+  const cramped = !sideBySide && window.width / scale < CRAMPED_WIDTH;
   const margin = Math.max(insets.left, insets.right);
   const shape = media.width / media.height;
   const widest = Math.min(window.height * shape, window.width - 2 * margin - NARROWEST_PANEL);
-  const share = fullScreen ? 0.6 : window.height / scale >= TALL_HEIGHT ? 0.5 : 0.4;
+  const share = cramped ? 0.3 : window.height / scale >= TALL_HEIGHT ? 0.5 : 0.4;
   const picture = sideBySide
     ? { width: fullScreen ? widest : Math.min(widest, window.width * 0.56) }
-    : { height: Math.min(window.width / shape, window.height * share) };
+    : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : share)) };
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.base, paddingHorizontal: margin }]}>
@@ -119,8 +122,9 @@ export function Stage({
               </View>
             )}
             <ScrollView ref={text} tabIndex={0} contentContainerStyle={styles.text}>
-              {!roomy && <VideoDetails compact {...details} />}
+              {!roomy && !cramped && <VideoDetails compact {...details} />}
               {children(passages[passage])}
+              {cramped && !roomy && <VideoDetails compact {...details} />}
               {fullScreen && (
                 <Label level={1} bold center>
                   {title}
@@ -132,6 +136,7 @@ export function Stage({
             playback={playback}
             durationSec={media.durationSec}
             compact={!roomy}
+            wordless={cramped}
             passageCount={passages.length}
             fullScreen={fullScreen}
             onFullScreen={setFullScreen}

@@ -20,9 +20,10 @@ interface KeyProps extends Omit<TappableProps, 'children'> {
   icon?: IconName;
   word: string;
   disc?: 'white' | 'gold';
+  wordless?: boolean;
 }
 
-function Key({ icon, word, disc, ...props }: KeyProps) {
+function Key({ icon, word, disc, wordless, ...props }: KeyProps) {
   const palette = usePalette();
   const ground = disc && { white: palette.onColour, gold: palette.gold }[disc];
   const ink = disc ? { white: palette.sheet, gold: palette.onGold }[disc] : palette.onColour;
@@ -31,33 +32,38 @@ function Key({ icon, word, disc, ...props }: KeyProps) {
       <View style={[styles.disc, { backgroundColor: ground }]}>
         {icon ? <Icon name={icon} size={28} colour={ink} /> : <ActivityIndicator aria-hidden color={ink} />}
       </View>
-      <Label size="small" center numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.word}>
-        {word}
-      </Label>
+      {!wordless && (
+        <Label size="small" center numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.word}>
+          {word}
+        </Label>
+      )}
     </Tappable>
   );
 }
 
-function PlayKey({ playback }: { playback: Playback }) {
+function PlayKey({ playback, wordless }: Pick<TransportProps, 'playback' | 'wordless'>) {
   const words = useStrings(videoStrings);
   const buffering = usePlaybackField(playback, 'buffering');
   const playing = usePlaybackField(playback, 'playing');
   const ended = usePlaybackField(playback, 'ended');
-  if (buffering) return <Key disc="white" word={words.buffering} aria-busy onPress={playback.pause} />;
-  if (ended) return <Key disc="white" icon="replay" word={words.replay} onPress={playback.play} />;
-  if (playing) return <Key disc="white" icon="pause" word={words.pause} onPress={playback.pause} />;
-  return <Key disc="white" icon="play" word={words.play} onPress={playback.play} />;
+  const look = { disc: 'white', wordless } as const;
+  if (buffering) return <Key {...look} word={words.buffering} aria-busy onPress={playback.pause} />;
+  if (ended) return <Key {...look} icon="replay" word={words.replay} onPress={playback.play} />;
+  if (playing) return <Key {...look} icon="pause" word={words.pause} onPress={playback.pause} />;
+  return <Key {...look} icon="play" word={words.play} onPress={playback.play} />;
 }
 
 export interface TransportProps {
   playback: Playback;
   /** With none, as in a lesson, the buttons step by seconds and repeat the whole video. */
   passageCount: number;
+  /** Icons alone. Screen readers still get the words. */
+  wordless: boolean;
   fullScreen: boolean;
   onFullScreen(on: boolean): void;
 }
 
-export function Transport({ playback, passageCount, fullScreen, onFullScreen }: TransportProps) {
+export function Transport({ playback, passageCount, wordless, fullScreen, onFullScreen }: TransportProps) {
   const words = useStrings(videoStrings);
   const started = usePlaybackField(playback, 'started');
   const repeat = usePlaybackField(playback, 'repeat');
@@ -94,8 +100,9 @@ export function Transport({ playback, passageCount, fullScreen, onFullScreen }: 
         },
       ];
   return (
-    <Row wrap style={styles.row}>
+    <Row style={styles.row}>
       <Key
+        wordless={wordless}
         role="switch"
         aria-checked={repeat}
         aria-label={byAyah ? words.repeatAyah : words.repeatVideo}
@@ -104,10 +111,11 @@ export function Transport({ playback, passageCount, fullScreen, onFullScreen }: 
         word={words.repeat}
         onPress={() => playback.setRepeat(!repeat)}
       />
-      <Key disabled={!started} {...back} />
-      <PlayKey playback={playback} />
-      <Key disabled={!started} {...forward} />
+      <Key wordless={wordless} disabled={!started} {...back} />
+      <PlayKey playback={playback} wordless={wordless} />
+      <Key wordless={wordless} disabled={!started} {...forward} />
       <Key
+        wordless={wordless}
         aria-label={fullScreen ? words.leaveFullScreen : words.fullScreen}
         icon={fullScreen ? 'fullscreen-exit' : 'fullscreen'}
         word={fullScreen ? words.shrink : words.enlarge}

@@ -88,7 +88,7 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
 
   /** Where playing needs a tap, as on an iPhone in Low Power Mode, the Play button takes the spinner's place. */
   async function askToPlay(): Promise<void> {
-    if ((await surface?.play()) !== false) return;
+    if (!surface || !(state.started || surface.loadsOnPlay) || (await surface.play())) return;
     clearTimeout(patience);
     set({ buffering: false });
   }
@@ -167,7 +167,7 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
 
   return {
     attach,
-    /** Safari on an iPhone fetches no picture until it is asked to play. */
+    /** Call once the view has its player. */
     load: () => void (state.started || askToPlay()),
     seek,
     play,

@@ -2,6 +2,7 @@
 import type { OpenSurface } from './types';
 
 export const openSurface: OpenSurface = (player) => ({
+  loadsOnPlay: false,
   async play() {
     player.play();
     return true;

@@ -4,6 +4,7 @@ import type { OpenSurface } from './types';
 export const openSurface: OpenSurface = (_player, view) => {
   const video: HTMLVideoElement | undefined = view?.nativeRef.current;
   return {
+    loadsOnPlay: true,
     // A failed load comes as the player's own error, and a play cut short by a pause is no fault.
     play: async () => (await video?.play().catch((error: Error) => error.name)) !== 'NotAllowedError',
     close() {

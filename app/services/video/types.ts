@@ -2,7 +2,9 @@
 import type { VideoPlayer, VideoView } from 'expo-video';
 
 export interface VideoSurface {
-  /** Also before any data has come. Gives false where the system wants a tap first. */
+  /** Whether it may fetch no picture until it is asked to play, as in Safari on an iPhone. */
+  loadsOnPlay: boolean;
+  /** Gives false where the system wants a tap first. */
   play(): Promise<boolean>;
   /** Stops fetching the video. */
   close(): void;
