@@ -68,13 +68,13 @@ export function TapCounter({
             style={[styles.filled, { width: `${(100 * count) / repeat}%`, backgroundColor: palette.frame }]}
           />
         )}
-        <Row style={styles.words}>
+        <Row wrap style={styles.words}>
           <Icon
             name={finished ? 'check-circle' : 'gesture-tap'}
             size={28}
             colour={finished ? ink : palette.accent}
           />
-          <Label fill bold={finished} colour={ink}>
+          <Label bold={finished} colour={ink} style={styles.prompt}>
             {prompt}{' '}
           </Label>
           <Label size="heading" colour={ink}>
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   row: { gap: SPACE.xs },
   counter: { flex: 1, minHeight: 64, borderRadius: RADIUS.card, borderWidth: 1.5, overflow: 'hidden' },
   filled: { position: 'absolute', top: 0, bottom: 0, start: 0 },
+  prompt: { flexGrow: 1 },
   words: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });

@@ -10,6 +10,8 @@ import { usePalette } from './look';
 import { Row } from './Row';
 import { Tappable } from './Tappable';
 
+const WIDEST_PILL = 140;
+
 interface PillsProps<Value> extends ChoiceProps<Value> {
   /** The Screen's ground, which the chosen pill joins. */
   ground?: 'sheet' | 'reading';
@@ -30,7 +32,12 @@ export function Pills<Value>({
       ? { fill: palette.sheet, ink: palette.onColour }
       : { fill: palette.tint, ink: palette.accent };
   return (
-    <Row role="tablist" aria-label={label} testID={testID} style={styles.pills}>
+    <Row
+      role="tablist"
+      aria-label={label}
+      testID={testID}
+      style={[styles.pills, { maxWidth: options.length * WIDEST_PILL }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const ink = chosen ? joined.ink : palette.onColour;
@@ -67,16 +74,16 @@ const styles = StyleSheet.create({
     columnGap: SPACE.xs,
   },
   pill: {
-    minWidth: 76,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: SPACE.xs,
-    paddingHorizontal: SPACE.md,
+    flexGrow: 1,
+    paddingHorizontal: SPACE.sm,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderTopStartRadius: RADIUS.frame,
     borderTopEndRadius: RADIUS.frame,
   },
-  words: { fontSize: 15, paddingHorizontal: 2 },
+  words: { fontSize: 15 },
 });

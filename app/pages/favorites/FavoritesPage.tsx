@@ -7,22 +7,21 @@ import { favoriteKey } from '@deaf-quran/core/sync/favorites';
 
 import { selectFavorites } from '../../store/library';
 import { selectIsPro } from '../../store/pro';
-import { commonStrings } from '../../strings/common';
 import { quranStrings } from '../../strings/quran';
 import { COLUMN, SPACE } from '../../theme/metrics';
 import { Label } from '../components/Label';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
 import { Pending, StateView } from '../components/StateView';
+import { useGoHome } from '../components/useGoHome';
 import { useQuranText } from '../components/useQuranText';
 import { useAppSelector } from '../components/useStore';
-import type { PageProps } from '../routes';
 
 import { FavoriteRow } from './FavoriteRow';
 
-export function FavoritesPage({ navigation }: PageProps<'Favorites'>) {
+export function FavoritesPage() {
   const words = useStrings(quranStrings);
-  const { goHome } = useStrings(commonStrings);
+  const goHome = useGoHome();
   const favorites = useAppSelector(selectFavorites);
   const pro = useAppSelector((state) => selectIsPro(state));
   const { value: text, ...progress } = useQuranText();
@@ -34,11 +33,7 @@ export function FavoritesPage({ navigation }: PageProps<'Favorites'>) {
           icon="star-outline"
           title={words.noFavorites}
           hint={words.noFavoritesHint}
-          action={{
-            label: goHome,
-            icon: 'book-open-variant',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Quran' }),
-          }}
+          action={goHome}
         />
       </Screen>
     );

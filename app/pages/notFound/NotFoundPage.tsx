@@ -3,22 +3,14 @@ import { commonStrings } from '../../strings/common';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
 import { StateView } from '../components/StateView';
-import type { PageProps } from '../routes';
+import { useGoHome } from '../components/useGoHome';
 
-export function NotFoundPage({ navigation }: PageProps<'NotFound'>) {
+export function NotFoundPage() {
   const words = useStrings(commonStrings);
+  const goHome = useGoHome();
   return (
     <Screen title={words.appName}>
-      <StateView
-        icon="link-off"
-        title={words.noSuchPage}
-        hint={words.noSuchPageHint}
-        action={{
-          label: words.goHome,
-          icon: 'book-open-variant',
-          onPress: () => navigation.popTo('Tabs', { screen: 'Quran' }),
-        }}
-      />
+      <StateView icon="link-off" title={words.noSuchPage} hint={words.noSuchPageHint} action={goHome} />
     </Screen>
   );
 }

@@ -3,11 +3,11 @@ import { ayahExists, type AyahRef, surahOf } from '@deaf-quran/core/quran/surahs
 
 import { selectDevice } from '../../store/device';
 import { selectSettings } from '../../store/library';
-import { commonStrings } from '../../strings/common';
 import { quranStrings } from '../../strings/quran';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
 import { Pending, StateView } from '../components/StateView';
+import { useGoHome } from '../components/useGoHome';
 import { useQuranText } from '../components/useQuranText';
 import { useAppSelector } from '../components/useStore';
 import type { PageProps } from '../routes';
@@ -42,9 +42,9 @@ function Reader({ linked }: { linked: AyahRef }) {
   );
 }
 
-export function ReaderPage({ route, navigation }: PageProps<'Reader'>) {
+export function ReaderPage({ route }: PageProps<'Reader'>) {
   const words = useStrings(quranStrings);
-  const { goHome } = useStrings(commonStrings);
+  const goHome = useGoHome();
   const { surah, ayah = 1 } = route.params;
   if (ayahExists(surah, ayah)) return <Reader linked={{ surah, ayah }} />;
 
@@ -55,11 +55,7 @@ export function ReaderPage({ route, navigation }: PageProps<'Reader'>) {
         icon="book-alert-outline"
         title={words.noSuchAyah}
         hint={ayahCount ? words.surahHas(surah, words.ayahCount(ayahCount)) : words.surahRange}
-        action={{
-          label: goHome,
-          icon: 'book-open-variant',
-          onPress: () => navigation.popTo('Tabs', { screen: 'Quran' }),
-        }}
+        action={goHome}
       />
     </Screen>
   );
