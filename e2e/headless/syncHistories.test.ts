@@ -212,6 +212,6 @@ async function play({ starts, steps }: History): Promise<void> {
 
 test(
   `${HISTORIES} histories converge, lose no acknowledged edit and leak nothing`,
-  () => fc.assert(fc.asyncProperty(history, play), { seed: SEED, numRuns: HISTORIES }),
+  () => fc.assert(fc.asyncProperty(history, play), { seed: SEED, numRuns: HISTORIES, timeout: 60_000 }),
   HISTORIES * 2_000,
 );

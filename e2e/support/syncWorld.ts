@@ -32,7 +32,8 @@ export function createWorld(server: TestServer) {
       fault: 'none' as Fault,
       /** Each lets one late reply or request arrive. */
       held: [] as (() => Promise<unknown>)[],
-      onHeld: () => {},
+      /** Late replies wait on what this gives. */
+      hold: async () => {},
     };
     const adapter: AxiosAdapter = async (config) => {
       const method = config.method?.toUpperCase() as 'GET';
@@ -63,16 +64,12 @@ export function createWorld(server: TestServer) {
 
       // Asking the time goes through, so that the fault falls on the request that carries data.
       const fault = url === '/api/health' && link.fault !== 'offline' ? 'none' : link.fault;
+      const { hold } = link;
       if (fault === 'lateRequest') link.held.push(deliver);
       if (fault === 'offline' || fault === 'lateRequest') throw new Error('Network Error');
       const reply = await deliver();
       if (fault === 'lostReply') throw new Error('Network Error');
-      if (fault === 'lateReply') {
-        await new Promise<void>((arrive) => {
-          link.held.push(async () => arrive());
-          link.onHeld();
-        });
-      }
+      if (fault === 'lateReply') await hold();
       return reply;
     };
     return { link, adapter };
@@ -88,14 +85,25 @@ export function createWorld(server: TestServer) {
       signIn: ({ email, password }: TestUser) => phone.account.signIn({ email, password }),
       /** Runs `work` under a fault. Resolves when it has ended or is waiting for a late reply. */
       async under(fault: Fault, work: () => Promise<unknown>) {
+        // One gate for every reply held here, since a background request may be held beside the work's own.
+        let open = () => {};
+        const gate = new Promise<void>((resolve) => (open = resolve));
+        const held = new Promise<void>((resolve) => {
+          link.hold = () => {
+            resolve();
+            return gate;
+          };
+        });
         link.fault = fault;
         const done = work().catch((error: Error) => {
           if (error.name !== 'ApiError') throw error;
         });
-        const held = new Promise<boolean>((resolve) => (link.onHeld = () => resolve(true)));
-        const arrive = (await Promise.race([done.then(() => false), held])) && link.held.pop();
+        await Promise.race([done, held]);
         link.fault = 'none';
-        if (arrive) link.held.push(() => arrive().then(() => done));
+        link.held.push(() => {
+          open();
+          return done;
+        });
       },
       /** Lets everything that was held arrive. */
       async release() {
