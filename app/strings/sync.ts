@@ -18,6 +18,7 @@ export const syncStrings = defineStrings({
     today: 'اليوم',
     yesterday: 'أمس',
     sessionEnded: 'تم تسجيل خروجك. تنبيهات الصلاة لم تتغير. سجّل الدخول لتعود بياناتك.',
+    accountDeleted: 'تم حذف حسابك. تنبيهات الصلاة لم تتغير.',
     refused: {
       favorites: 'تعذّر حفظ عنصر في المفضلة. ألغينا التغيير.',
       settings: 'تعذّر حفظ أحد الإعدادات. ألغينا التغيير.',
@@ -47,6 +48,7 @@ export const syncStrings = defineStrings({
     today: 'Today',
     yesterday: 'Yesterday',
     sessionEnded: 'You were signed out. Your prayer alerts are unchanged. Sign in to get your data back.',
+    accountDeleted: 'Your account was deleted. Your prayer alerts are unchanged.',
     refused: {
       favorites: 'A favorite could not be saved. The change was undone.',
       settings: 'A setting could not be saved. The change was undone.',

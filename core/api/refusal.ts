@@ -8,10 +8,11 @@ export const refusalSchema = z.object({
   message: z.string(),
 });
 
-/** Each subject adds codes of its own. Only `signed_out` means that a session has ended. */
+/** Each subject adds codes of its own. Only `signed_out` and `account_deleted` mean that a session has ended. */
 export type CommonRefusalCode =
   | 'invalid_input'
   | 'signed_out'
+  | 'account_deleted'
   | 'forbidden'
   | 'not_found'
   | 'too_large'

@@ -8,6 +8,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { BAD_PARAMS, BROKEN_BODIES, extremeBodies } from '../../server/testing/badInput';
 import { callAt } from '../../server/testing/http';
+import { createRealPaths } from '../../server/testing/realPaths';
 import { scratchInstallation, serverForTest } from '../../server/testing/scratch';
 import { runServer } from '../support/command';
 
@@ -16,7 +17,7 @@ const HEAP_CAP = '--max-old-space-size=96';
 const TIME_CAP_MS = 20_000;
 const SESSION_LIMIT = 5;
 /** These have no rate limit, and their own tests cover how many may be open. */
-const LIMITED_BY_OPEN_COUNT = ['/api/changes', '/api/media/:id/:version/:grant/:signature.mp4'];
+const LIMITED_BY_OPEN_COUNT = ['/api/changes', '/api/media/:id/:version/:grant/:signature'];
 
 const registered: RouteOptions[] = [];
 subscribe('fastify.initialization', (message) => {
@@ -58,10 +59,11 @@ async function target(settings: Record<string, string>) {
       return {
         method: one as string,
         url,
-        pathWith: (param: string) => url.replace(/:\w+/g, param),
         rateLimit: config?.rateLimit,
         bodySchema: operation?.requestBody?.content['application/json'].schema,
-        queryNames: ((operation?.parameters ?? []) as { name: string }[]).map(({ name }) => name),
+        queryNames: ((operation?.parameters ?? []) as { name: string; in: string }[])
+          .filter((parameter) => parameter.in === 'query')
+          .map(({ name }) => name),
       };
     }),
   );
@@ -74,13 +76,28 @@ async function target(settings: Record<string, string>) {
 const isRefusal = ({ status, body }: { status: number; body: string }) =>
   status >= 400 && status < 500 && /^\{"code":"\w+","message":".{1,400}"\}$/.test(body);
 
+/** The real path, with one of its parameters at a time replaced. */
+const withEachParam = (pattern: string, path: string, param: string) =>
+  pattern.split('/').flatMap((part, at) =>
+    part.startsWith(':')
+      ? path
+          .split('/')
+          .map((real, other) => (other === at ? param : real))
+          .join('/')
+      : [],
+  );
+
 test('every route refuses oversized, deeply nested and malformed input, and none fails', async () => {
   const { server, twin, send, routes } = await target({ RATE_LIMIT: '1000000' });
+  const realPath = createRealPaths(twin);
   const faults: string[] = [];
-  for (const { method, url, pathWith, bodySchema, queryNames } of routes) {
-    const { token } = await twin.signUpAdmin();
+  for (const { method, url, bodySchema, queryNames } of routes) {
+    const admin = await twin.signUpAdmin();
+    const path = await realPath(url, admin);
+    let found = false;
     const check = async (must: 'refuse' | 'cope', path: string, body?: string, type?: string) => {
-      const answer = await send(method, path, token, body, type);
+      const answer = await send(method, path, admin.token, body, type);
+      found ||= answer.status < 300 || [409, 412, 422].includes(answer.status);
       // The deletion page answers a form with a page.
       const coped = answer.status < 400 || (answer.status < 500 && answer.body.startsWith('<!doctype'));
       if (isRefusal(answer) || (must === 'cope' && coped)) return;
@@ -88,7 +105,6 @@ test('every route refuses oversized, deeply nested and malformed input, and none
         `${method} ${path.slice(0, 80)} ${body?.slice(0, 80)}: ${answer.status} ${answer.body.slice(0, 80)}`,
       );
     };
-    const path = pathWith('1');
     if (method !== 'GET') {
       for (const body of Object.values(BROKEN_BODIES)) await check('refuse', path, body);
       await check('refuse', path, '<a/>', 'text/xml');
@@ -96,10 +112,11 @@ test('every route refuses oversized, deeply nested and malformed input, and none
     }
     if (bodySchema) for (const body of extremeBodies(bodySchema)) await check('cope', path, body);
     for (const bad of BAD_PARAMS) {
-      if (url.includes(':')) await check('cope', pathWith(bad));
+      for (const badPath of withEachParam(url, path, bad)) await check('cope', badPath);
       for (const name of queryNames) await check('cope', `${path}?${name}=${bad}`);
     }
     await check('cope', `${path}?${'since[]=1&lang=a&'.repeat(500)}`);
+    if (url.includes(':') && !found) faults.push(`${method} ${url} never reached its item`);
   }
   expect(faults).toEqual([]);
   expect(server.output()).not.toContain('"level":50');
@@ -109,13 +126,11 @@ test('every route refuses oversized, deeply nested and malformed input, and none
 test('every route of the API refuses too many requests', async () => {
   const { server, twin, send, routes } = await target({ RATE_LIMIT: String(SESSION_LIMIT) });
   const unlimited = [];
-  for (const { method, url, pathWith, rateLimit } of routes.filter((route) =>
-    route.url.startsWith('/api/'),
-  )) {
+  for (const { method, url, rateLimit } of routes.filter((route) => route.url.startsWith('/api/'))) {
     const { token } = await twin.signUpAdmin();
     const limit = rateLimit && typeof rateLimit.max === 'number' ? rateLimit.max : SESSION_LIMIT;
     // A body that is refused, so that the first request cannot end the session.
-    const once = () => send(method, pathWith('1'), token, method === 'GET' ? '' : '{');
+    const once = () => send(method, url.replace(/:\w+/g, '1'), token, method === 'GET' ? '' : '{');
     let refusal;
     for (let sent = 0; sent <= limit && !refusal; sent += 8) {
       refusal = (await Promise.all(Array.from({ length: 8 }, once))).find(({ status }) => status === 429);

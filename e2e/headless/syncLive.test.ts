@@ -217,6 +217,32 @@ test('a late refusal of an old session does not end the new one', async () => {
   expect(selectSession(phone.state())?.userId).toBe(user.id);
 });
 
+function tracesOn(phone: Pick<Phone, 'storage' | 'secrets' | 'shared'>): string[] {
+  const kept = [...phone.storage.entries.values(), ...phone.secrets.entries.keys(), ...phone.shared].join();
+  return [user.id, user.email, '36:1', 'Maryam'].filter((trace) => kept.includes(trace));
+}
+
+test('an account deleted elsewhere is erased from this phone too, with a caption', async () => {
+  const phone = await started(await signedIn());
+  phone.dispatch(ayah('36:1'));
+  phone.dispatch(changeSettings({ locationMode: 'manual', manualPlace: RIYADH }));
+  await eventually(() => status(phone).unsent).toBe(0);
+  const { token } = await server.signInAgain(user);
+  await server.call('DELETE', '/api/account', { token, body: { password: user.password } });
+
+  await eventually(() => tracesOn(phone)).toEqual([]);
+  expect(JSON.stringify(phone.notices())).toMatch(/Your account was deleted|تم حذف حسابك/);
+  expect(selectSettings(phone.state()).manualPlace).toEqual(RIYADH);
+});
+
+test('a deletion whose reply was lost finishes when it is tried again', async () => {
+  const phone = await signedIn();
+  phone.dispatch(ayah('36:1'));
+  await phone.under('lostReply', () => phone.account.deleteAccount(user.password));
+  await phone.account.deleteAccount(user.password);
+  expect(tracesOn(phone)).toEqual([]);
+});
+
 test('deleting the account erases it from the phone and keeps the place and the alerts', async () => {
   const phone = await started(await signedIn());
   phone.dispatch(ayah('36:1'));
@@ -230,8 +256,7 @@ test('deleting the account erases it from the phone and keeps the place and the 
   expect(phone.favorites()).toEqual(['36:1']);
 
   await phone.account.deleteAccount(user.password);
-  const kept = [...phone.storage.entries.values(), ...phone.secrets.entries.keys(), ...phone.shared].join();
-  for (const trace of [user.id, user.email, '36:1', 'Maryam']) expect(kept).not.toContain(trace);
+  expect(tracesOn(phone)).toEqual([]);
   expect(selectSettings(phone.state())).toMatchObject({
     manualPlace: RIYADH,
     ishaAlert: false,

@@ -12,6 +12,15 @@ export interface Allowance {
   windowMs: number;
 }
 
+export class UsedUp extends Refusal {
+  constructor(
+    readonly allowance: Allowance,
+    seconds: number,
+  ) {
+    super(429, 'too_many_attempts', `Too many tries. Try again in ${Math.ceil(seconds / 60)} min.`, seconds);
+  }
+}
+
 export const keyedHash = (context: Context, parts: string[]) =>
   createHmac('sha256', context.keyFor('accounts')).update(JSON.stringify(parts)).digest('base64url');
 
@@ -25,7 +34,10 @@ export async function spend(context: Context, db: Db, { of, max, windowMs }: All
       conflict.column('key').doUpdateSet((row) => {
         const ifOver = row.case().when('attempts.resetsAt', '<=', now);
         return {
-          count: ifOver.then(1).else(row('attempts.count', '+', 1)).end(),
+          count: ifOver
+            .then(1)
+            .else(row('attempts.count', '+', 1))
+            .end(),
           resetsAt: ifOver.then(row.ref('excluded.resetsAt')).else(row.ref('attempts.resetsAt')).end(),
         };
       }),
@@ -40,9 +52,7 @@ export function spendOrRefuse(context: Context, allowances: Allowance[]): Promis
   return context.db.transaction().execute(async (trx) => {
     for (const allowance of allowances) {
       const seconds = await spend(context, trx, allowance);
-      if (seconds === 0) continue;
-      const message = `Too many tries. Try again in ${Math.ceil(seconds / 60)} min.`;
-      throw new Refusal(429, 'too_many_attempts', message, seconds);
+      if (seconds > 0) throw new UsedUp(allowance, seconds);
     }
   });
 }

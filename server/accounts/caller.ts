@@ -5,7 +5,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 
-import { type Caller, resumeSession } from './sessions';
+import { type Caller, resumeSession, wasOfDeletedAccount } from './sessions';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -19,10 +19,17 @@ export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in first.');
 const tokenOf = (request: FastifyRequest) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** Runs once for each API request, before its body is read. */
+/** Runs before an API request's body is read, and again after it. */
 export async function identify(context: Context, request: FastifyRequest): Promise<void> {
   const token = tokenOf(request);
   if (token) request.caller = await resumeSession(context, token);
+}
+
+/** Says so where a session ended with its account, since the app then erases what it holds of that user. */
+export async function explainSignOut<Failure>(context: Context, request: FastifyRequest, error: Failure) {
+  const token = error instanceof Refusal && error.code === 'signed_out' && tokenOf(request);
+  if (!token || !(await wasOfDeletedAccount(context.db, token))) return error;
+  return new Refusal(401, 'account_deleted', 'This account was deleted.');
 }
 
 export function requireUser(request: FastifyRequest): Caller {

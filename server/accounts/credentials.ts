@@ -3,15 +3,17 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { Refusal } from '../refusal';
 
-import { type Allowance, forget, keyedHash, refund, spendOrRefuse } from './attempts';
+import { type Allowance, forget, keyedHash, refund, spendOrRefuse, UsedUp } from './attempts';
 import { signedOut } from './caller';
 import { passwordMatches } from './passwords';
 import { createQueue } from './queue';
+import { createSlowLane } from './slowLane';
 import type { Account } from './users';
 
 const MINUTE = 60_000;
 
 const checking = createQueue(4);
+const nextSlowTurn = createSlowLane();
 
 const forPair = (email: string, address: string): Allowance => ({
   of: ['pair', email, address],
@@ -63,17 +65,25 @@ export async function checkCredentials(
     .where('userId', '=', account?.id ?? '')
     .where('key', '=', keyedHash(context, [email, address]))
     .executeTakeFirst();
-  const shared = known ? [] : [forAccount(email), forAddress(address)];
   // Counted before the check and given back after, or guesses sent together would all get through. Counted
   // only in its turn, or a class signing in together would use up its address's allowance while it queues.
-  return checking(async () => {
-    await spendOrRefuse(context, [forPair(email, address), ...shared]);
-    if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
-    await db.transaction().execute(async (trx) => {
-      await forget(context, trx, forPair(email, address));
-      for (const allowance of shared) await refund(context, trx, allowance);
+  const check = (shared: Allowance[], ifWrong: () => Refusal = wrongCredentials) =>
+    checking(async () => {
+      await spendOrRefuse(context, [forPair(email, address), ...shared]);
+      if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw ifWrong();
+      await db.transaction().execute(async (trx) => {
+        await forget(context, trx, forPair(email, address));
+        for (const allowance of shared) await refund(context, trx, allowance);
+      });
+      return account;
     });
-    return account;
+  if (known) return check([]);
+
+  const ofAddress = forAddress(address);
+  return check([forAccount(email), ofAddress]).catch(async (error: unknown) => {
+    if (!(error instanceof UsedUp) || error.allowance !== ofAddress) throw error;
+    if (!(await nextSlowTurn(address))) throw error;
+    return check([forAccount(email)], () => error);
   });
 }
 

@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { favorite } from '../testing/favorites';
+import { pollsOpened } from '../testing/polls';
 import { PASSWORD, startTestServer, type TestServer, type TestUser } from '../testing/testServer';
 
 let server: TestServer;
@@ -82,6 +83,22 @@ test('deletion leaves no trace of the user in any table, and spares others', asy
 
   const reborn = await server.signUp({ email: user.email });
   expect((await server.call('GET', '/api/favorites', reborn)).body.favorites).toEqual([]);
+});
+
+test('every device of a deleted account is told so, and one that was signed out before is not', async () => {
+  const user = await server.signUp();
+  const [waiting, away, gone] = await Promise.all([1, 2, 3].map(() => server.signInAgain(user)));
+  await server.call('POST', '/api/auth/signout', gone);
+  const { cursor } = (await server.call('GET', '/api/changes', waiting)).body;
+  const opened = pollsOpened(server);
+  const poll = server.call('GET', `/api/changes?since=${cursor}&wait=30`, waiting);
+  await opened;
+
+  await postForm({ email: user.email, password: PASSWORD, sure: 'on' });
+  for (const answer of [await poll, await server.call('GET', '/api/entitlement', away)]) {
+    expect(answer).toMatchObject({ status: 401, body: { code: 'account_deleted' } });
+  }
+  expect((await server.call('GET', '/api/changes', gone)).body.code).toBe('signed_out');
 });
 
 test("the web page follows the browser's language, and can be switched", async () => {

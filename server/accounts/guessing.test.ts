@@ -10,6 +10,15 @@ vi.mock('@node-rs/argon2', async (importOriginal) => {
   return { ...argon2, hash: (password: string) => argon2.hash(password, { memoryCost: 8, timeCost: 1 }) };
 });
 
+const pauses = vi.hoisted(() => ({ asked: [] as number[], held: Promise.resolve() }));
+vi.mock('node:timers/promises', async (importOriginal) => ({
+  ...(await importOriginal<object>()),
+  setTimeout: (ms: number) => {
+    pauses.asked.push(ms);
+    return pauses.held;
+  },
+}));
+
 const SCHOOL = '203.0.113.7';
 const HOME = '198.51.100.9';
 
@@ -59,13 +68,24 @@ test('many addresses get thirty guesses in all, and the owner still gets in from
   expect(await signIn(server, email, PASSWORD, HOME)).toBe(200);
 });
 
-test('one address gets a hundred guesses across emails, and its regular users still get in', async () => {
+test('one address gets a hundred guesses across emails, then a crawl that still lets its users in', async () => {
   const server = await serverForTest();
-  const pupil = await server.signUp();
-  await signIn(server, pupil.email, PASSWORD, SCHOOL);
-  const guesses = await tally(110, (at) => signIn(server, `user${at}@example.org`, 'guess', SCHOOL));
-  expect(guesses).toEqual({ 401: 100, 429: 10 });
-  expect(await signIn(server, pupil.email, PASSWORD, SCHOOL)).toBe(200);
+  const [regular, newcomer] = [await server.signUp(), await server.signUp()];
+  const guess = (at: number) => signIn(server, `user${at}@example.org`, 'guess', SCHOOL);
+  await signIn(server, regular.email, PASSWORD, SCHOOL);
+  expect(await tally(100, guess)).toEqual({ 401: 100 });
+
+  let release = () => {};
+  pauses.held = new Promise((resolve) => (release = resolve));
+  const slowed = Array.from({ length: 7 }, (_, at) => guess(at));
+  expect(await Promise.race(slowed)).toBe(429);
+  expect(await signIn(server, regular.email, PASSWORD, SCHOOL)).toBe(200);
+  expect(pauses.asked).toEqual([2000]);
+  release();
+  expect(await Promise.all(slowed)).toEqual(Array(7).fill(429));
+  expect(pauses.asked).toHaveLength(6);
+
+  expect(await signIn(server, newcomer.email, PASSWORD, SCHOOL)).toBe(200);
 });
 
 test('right passwords never count, however many come from one address at once', async () => {

@@ -7,6 +7,8 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import type { Db } from '../database/schema';
 
+import { eraseUser } from './erase';
+
 const revocationSchema = z.union([
   z.object({ deletedUser: z.string() }),
   z.object({ userId: z.string(), passwordHash: z.string() }),
@@ -47,7 +49,7 @@ export async function replayRevocations(trx: Db, file: string): Promise<void> {
     const revocation = parseLine(line);
     if (!revocation) continue;
     if ('deletedUser' in revocation) {
-      await trx.deleteFrom('users').where('id', '=', revocation.deletedUser).execute();
+      await eraseUser(trx, revocation.deletedUser);
     } else if ('passwordHash' in revocation) {
       const { userId, passwordHash } = revocation;
       await trx.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();

@@ -52,7 +52,14 @@ export async function startSession(context: Context, trx: Db, userId: string, de
   const now = context.now();
   await trx
     .insertInto('sessions')
-    .values({ id: randomUUID(), userId, tokenHash: hashToken(token), deviceName, createdAt: now, lastUsedAt: now })
+    .values({
+      id: randomUUID(),
+      userId,
+      tokenHash: hashToken(token),
+      deviceName,
+      createdAt: now,
+      lastUsedAt: now,
+    })
     .execute();
   return token;
 }
@@ -87,4 +94,12 @@ export async function resumeSession(context: Context, token: string): Promise<Ca
       .catch((err: unknown) => context.log.warn({ err }, 'Could not note the use of a session'));
   }
   return { userId: session.userId, sessionId: session.id, email: session.email, isAdmin: !!session.isAdmin };
+}
+
+export async function wasOfDeletedAccount(db: Db, token: string): Promise<boolean> {
+  const found = db
+    .selectFrom('deletedSessions')
+    .select('tokenHash')
+    .where('tokenHash', '=', hashToken(token));
+  return (await found.executeTakeFirst()) !== undefined;
 }

@@ -14,8 +14,16 @@ const TIDY_EVERY_MS = 3_600_000;
 async function tidy({ db, now }: Context): Promise<void> {
   await db.deleteFrom('attempts').where('resetsAt', '<', now()).execute();
   await db.deleteFrom('resetCodes').where('expiresAt', '<', now()).execute();
-  await db.deleteFrom('sessions').where('lastUsedAt', '<', now() - SESSION_IDLE_MS).execute();
-  await db.deleteFrom('knownAddresses').where('seenAt', '<', now() - SESSION_IDLE_MS).execute();
+  for (const table of ['sessions', 'deletedSessions'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('lastUsedAt', '<', now() - SESSION_IDLE_MS)
+      .execute();
+  }
+  await db
+    .deleteFrom('knownAddresses')
+    .where('seenAt', '<', now() - SESSION_IDLE_MS)
+    .execute();
 }
 
 /** The export of a user's data gathers this subject's part and that of each of the `others`. */

@@ -20,6 +20,8 @@ export interface AccountsTables {
     createdAt: number;
     lastUsedAt: number;
   };
+  /** The tokens of deleted accounts, tied to no one, so that each device learns to erase its copy. */
+  deletedSessions: { tokenHash: string; lastUsedAt: number };
   resetCodes: { userId: string; codeHash: string; expiresAt: number };
   /** Where a user has signed in from, as a keyed hash. Others' guessing does not shut them out there. */
   knownAddresses: { userId: string; key: string; seenAt: number };
@@ -48,6 +50,11 @@ export const accountsMigration: Migration = {
       .addColumn('lastUsedAt', 'bigint', (column) => column.notNull())
       .execute();
     await db.schema.createIndex('sessionsByUser').on('sessions').column('userId').execute();
+    await db.schema
+      .createTable('deletedSessions')
+      .addColumn('tokenHash', 'text', (column) => column.primaryKey())
+      .addColumn('lastUsedAt', 'bigint', (column) => column.notNull())
+      .execute();
     await db.schema
       .createTable('resetCodes')
       .addColumn('userId', 'text', (column) => column.primaryKey().references('users.id').onDelete('cascade'))

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Db } from '../database/schema';
 import { writeFields } from '../sync/writes';
 
+import { eraseUser } from './erase';
 import { logRevocations } from './revocations';
 import { endSessions } from './sessions';
 import type { AccountsTables } from './tables';
@@ -24,7 +25,14 @@ export async function createUser(context: Context, trx: Db, user: NewUser): Prom
   const now = context.now();
   const created = await trx
     .insertInto('users')
-    .values({ id: randomUUID(), email, passwordHash, isAdmin: Number(isAdmin), createdAt: now, lastChange: 1 })
+    .values({
+      id: randomUUID(),
+      email,
+      passwordHash,
+      isAdmin: Number(isAdmin),
+      createdAt: now,
+      lastChange: 1,
+    })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -59,10 +67,9 @@ export async function setPassword(
   await logRevocations(context, [{ userId, passwordHash }]);
 }
 
-/** Every table that holds the user's rows follows by cascade. */
 export function deleteUser(context: Context, userId: string): Promise<void> {
   return context.db.transaction().execute(async (trx) => {
-    await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await eraseUser(trx, userId);
     await context.feed.announce(trx, userId);
     await logRevocations(context, [{ deletedUser: userId }]);
   });

@@ -4,16 +4,18 @@ import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import type { FastifyError } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import manifest from '../../package.json';
-import { clientAddress, identify, requireAdmin } from '../accounts/caller';
+import { clientAddress, explainSignOut, identify, requireAdmin, requireUser } from '../accounts/caller';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import type { Api } from '../subject';
 import { SUBJECTS } from '../subjects';
 
+import { answerError } from './errors';
 import { guardInput } from './input';
 
 /** A school or a carrier puts many guests behind one address. */
@@ -29,6 +31,16 @@ export async function registerApi(api: Api, context: Context): Promise<void> {
   api.addHook('onRequest', async (request) => {
     await identify(context, request);
     if (request.routeOptions.url?.startsWith('/api/admin/')) requireAdmin(request);
+  });
+  // A body may take minutes to arrive, and its session may have ended meanwhile.
+  api.addHook('preValidation', async (request) => {
+    if (!request.caller || request.body === undefined) return;
+    await identify(context, request);
+    requireUser(request);
+  });
+  api.setErrorHandler(async (error: FastifyError, request, reply) => {
+    answerError(await explainSignOut(context, request, error), request, reply);
+    return reply;
   });
   api.addHook('onSend', (_request, reply, _payload, done) => {
     // No page is served here, so the few bytes of the strictest policy do.

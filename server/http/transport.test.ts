@@ -51,6 +51,24 @@ test('clients that stall halfway hold nothing up, write nothing, and are dropped
   expect((await server.call('GET', '/api/favorites', user)).body.favorites).toMatchObject([{ ref: '2:255' }]);
 });
 
+test('a request whose session ends while its body is on the way writes and reads nothing', async () => {
+  const server = await serverForTest();
+  const owner = await server.signUp();
+  const lost = await server.signInAgain(owner);
+  const admitted = new Promise((resolve) => server.app.addHook('preParsing', async () => resolve(null)));
+  const body = JSON.stringify({ favorites: [favorite('1:1')] });
+  const socket = await sendRaw(
+    await server.listen(),
+    `PUT /api/favorites HTTP/1.1\r\nhost: a\r\nconnection: close\r\nauthorization: Bearer ${lost.token}\r\n` +
+      `content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n`,
+  );
+  await admitted;
+  await server.call('POST', '/api/auth/signout', lost);
+  socket.write(body);
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 401 .*"code":"signed_out"/s);
+  expect((await server.call('GET', '/api/favorites', owner)).body.favorites).toEqual([]);
+});
+
 test('the rate limit is for each session, across routes, and spares its polls', async () => {
   const server = await serverForTest({ env: { RATE_LIMIT: '3' } });
   const busy = await server.signUp();

@@ -45,7 +45,7 @@ test("a cursor gives only what changed after it, and every answer has the server
   }
 });
 
-test('no cursor, a garbled one, one from the future and one from before a restore give everything', async () => {
+test('no cursor, a garbled one, a stranger’s, one from the future and one from before a restore give everything', async () => {
   await push('1:1');
   ({ cursor } = (await pull()).body);
   const everything = {
@@ -53,7 +53,8 @@ test('no cursor, a garbled one, one from the future and one from before a restor
     favorites: [{ ref: '1:1' }],
     profile: { displayName: { value: 'Maryam' } },
   };
-  for (const since of ['', 'nonsense', `${cursor}0`]) {
+  const foreign = (await pull('', await server.signUp())).body.cursor;
+  for (const since of ['', 'nonsense', foreign, `${cursor}0`]) {
     expect((await pull(`since=${since}&wait=30`)).body).toMatchObject(everything);
   }
   await startEpoch(server.context.db);
@@ -101,7 +102,8 @@ test.each([
   const { token } = fromOtherDevice ? await server.signInAgain(user) : user;
   const { answer } = await openPoll();
   await server.call(method, path, { token, body });
-  expect(await answer).toMatchObject({ status: 401, body: { code: 'signed_out' } });
+  const code = method === 'DELETE' ? 'account_deleted' : 'signed_out';
+  expect(await answer).toMatchObject({ status: 401, body: { code } });
 });
 
 test('a session may hold 16 polls, and a dropped one frees its place', async () => {

@@ -23,8 +23,12 @@ export async function startEpoch(db: Db): Promise<void> {
     .execute();
 }
 
-/** A cursor is the epoch and the user's change number. */
-async function readChanges(db: Db, { userId, sessionId }: Caller, since: string | undefined): Promise<Changes> {
+/** A cursor is the epoch, the start of the user's id, and their change number. Any other gets everything. */
+async function readChanges(
+  db: Db,
+  { userId, sessionId }: Caller,
+  since: string | undefined,
+): Promise<Changes> {
   // Through the session, so that one which has ended reads nothing that was written after its end.
   const head = await db
     .selectFrom('sessions')
@@ -33,11 +37,12 @@ async function readChanges(db: Db, { userId, sessionId }: Caller, since: string 
     .where('sessions.id', '=', sessionId)
     .executeTakeFirst();
   if (!head) throw signedOut();
-  const cursor = `${head.epoch}.${head.lastChange}`;
+  const stream = `${head.epoch}${userId.slice(0, 8)}`;
+  const cursor = `${stream}.${head.lastChange}`;
   if (cursor === since) return { cursor, full: false, favorites: [], ...noFields() };
 
-  const [, epoch, seen] = /^(\w+)\.(\d+)$/.exec(since ?? '') ?? [];
-  const full = epoch !== head.epoch || Number(seen) > head.lastChange;
+  const [, streamSeen, seen] = /^(\w+)\.(\d+)$/.exec(since ?? '') ?? [];
+  const full = streamSeen !== stream || Number(seen) > head.lastChange;
   const range = { after: full ? 0 : Number(seen), upTo: head.lastChange };
   const favorites = await readFavorites(db, userId, range);
   return { cursor, full, favorites, ...(await readFields(db, userId, range)) };

@@ -61,4 +61,4 @@ function* variationsOf(value: unknown): Generator<unknown> {
 
 /** A route may accept some of these, but must not fail on any. */
 export const extremeBodies = (schema: JsonSchema) =>
-  [...variationsOf(exampleOf(schema))].map((body) => JSON.stringify(body));
+  [...variationsOf(exampleOf(schema)), exampleOf(schema)].map((body) => JSON.stringify(body));

@@ -1,6 +1,6 @@
 // Tells a guest what an account is for, or that their session ended, with the ways in.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { selectExpiredEmail } from '../../store/library';
 import { accountStrings } from '../../strings/account';
@@ -12,7 +12,7 @@ import { useStrings } from '../components/look';
 import { Row } from '../components/Row';
 import { useAppSelector } from '../components/useStore';
 
-import { Emblem } from './Emblem';
+import { CardHead } from './CardHead';
 
 export function GuestCard() {
   const words = useStrings(accountStrings);
@@ -20,17 +20,14 @@ export function GuestCard() {
   const expired = useAppSelector(selectExpiredEmail) !== null;
   return (
     <Card tone="paper" style={styles.card}>
-      <Row>
-        <Emblem icon={expired ? 'account-alert' : 'cellphone-link'} size={64} />
-        <View style={styles.words}>
-          <Label size="heading" level={2}>
-            {expired ? words.expired : words.guestTitle}
-          </Label>
-          <Label size="small" soft>
-            {expired ? words.expiredHint : words.guestHint}
-          </Label>
-        </View>
-      </Row>
+      <CardHead icon={expired ? 'account-alert' : 'cellphone-link'}>
+        <Label size="heading" level={2}>
+          {expired ? words.expired : words.guestTitle}
+        </Label>
+        <Label size="small" soft>
+          {expired ? words.expiredHint : words.guestHint}
+        </Label>
+      </CardHead>
       <Row wrap>
         <Button
           label={words.signIn}
@@ -52,6 +49,5 @@ export function GuestCard() {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.frame },
-  words: { flex: 1 },
   button: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 // Who is signed in, and how their sync is going.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { selectProfile } from '../../store/library';
 import { accountStrings } from '../../strings/account';
@@ -9,10 +9,9 @@ import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { Label } from '../components/Label';
 import { usePalette, useStrings } from '../components/look';
-import { Row } from '../components/Row';
 import { useAppSelector } from '../components/useStore';
 
-import { Emblem } from './Emblem';
+import { CardHead } from './CardHead';
 import { SyncStatus } from './SyncStatus';
 
 export function MemberCard({ email }: { email: string }) {
@@ -22,23 +21,24 @@ export function MemberCard({ email }: { email: string }) {
   const { accent } = usePalette();
   return (
     <Card tone="paper" style={styles.card}>
-      <Row>
-        <Emblem icon="account" size={64} />
-        <View style={styles.words}>
-          <Label size="heading" level={2} style={styles.line}>
-            {displayName || words.profile}
-          </Label>
-          <Label size="small" soft ltr style={styles.line}>
-            {email}
-          </Label>
-        </View>
-        <IconButton
-          icon="pencil-outline"
-          label={words.editProfile}
-          colour={accent}
-          onPress={() => navigation.navigate('Profile')}
-        />
-      </Row>
+      <CardHead
+        icon="account"
+        button={
+          <IconButton
+            icon="pencil-outline"
+            label={words.editProfile}
+            colour={accent}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        }
+      >
+        <Label size="heading" level={2} style={styles.line}>
+          {displayName || words.profile}
+        </Label>
+        <Label size="small" soft ltr style={styles.line}>
+          {email}
+        </Label>
+      </CardHead>
       <SyncStatus />
     </Card>
   );
@@ -46,6 +46,5 @@ export function MemberCard({ email }: { email: string }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.frame },
-  words: { flex: 1, alignItems: 'flex-start' },
   line: { maxWidth: '100%' },
 });

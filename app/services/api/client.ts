@@ -16,6 +16,7 @@ export interface RequestOptions {
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 type ServerTimeListener = (serverNow: number, roundTripMs: number) => void;
+type SignedOutListener = (token: string, accountDeleted: boolean) => void;
 
 const TIMEOUT_MS = 20_000;
 
@@ -34,7 +35,7 @@ function listen<Listener>(listeners: Set<Listener>, listener: Listener): () => v
 export function createApi(baseUrl: string, adapter?: AxiosAdapter, clock: Clock = deviceClock) {
   const http = axios.create({ baseURL: `${baseUrl}/api`, validateStatus: null, ...(adapter && { adapter }) });
   const timeListeners = new Set<ServerTimeListener>();
-  const signedOutListeners = new Set<(token: string) => void>();
+  const signedOutListeners = new Set<SignedOutListener>();
   let currentToken = async (): Promise<string | null> => null;
   let pass: string | null = null;
 
@@ -64,7 +65,10 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter, clock: Clock 
     if (response.status < 400) return response.data;
 
     const refusal = refusalOf(response);
-    if (token && refusal.code === 'signed_out') signedOutListeners.forEach((listener) => listener(token));
+    const accountDeleted = refusal.code === 'account_deleted';
+    if (token && (accountDeleted || refusal.code === 'signed_out')) {
+      signedOutListeners.forEach((listener) => listener(token, accountDeleted));
+    }
     throw refusal;
   }
 
@@ -87,7 +91,7 @@ export function createApi(baseUrl: string, adapter?: AxiosAdapter, clock: Clock 
     /** Hears the server's clock from every reply. */
     onServerTime: (listener: ServerTimeListener) => listen(timeListeners, listener),
     /** Hears each token that the server no longer accepts. */
-    onSignedOut: (listener: (token: string) => void) => listen(signedOutListeners, listener),
+    onSignedOut: (listener: SignedOutListener) => listen(signedOutListeners, listener),
   };
 }
 

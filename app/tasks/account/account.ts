@@ -49,11 +49,20 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
     }
   }
 
+  function explain(reason: 'sessionEnded' | 'accountDeleted'): void {
+    const text = syncStrings[selectLanguage(store.getState())][reason];
+    store.dispatch(noticeShown({ icon: 'account-alert', text, sticky: true, personal: true }));
+  }
+
   function expire(userId: string): void {
     if (signedInUser() !== userId) return;
     leave(userId, true);
-    const text = syncStrings[selectLanguage(store.getState())].sessionEnded;
-    store.dispatch(noticeShown({ icon: 'account-alert', text, sticky: true, personal: true }));
+    explain('sessionEnded');
+  }
+
+  function erase(userId: string): void {
+    leave(userId, false);
+    store.dispatch(accountErased({ userId }));
   }
 
   /** Null for a guest. Rejects while the keychain cannot be read, which is not the same as being empty. */
@@ -68,12 +77,17 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
     return token ? { userId, token } : null;
   }
 
-  async function onTokenRefused(refused: string): Promise<void> {
+  async function onTokenRefused(refused: string, accountDeleted: boolean): Promise<void> {
     const userId = signedInUser();
     if (!userId || deleting) return;
     // A late refusal of an earlier session must not end this one.
     if ((await tokens.reread(userId)) !== refused) return;
-    expire(userId);
+    if (!accountDeleted) {
+      expire(userId);
+    } else if (signedInUser() === userId) {
+      erase(userId);
+      explain('accountDeleted');
+    }
     await tokens.remove(userId);
   }
 
@@ -113,25 +127,26 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
   async function deleteAccount(password: string): Promise<void> {
     const login = await currentLogin();
     if (!login) throw new ApiError(401, 'signed_out');
-    // The open poll hears of the deletion first, and would take it for an expired session.
+    // The open poll hears of the deletion first, and would announce it as done elsewhere.
     deleting = true;
     try {
       await calls.deleteAccount(password, login.token);
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'signed_out') expire(login.userId);
-      throw error;
+      const code = error instanceof ApiError && error.code;
+      if (code === 'signed_out') expire(login.userId);
+      // An earlier try may have worked, and its reply been lost.
+      if (code !== 'account_deleted') throw error;
     } finally {
       deleting = false;
     }
-    leave(login.userId, false);
-    store.dispatch(accountErased({ userId: login.userId }));
+    erase(login.userId);
     await Promise.all([flush(), tokens.remove(login.userId)]).catch(ignore);
   }
 
   return {
     start(): void {
       api.setTokenSource(async () => (await currentLogin())?.token ?? null);
-      api.onSignedOut((token) => void onTokenRefused(token).catch(ignore));
+      api.onSignedOut((token, deleted) => void onTokenRefused(token, deleted).catch(ignore));
       network.subscribe(({ online }) => void (online && endLeftSessions().catch(ignore)));
       void endLeftSessions().catch(ignore);
     },

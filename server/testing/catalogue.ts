@@ -1,0 +1,28 @@
+// Publishes as many videos and lessons as a test or a benchmark needs, all with one small file.
+import { randomUUID } from 'node:crypto';
+
+import { SURAHS } from '@deaf-quran/core/quran/surahs';
+import { SIGN_LANGUAGES } from '@deaf-quran/core/signs/languages';
+
+import { publishClip } from '../content/seed';
+import type { Context } from '../context';
+import { readyClip } from '../publishing/testing/uploads';
+
+const AYAH_MS = 2000;
+
+/** Numbers run through the surahs, then on into the next sign language. */
+export async function publishVideo(context: Context, number: number) {
+  const { number: surah, ayahCount } = SURAHS[number % SURAHS.length] ?? { number: 1, ayahCount: 7 };
+  const signLanguage = SIGN_LANGUAGES[Math.floor(number / SURAHS.length)] ?? 'sdl';
+  const cues = Array.from({ length: ayahCount }, (_, at) => ({ ayah: at + 1, startMs: at * AYAH_MS }));
+  const clip = { id: randomUUID(), surah, signLanguage, durationMs: ayahCount * AYAH_MS, cues };
+  await publishClip(context, clip, readyClip());
+  return clip;
+}
+
+export async function publishLesson(context: Context, order: number) {
+  const details = { title: `Lesson ${order}`, order, signLanguage: 'sdl', proOnly: true } as const;
+  const clip = { id: randomUUID(), ...details, durationMs: AYAH_MS, cues: [] };
+  await publishClip(context, clip, readyClip());
+  return clip;
+}
