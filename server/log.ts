@@ -13,4 +13,3 @@ export const serializers = {
   // A database error's other fields can quote the row.
   err: ({ name, message, stack = '', code }: NodeJS.ErrnoException) => ({ type: name, message, stack, code }),
 };
-

@@ -32,7 +32,11 @@ export const paywallStrings = defineStrings({
     coverageUnknownHint: 'اتصل بالإنترنت لتراه قبل الاشتراك.',
     otherLanguages: (list: string) => `توجد فيديوهات بهذه اللغات: ${list}`,
     comma: '، ',
-    legend: { pro: (count: number) => `مع برو: ${ar(count)}`, free: (count: number) => `مجانًا: ${ar(count)}`, none: (count: number) => `بلا فيديو بعد: ${ar(count)}` },
+    legend: {
+      pro: (count: number) => `مع برو: ${ar(count)}`,
+      free: (count: number) => `مجانًا: ${ar(count)}`,
+      none: (count: number) => `بلا فيديو بعد: ${ar(count)}`,
+    },
     askLanguage: 'ما لغة إشارتك؟',
     yourLanguage: 'لغة إشارتك',
 
@@ -83,7 +87,11 @@ export const paywallStrings = defineStrings({
     coverageUnknownHint: 'Connect to see it before you subscribe.',
     otherLanguages: (list) => `There is video in: ${list}`,
     comma: ', ',
-    legend: { pro: (count) => `${count} with Pro`, free: (count) => `${count} free`, none: (count) => `${count} not yet` },
+    legend: {
+      pro: (count) => `${count} with Pro`,
+      free: (count) => `${count} free`,
+      none: (count) => `${count} not yet`,
+    },
     askLanguage: 'Which sign language do you use?',
     yourLanguage: 'Your sign language',
 

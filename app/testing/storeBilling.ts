@@ -19,7 +19,10 @@ export function fakeStoreBilling(store: 'apple' | 'google', sell: () => Promise<
   const sales: (Sale & { finished: boolean })[] = [];
   let listeners: (() => void)[] = [];
 
-  const describe = (sale: (typeof sales)[number], finished = sale.acknowledged?.() ?? sale.finished): NativePurchase => ({
+  const describe = (
+    sale: (typeof sales)[number],
+    finished = sale.acknowledged?.() ?? sale.finished,
+  ): NativePurchase => ({
     id: String(sales.indexOf(sale)),
     productIds: [DEFAULT_PRODUCT_ID],
     receipt: sale.receipt,

@@ -8,7 +8,8 @@ export type SurahAccess = 'pro' | 'free' | 'none';
 export function accessBySurah(videos: SignVideo[], signLanguage: string | null): SurahAccess[] {
   const access = SURAHS.map((): SurahAccess => 'none');
   for (const video of videos) {
-    if (signLanguage === null || video.signLanguage === signLanguage) access[video.surah - 1] = video.free ? 'free' : 'pro';
+    if (signLanguage === null || video.signLanguage === signLanguage)
+      access[video.surah - 1] = video.free ? 'free' : 'pro';
   }
   return access;
 }

@@ -6,7 +6,11 @@ import { bestOf, type Entitlement, isPro, NO_ENTITLEMENT } from './entitlement';
 import { advanced, fromServer, trustedNow } from './trustedTime';
 
 const END = Date.parse('2028-01-01T00:00:00Z');
-const until = (end: number): Entitlement => ({ ...NO_ENTITLEMENT, state: 'active', expiresAt: new Date(end).toISOString() });
+const until = (end: number): Entitlement => ({
+  ...NO_ENTITLEMENT,
+  state: 'active',
+  expiresAt: new Date(end).toISOString(),
+});
 
 it('is Pro only while the expiry is later than now', () => {
   expect([END - 1, END, END + 1].map((now) => isPro(until(END), now))).toEqual([true, false, false]);

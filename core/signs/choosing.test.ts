@@ -36,7 +36,8 @@ test('everything means one video for each surah', () => {
 test('a juz takes exactly the surahs that have an ayah in it', () => {
   for (let juz = 1; juz <= 30; juz++) {
     const touching = SURAHS.filter(
-      ({ number: surah, ayahCount }) => juzOf({ surah, ayah: 1 }) <= juz && juz <= juzOf({ surah, ayah: ayahCount }),
+      ({ number: surah, ayahCount }) =>
+        juzOf({ surah, ayah: 1 }) <= juz && juz <= juzOf({ surah, ayah: ayahCount }),
     );
     expect(surahsInJuz(juz)).toEqual(touching.map(({ number }) => number));
   }

@@ -50,10 +50,14 @@ export async function launch(phone: Phone) {
 
   const adapter: AxiosAdapter = async (config) => {
     if (!phone.reachesServer) throw new AxiosError('Offline', AxiosError.ERR_NETWORK);
-    const { status, headers, body } = await world.server.call(config.method === 'post' ? 'POST' : 'GET', `/api${config.url}`, {
-      body: config.data,
-      headers: { ...config.headers.toJSON(true), 'accept-encoding': 'identity' } as Record<string, string>,
-    });
+    const { status, headers, body } = await world.server.call(
+      config.method === 'post' ? 'POST' : 'GET',
+      `/api${config.url}`,
+      {
+        body: config.data,
+        headers: { ...config.headers.toJSON(true), 'accept-encoding': 'identity' } as Record<string, string>,
+      },
+    );
     return { status, statusText: '', headers: headers as Record<string, string>, data: body, config };
   };
   const api = createApi('', adapter);

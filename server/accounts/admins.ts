@@ -16,10 +16,15 @@ export const randomPassword = () =>
  * Makes the account, or takes over the one that has this email. Sign-up does not prove who owns an address,
  * so that account's password is replaced and its sessions end.
  */
-export async function makeAdmin(context: Context, email: string, password: string): Promise<'made' | 'existed'> {
+export async function makeAdmin(
+  context: Context,
+  email: string,
+  password: string,
+): Promise<'made' | 'existed'> {
   const passwordHash = await hashPassword(password);
   return context.db.transaction().execute(async (trx) => {
-    if (await createUser(context, trx, { email, passwordHash, displayName: 'Admin', isAdmin: true })) return 'made';
+    if (await createUser(context, trx, { email, passwordHash, displayName: 'Admin', isAdmin: true }))
+      return 'made';
     const { id } = await trx
       .updateTable('users')
       .set({ isAdmin: 1 })

@@ -1,5 +1,11 @@
 // Signing up, in and out, and changing the password.
-import { changePasswordSchema, doneSchema, signedInSchema, signInSchema, signUpSchema } from '@deaf-quran/core/api/accounts';
+import {
+  changePasswordSchema,
+  doneSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+} from '@deaf-quran/core/api/accounts';
 
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
@@ -21,9 +27,16 @@ export function authRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/signup',
     {
-      schema: { summary: 'Makes an account and signs in', body: signUpSchema, response: { 200: signedInSchema } },
+      schema: {
+        summary: 'Makes an account and signs in',
+        body: signUpSchema,
+        response: { 200: signedInSchema },
+      },
       config: {
-        rateLimit: { max: Math.ceil(context.settings.RATE_LIMIT * SIGN_UP_SHARE), keyGenerator: clientAddress },
+        rateLimit: {
+          max: Math.ceil(context.settings.RATE_LIMIT * SIGN_UP_SHARE),
+          keyGenerator: clientAddress,
+        },
       },
     },
     async (request) => {

@@ -21,7 +21,10 @@ function languageOf({ query, headers }: FastifyRequest<PageRoute>): Language {
   return /^(ar|\*)/i.test(headers['accept-language'] ?? 'ar') ? 'ar' : 'en';
 }
 
-async function submit(context: Context, request: FastifyRequest<PageRoute>): Promise<[number, DeletionView['state']]> {
+async function submit(
+  context: Context,
+  request: FastifyRequest<PageRoute>,
+): Promise<[number, DeletionView['state']]> {
   const form = Object.fromEntries(request.body ?? []);
   const credentials = signInSchema.safeParse(form);
   if (!credentials.success) return [400, 'wrong'];
@@ -54,6 +57,10 @@ export function deletionPageRoutes(scope: FastifyInstance, context: Context): vo
   );
   scope.post<PageRoute>('/delete-account', async (request, reply) => {
     const [status, state] = await submit(context, request);
-    return show(reply.code(status), { language: languageOf(request), state, email: request.body?.get('email') ?? '' });
+    return show(reply.code(status), {
+      language: languageOf(request),
+      state,
+      email: request.body?.get('email') ?? '',
+    });
   });
 }

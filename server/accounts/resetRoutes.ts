@@ -28,7 +28,11 @@ const CODE_MS = CODE_MINUTES * MINUTE;
 
 const mailsTo = (email: string): Allowance => ({ of: ['mails', email], max: 5, windowMs: 60 * MINUTE });
 const triesAtCode = (email: string): Allowance => ({ of: ['code', email], max: 5, windowMs: CODE_MS });
-const resetsFrom = (address: string): Allowance => ({ of: ['resets', address], max: 100, windowMs: 5 * MINUTE });
+const resetsFrom = (address: string): Allowance => ({
+  of: ['resets', address],
+  max: 100,
+  windowMs: 5 * MINUTE,
+});
 
 const wrongCode = () => new Refusal(400, 'wrong_code', 'The code is wrong or too old. Ask for a new one.');
 
@@ -74,7 +78,8 @@ export function resetRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      if (!send) throw new Refusal(501, 'reset_unavailable', 'Password reset is not available on this server.');
+      if (!send)
+        throw new Refusal(501, 'reset_unavailable', 'Password reset is not available on this server.');
       const { email, language } = request.body;
       await spendOrRefuse(context, [mailsTo(email), resetsFrom(clientAddress(request))]);
       // After the answer has gone, so that its timing is the same for every address.

@@ -17,10 +17,14 @@ export async function backUp(mode: Mode, env: Env, folder: string): Promise<void
   const dataDir = dataDirOf(settings, mode);
   const [source, media] = [join(dataDir, SQLITE_FILE), join(dataDir, MEDIA_FOLDER)];
   if (settings.DATABASE_URL) {
-    throw new OperatorError(`Back PostgreSQL up with pg_dump, and copy ${media}. docs/server.md has the steps.`);
+    throw new OperatorError(
+      `Back PostgreSQL up with pg_dump, and copy ${media}. docs/server.md has the steps.`,
+    );
   }
   if (!existsSync(source)) {
-    throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR, or add --demo for the demo's.`);
+    throw new OperatorError(
+      `There is no database in ${dataDir}. Set DATA_DIR, or add --demo for the demo's.`,
+    );
   }
   if (`${resolve(folder)}${sep}`.startsWith(`${media}${sep}`)) {
     throw new OperatorError('A backup cannot go inside the media folder that it copies.');

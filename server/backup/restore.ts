@@ -43,7 +43,10 @@ async function settle(context: Context, formerLogDir?: string): Promise<Restored
     await trx.deleteFrom('resetCodes').execute();
     if (revocationsKnown) return replayRevocations(trx, log);
     const ended = await trx.deleteFrom('sessions').returning('id').execute();
-    await logRevocations(context, ended.map(({ id }) => ({ endedSessions: [id] })));
+    await logRevocations(
+      context,
+      ended.map(({ id }) => ({ endedSessions: [id] })),
+    );
   });
   return { revocationsKnown };
 }
@@ -72,7 +75,9 @@ function refuseIfDamaged(file: string): void {
     if (verdict !== 'ok') throw new Error(String(verdict).replaceAll('\n', ' '));
     database.prepare('select name from meta').all();
   } catch (error) {
-    throw new OperatorError(`The backup's database is damaged, so nothing was changed: ${(error as Error).message}`);
+    throw new OperatorError(
+      `The backup's database is damaged, so nothing was changed: ${(error as Error).message}`,
+    );
   } finally {
     database?.close();
   }
@@ -110,7 +115,9 @@ export async function restore(options: ContextOptions, folder: string | undefine
   const settings = readSettings(serverSettings, options.env);
   if (settings.DATABASE_URL && !folder) return withContext(options, settle);
   if (settings.DATABASE_URL) {
-    throw new OperatorError('With DATABASE_URL, run pg_restore, then this command with no folder. See docs/server.md.');
+    throw new OperatorError(
+      'With DATABASE_URL, run pg_restore, then this command with no folder. See docs/server.md.',
+    );
   }
   if (!folder) throw new OperatorError('Name the backup: deaf-quran restore FOLDER');
   return restoreSqlite(options, dataDirOf(settings, options.mode), folder);

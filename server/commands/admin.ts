@@ -13,7 +13,11 @@ import { revocationsDir } from '../accounts/revocations';
 import { type ContextOptions, ensureWritable, withContext } from '../context';
 import { OperatorError } from '../refusal';
 
-export async function admin(options: ContextOptions, typedEmail: string, passwordOnStdin: boolean): Promise<void> {
+export async function admin(
+  options: ContextOptions,
+  typedEmail: string,
+  passwordOnStdin: boolean,
+): Promise<void> {
   const email = emailSchema.safeParse(typedEmail).data;
   if (!email) throw new OperatorError(`"${typedEmail}" is not an email address.`);
   const password = passwordOnStdin ? (await text(process.stdin)).replace(/\r?\n$/, '') : randomPassword();
@@ -25,7 +29,8 @@ export async function admin(options: ContextOptions, typedEmail: string, passwor
     const outcome = await makeAdmin(context, email, password);
     const where = context.settings.DATABASE_URL ? 'the database at DATABASE_URL' : context.dataDir;
     console.log(`${email} is an administrator in ${where}. Sign in at /admin.`);
-    if (outcome === 'existed') console.log('The account existed: it has a new password, and its sessions have ended.');
+    if (outcome === 'existed')
+      console.log('The account existed: it has a new password, and its sessions have ended.');
     if (!passwordOnStdin) console.log(`Password: ${password}`);
   });
 }

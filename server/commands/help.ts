@@ -11,6 +11,8 @@ export function settingsHelp(names?: (keyof typeof serverSettings.shape)[]): str
   const settings = [serverSettings, ...SUBJECTS.flatMap(({ settings }) => settings ?? [])]
     .flatMap(({ shape }) => Object.entries<z.ZodType>(shape))
     .filter(([name]) => !names || names.some((wanted) => wanted === name))
-    .map(([name, { description = '' }]) => [`  ${name}`, ...(description.match(WRAPPED) ?? [])].join('\n      '));
+    .map(([name, { description = '' }]) =>
+      [`  ${name}`, ...(description.match(WRAPPED) ?? [])].join('\n      '),
+    );
   return ['', 'Settings, from the environment:', ...settings].join('\n');
 }

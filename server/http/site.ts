@@ -17,8 +17,8 @@ const NOT_A_LINK = /^\/(api|_expo|assets)(\/|$)|\.[a-z]\w*$/i;
 
 /** Lets the page's own inline scripts run, and no others. */
 function inlineScriptHashes(page: string): string[] {
-  return [...readFileSync(page, 'utf8').matchAll(/<script\b[^>]*>([\s\S]*?)<\/script>/g)].flatMap(([, script]) =>
-    script ? `'sha256-${createHash('sha256').update(script).digest('base64')}'` : [],
+  return [...readFileSync(page, 'utf8').matchAll(/<script\b[^>]*>([\s\S]*?)<\/script>/g)].flatMap(
+    ([, script]) => (script ? `'sha256-${createHash('sha256').update(script).digest('base64')}'` : []),
   );
 }
 
@@ -34,7 +34,11 @@ async function secure(scope: FastifyInstance, context: Context, pages: string[])
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
         mediaSrc: ["'self'", 'blob:'],
-        connectSrc: ["'self'", 'blob:', ...(context.settings.SENTRY_ORIGIN ? [context.settings.SENTRY_ORIGIN] : [])],
+        connectSrc: [
+          "'self'",
+          'blob:',
+          ...(context.settings.SENTRY_ORIGIN ? [context.settings.SENTRY_ORIGIN] : []),
+        ],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],
@@ -51,7 +55,10 @@ async function serveFolder(scope: FastifyInstance, root: string): Promise<void> 
   for (const url of [scope.prefix ? '' : '/', '/*']) {
     scope.get<{ Params: { '*'?: string } }>(url, (request, reply) => {
       const path = `/${request.params['*'] ?? ''}`;
-      reply.header('cache-control', NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header(
+        'cache-control',
+        NEVER_CHANGES.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
       return reply.sendFile(NOT_A_LINK.test(path) ? path : '/index.html');
     });
   }
@@ -61,7 +68,11 @@ export async function registerSite(site: FastifyInstance, context: Context, dist
   const parts = Object.entries(distDir ? { '/admin': join(distDir, 'admin'), '': join(distDir, 'web') } : {})
     .map(([prefix, root]) => ({ prefix, root, page: join(root, 'index.html') }))
     .filter(({ page }) => existsSync(page));
-  await secure(site, context, parts.map(({ page }) => page));
+  await secure(
+    site,
+    context,
+    parts.map(({ page }) => page),
+  );
   await site.register(async (scope) => deletionPageRoutes(scope, context));
   for (const { prefix, root } of parts) await site.register((scope) => serveFolder(scope, root), { prefix });
 }

@@ -30,7 +30,10 @@ function refuseConnection({ code: cause }: NodeJS.ErrnoException, socket: Socket
   socket.destroySoon();
 }
 
-export function createTransport(settings: ServerSettings, stream: LogStream = process.stderr): FastifyInstance {
+export function createTransport(
+  settings: ServerSettings,
+  stream: LogStream = process.stderr,
+): FastifyInstance {
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL, serializers, stream },
     trustProxy: settings.TRUST_PROXY,

@@ -19,7 +19,10 @@ export const toPosition = ({ value, updatedAt }: Stamped): Position => ({
 });
 
 async function storedFields(db: Db, userId: string, range?: ChangeRange) {
-  const all = db.selectFrom('fields').select(['area', 'name', 'value', 'updatedAt']).where('userId', '=', userId);
+  const all = db
+    .selectFrom('fields')
+    .select(['area', 'name', 'value', 'updatedAt'])
+    .where('userId', '=', userId);
   const query = range ? all.where('change', '>', range.after).where('change', '<=', range.upTo) : all;
   return (await query.execute()).map((row) => ({ ...row, value: JSON.parse(row.value) as unknown }));
 }
@@ -55,7 +58,12 @@ function checked(area: Area, name: string, sent: Stamped, now: number): Version 
 }
 
 /** Gives, for each field sent, the winning value or its refusal. */
-export async function pushFields(context: Context, userId: string, area: Area, sent: Record<string, Stamped>) {
+export async function pushFields(
+  context: Context,
+  userId: string,
+  area: Area,
+  sent: Record<string, Stamped>,
+) {
   const answers: Record<string, Stamped | Refused> = {};
   const accepted: (Version & { name: string })[] = [];
   for (const [name, field] of Object.entries(sent)) {
@@ -73,7 +81,8 @@ export async function pushFields(context: Context, userId: string, area: Area, s
       const rival = stored.find((row) => row.area === area && row.name === name);
       const winner = !rival || replaces(field, rival) ? field : rival;
       answers[name] = toWire(winner);
-      if (winner === field) changed.push({ userId, area, name, value: JSON.stringify(value), updatedAt, change });
+      if (winner === field)
+        changed.push({ userId, area, name, value: JSON.stringify(value), updatedAt, change });
     }
     if (changed.length === 0) return;
     await writeFields(trx, changed);

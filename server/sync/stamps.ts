@@ -11,7 +11,9 @@ export const iso = (time: number) => new Date(time).toISOString();
 export const refuse = (code: ItemRefusalCode, message: string): Refused => ({ refused: { code, message } });
 
 export function refuseTime(time: number): Refused | undefined {
-  return time >= EARLIEST && time <= LATEST ? undefined : refuse('invalid_value', 'This time is out of range.');
+  return time >= EARLIEST && time <= LATEST
+    ? undefined
+    : refuse('invalid_value', 'This time is out of range.');
 }
 
 /** A stamp from the future is refused and never clamped: clamping would let a retry beat a later edit. */

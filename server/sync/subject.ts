@@ -75,7 +75,12 @@ function fieldRoutes(api: Api, context: Context): void {
     async (request) => {
       const { updatedAt, ...value } = request.body;
       const sent = { position: { value, updatedAt } };
-      const { position = sent.position } = await pushFields(context, requireUser(request).userId, 'position', sent);
+      const { position = sent.position } = await pushFields(
+        context,
+        requireUser(request).userId,
+        'position',
+        sent,
+      );
       if ('refused' in position) throw new Refusal(400, position.refused.code, position.refused.message);
       return toPosition(position);
     },

@@ -53,7 +53,9 @@ export function PlaceChooser({ onChosen }: { onChosen?: () => void }) {
           icon="map-marker-off"
           text={words[status]}
           hint={words.chooseInstead}
-          action={openSettings ? { label: words.openSettings, icon: 'cog', onPress: openSettings } : undefined}
+          action={
+            openSettings ? { label: words.openSettings, icon: 'cog', onPress: openSettings } : undefined
+          }
         />
       ) : (
         <Label size="small" soft center>

@@ -26,7 +26,11 @@ export function MethodOffer({ country }: { country: string | null }) {
         hint={words.newCountryHint(methodNames[language][method])}
       />
       {/* Following the country, rather than naming its method, keeps the country out of what syncs. */}
-      <Button icon="check" label={words.takeMethod} onPress={() => dispatch(changeSettings({ calcMethod: null }))} />
+      <Button
+        icon="check"
+        label={words.takeMethod}
+        onPress={() => dispatch(changeSettings({ calcMethod: null }))}
+      />
       <Button kind="outline" label={words.keepMethod} onPress={() => dispatch(countrySettled(country))} />
     </Card>
   );

@@ -58,11 +58,22 @@ export function Timetable({ setup, view: { today, next } }: { setup: PrayerSetup
         <Button kind="gold" icon="calendar-today" label={words.today} onPress={() => setDaysAhead(0)} />
       )}
       {day.estimated && (
-        <Caption kind="warning" icon="weather-sunny-alert" text={words.estimated} hint={words.estimatedHint} />
+        <Caption
+          kind="warning"
+          icon="weather-sunny-alert"
+          text={words.estimated}
+          hint={words.estimatedHint}
+        />
       )}
       <View role="list">
         {TIME_NAMES.map((name) => (
-          <TimeRow key={name} name={name} day={day} setup={setup} isNext={next.date === day.date && next.prayer === name} />
+          <TimeRow
+            key={name}
+            name={name}
+            day={day}
+            setup={setup}
+            isNext={next.date === day.date && next.prayer === name}
+          />
         ))}
       </View>
     </Card>

@@ -49,7 +49,12 @@ export function OffsetsCard({ setup, today }: { setup: PrayerSetup; today: Praye
         </View>
       ))}
       {PRAYERS.some((prayer) => offsets[prayer] !== 0) && (
-        <Button kind="outline" icon="restore" label={words.clearOffsets} onPress={() => dispatch(changeOffsets(NO_OFFSETS))} />
+        <Button
+          kind="outline"
+          icon="restore"
+          label={words.clearOffsets}
+          onPress={() => dispatch(changeOffsets(NO_OFFSETS))}
+        />
       )}
     </SettingCard>
   );

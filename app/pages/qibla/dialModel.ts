@@ -48,7 +48,8 @@ export function createDial({ bearing, declination, onFacing }: DialOptions) {
       update({ sensor }, state.byHand ? null : sensed);
     },
     /** Turning the dial clockwise lowers the heading. */
-    turnByHand: (clockwise: number) => update({ byHand: true }, wrapDegrees((state.heading ?? 0) - clockwise)),
+    turnByHand: (clockwise: number) =>
+      update({ byHand: true }, wrapDegrees((state.heading ?? 0) - clockwise)),
     followSensor: () => update({ byHand: false }, sensed),
   };
 }

@@ -5,6 +5,8 @@ import { redact } from './redact';
 
 const DSN = process.env.EXPO_PUBLIC_SENTRY_DSN;
 
+let started = false;
+
 function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
   const { user, request, extra, ...kept } = event;
   for (const exception of kept.exception?.values ?? []) exception.value &&= redact(exception.value);
@@ -14,7 +16,8 @@ function scrub(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
 export const crashes = {
   /** From here on Sentry reports uncaught errors by itself. */
   start(): void {
-    if (!DSN) return;
+    if (!DSN || started) return;
+    started = true;
     // Breadcrumbs would record addresses and typed text.
     Sentry.init({ dsn: DSN, maxBreadcrumbs: 0, enableAutoSessionTracking: false, beforeSend: scrub });
   },

@@ -5,6 +5,8 @@ import { crashes } from '../../services/crashes/crashes';
 import { alerts } from './live';
 
 export function registerBackgroundHandlers(): void {
+  // A background launch draws no screen, so nothing else would turn reports on.
+  crashes.start();
   alerts.listen();
   runInBackground('alerts', alerts.reconcile).catch((error: unknown) => crashes.report(error, 'alerts'));
 }
