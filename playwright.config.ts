@@ -1,4 +1,6 @@
 // Browser tests: the built web app in Chromium, against the real server.
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findBrowser } from './scripts/browser';
@@ -8,10 +10,10 @@ export default defineConfig({
   testMatch: '**/*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  reporter: 'line',
+  reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -19,5 +19,5 @@ const onPostgres = {
 const projects = process.env.TEST_DATABASE_URL ? [onSqlite, onPostgres] : [onSqlite];
 
 export default defineConfig({
-  test: { projects: projects.map((test) => ({ test: { ...patience, ...test } })) },
+  test: { maxWorkers: '100%', projects: projects.map((test) => ({ test: { ...patience, ...test } })) },
 });

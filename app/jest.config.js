@@ -22,4 +22,4 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join('|')}))`, '/@react-native/babel-preset/'],
 });
 
-module.exports = { testTimeout: 180_000, projects: ['android', 'ios'].map(project) };
+module.exports = { maxWorkers: 2, testTimeout: 180_000, projects: ['android', 'ios'].map(project) };

@@ -74,7 +74,7 @@ export async function uploadRoutes(api: Api, context: Context): Promise<void> {
     url: '/admin/uploads/:uploadId',
     schema: { summary: 'Gives the offset of a tus upload, continues it, or cancels it', params },
     // A fast line sends more parts a minute than the shared limit allows.
-    config: { rateLimit: { max: 6000, timeWindow: '1 minute' } },
+    config: { rateLimit: { max: context.settings.RATE_LIMIT * 2, timeWindow: '1 minute' } },
     async handler(request, reply) {
       if (request.method === 'PATCH') await requireRoom(context, 0);
       return answerByTus(tus, request, reply);
