@@ -43,8 +43,8 @@ export function createSupport(context: TaskContext, services: SupportServices) {
 
   /** A guest with Pro is refused only while the pass is still being read from the keychain, or renewed. */
   function isFinal(error: unknown): error is ApiError {
-    if (!(error instanceof ApiError) || error.retryable || error.status === 401) return false;
-    return error.code !== 'account_or_pro' || !isPro();
+    if (!(error instanceof ApiError) || error.retryable) return false;
+    return error.code === 'account_or_pro' ? !isPro() : error.status !== 401;
   }
 
   async function deliver(
