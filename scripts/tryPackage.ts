@@ -11,9 +11,7 @@ import { pathToFileURL } from 'node:url';
 const scratch = mkdtempSync(join(tmpdir(), 'deaf-quran-package-'));
 const folder = join(scratch, 'installed');
 const command = join(folder, 'node_modules', '.bin', 'deaf-quran');
-// Where SQLite has to be compiled, an unoptimised build takes seconds instead of minutes.
-const quickCompile = { CFLAGS: '-O0', CXXFLAGS: '-O0', JOBS: 'max' };
-const env = { ...process.env, ...quickCompile, HOST: '127.0.0.1', PORT: '0', DATA_DIR: '', DATABASE_URL: '' };
+const env = { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: '', DATABASE_URL: '' };
 
 const run = (file: string, args: string[], cwd = folder) =>
   execFileSync(file, args, { cwd, env, encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
