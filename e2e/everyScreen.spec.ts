@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { THEME_COLOURS } from '../core/theme/palette';
 
-import { becomeMember, SCREEN_PATHS, visit } from './support/screens';
+import { becomeMember, betweenPrayers, SCREEN_PATHS, visit } from './support/screens';
 import { expect, test } from './support/test';
 
 const EVERY_LOOK = Boolean(process.env.EVERY_LOOK);
@@ -59,7 +59,7 @@ for (const { locale, member, width, colorScheme } of WALKS) {
 
       if (member) {
         await context.grantPermissions(['geolocation', 'notifications']);
-        await context.setGeolocation({ latitude: 24.71, longitude: 46.68 });
+        await context.setGeolocation(betweenPrayers());
         await becomeMember(page);
       }
       await page.goto('/search');
@@ -97,6 +97,7 @@ test('the keyboard alone opens a surah, saves an ayah, and works a switch and a 
     throw new Error('Tab never reached the control.');
   }
 
+  await page.clock.install({ time: '2027-02-07T08:00+03:00' });
   await page.goto('/');
   await tabTo(page.getByTestId('surah-1'));
   await page.keyboard.press('Enter');

@@ -41,3 +41,9 @@ export async function becomeMember(page: Page): Promise<void> {
   await page.getByTestId('subscribe').click();
   await expect(page).not.toHaveURL(/paywall/);
 }
+
+/** A place where it is now mid-morning, so that no adhan covers the screen for hours. */
+export function betweenPrayers() {
+  const degrees = (8 - new Date().getUTCHours()) * 15;
+  return { latitude: 10, longitude: ((degrees + 540) % 360) - 180 };
+}

@@ -67,6 +67,8 @@ export function Pills<Value>({
 
 const styles = StyleSheet.create({
   pills: {
+    width: '100%',
+    alignSelf: 'center',
     flexWrap: 'wrap',
     rowGap: SPACE.xs,
     justifyContent: 'center',
