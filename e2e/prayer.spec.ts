@@ -55,7 +55,6 @@ test.describe('with location allowed', () => {
     page,
     context,
   }) => {
-    await page.clock.install({ time: new Date('2027-02-07T10:00+03:00') });
     await page.goto('/prayer');
     await page.getByRole('button', { name: 'Prayer settings' }).click();
     await page.getByRole('button', { name: /^Calculation method/ }).click();
