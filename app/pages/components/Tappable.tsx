@@ -12,6 +12,7 @@ export function Tappable({ style, role = 'button', ...props }: TappableProps) {
   return (
     <Pressable
       role={role}
+      {...hostPage.pressAtOnce}
       {...(role !== 'button' && hostPage.pressOnSpace)}
       {...props}
       style={({ pressed }) => [

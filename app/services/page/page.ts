@@ -10,6 +10,7 @@ export const hostPage: HostPage = {
   nameDialog: nothing,
   holdScroll: () => nothing,
   drawnInViewOnly: {},
+  pressAtOnce: {},
   pressOnSpace: {},
   stepOnArrows: () => ({}),
   pressableText: (onPress, onLongPress) => ({ onPress, onLongPress }),

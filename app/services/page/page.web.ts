@@ -43,6 +43,8 @@ export const hostPage: HostPage = {
 
   drawnInViewOnly: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 50px' },
 
+  pressAtOnce: { delayPressIn: 0 },
+
   pressOnSpace: {
     onKeyDown(event: KeyboardEvent<HTMLElement>) {
       if (event.key !== ' ') return;

@@ -15,6 +15,8 @@ export interface HostPage {
   holdScroll(list: ScrollView | null): () => void;
   /** A style for the rows of a long list, so that those out of view cost no layout or paint. */
   drawnInViewOnly: object;
+  /** Props that show a control as pressed as soon as it is touched, as phones do. */
+  pressAtOnce: object;
   /** Props that let the space bar work a switch, a tab or a radio button. */
   pressOnSpace: object;
   /** Props that let the arrow keys move a slider, by -1 or 1. */
