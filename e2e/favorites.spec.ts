@@ -16,6 +16,37 @@ test('a long press saves an ayah, which then opens from Favorites', async ({ pag
   await expect(page).toHaveURL(/\/quran\/2\/256$/);
 });
 
+test('a long press outlasts the list moving under it and a busy page, but not a drag', async ({ page }) => {
+  const star = (ayah) => page.getByTestId(`favorite-2-${ayah}`);
+  await page.goto('/quran/2/1');
+
+  await page.getByTestId('ayah-2-1').hover();
+  await page.mouse.down();
+  await page.getByTestId('reader').evaluate((list) => list.scrollBy(0, 1));
+  await expect(star(1)).toHaveAccessibleName(/^Remove/);
+  await page.mouse.up();
+
+  // With the timers held, only the events' own times tell how long the finger was down.
+  await page.clock.install({ time: '2027-02-07T08:00+03:00' });
+  await page.clock.pauseAt('2027-02-07T09:00+03:00');
+  const hold = (ayah, dragged) =>
+    page.getByTestId(`ayah-2-${ayah}`).evaluate((text, clientX) => {
+      for (const [type, value, place] of [
+        ['pointerdown', 0, {}],
+        ['pointermove', 300, { clientX }],
+        ['pointerup', 600, { clientX }],
+      ]) {
+        const event = new PointerEvent(type, { bubbles: true, ...place });
+        text.dispatchEvent(Object.defineProperty(event, 'timeStamp', { value: 1000 + value }));
+      }
+    }, dragged);
+  await hold(2, 40);
+  await hold(3, 2);
+  await page.clock.resume();
+  await expect(star(3)).toHaveAccessibleName(/^Remove/);
+  await expect(star(2)).not.toHaveAccessibleName(/^Remove/);
+});
+
 for (const locale of ['en', 'ar']) {
   test.describe(locale, () => {
     test.use({ locale, hasTouch: true });

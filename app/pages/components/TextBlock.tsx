@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { hostPage } from '../../services/page/page';
 import { SPACE } from '../../theme/metrics';
 
 import { ActionBar, type ActionBarProps } from './ActionBar';
@@ -18,7 +19,11 @@ export function TextBlock({ children, onPress, ...bar }: TextBlockProps) {
   return (
     <View style={styles.block}>
       {/* The bar has a button for each gesture, so screen readers and keyboards get plain text here. */}
-      <Pressable accessible={false} tabIndex={-1} onPress={onPress} onLongPress={() => save(bar.favorite)}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        {...hostPage.pressOrHold(onPress, () => save(bar.favorite))}
+      >
         {children}
       </Pressable>
       <ActionBar {...bar} />

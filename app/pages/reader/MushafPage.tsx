@@ -41,7 +41,8 @@ export function MushafPage(props: ReadingViewProps) {
       key={ref.ayah}
       testID={ayahTestId(ref)}
       style={formatAyahRef(ref) === formatAyahRef(at) && chosen}
-      {...hostPage.pressableText(
+      {...hostPage.pressOnEnter(() => onRead(ref))}
+      {...hostPage.pressOrHold(
         () => onRead(ref),
         () => {
           onRead(ref);

@@ -13,5 +13,6 @@ export const hostPage: HostPage = {
   pressAtOnce: {},
   pressOnSpace: {},
   stepOnArrows: () => ({}),
-  pressableText: (onPress, onLongPress) => ({ onPress, onLongPress }),
+  pressOrHold: (onPress, onLongPress) => ({ onPress, onLongPress }),
+  pressOnEnter: () => ({}),
 };

@@ -2,16 +2,13 @@
 import type { KeyboardEvent } from 'react';
 import { BackHandler } from 'react-native';
 
+import { pressOrHold } from './longPress.web';
 import type { HostPage } from './types';
 
 // Dialogs listen for Android's back button, which react-native-web answers with a logged error.
 BackHandler.addEventListener = () => ({ remove: () => undefined });
 
-const LONG_PRESS_MS = 500;
 const ARROWS: Record<string, number> = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
-
-let pressTimer: ReturnType<typeof setTimeout> | undefined;
-const endPress = () => clearTimeout(pressTimer);
 
 export const hostPage: HostPage = {
   swapsFonts: true,
@@ -63,16 +60,10 @@ export const hostPage: HostPage = {
     },
   }),
 
-  pressableText: (onPress, onLongPress) => ({
-    onPress,
+  pressOrHold,
+
+  pressOnEnter: (onPress) => ({
     tabIndex: 0,
     onKeyDown: ({ key }: KeyboardEvent) => key === 'Enter' && onPress(),
-    onPointerDown: () => {
-      endPress();
-      pressTimer = setTimeout(onLongPress, LONG_PRESS_MS);
-    },
-    onPointerUp: endPress,
-    onPointerLeave: endPress,
-    onPointerCancel: endPress,
   }),
 };

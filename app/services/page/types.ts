@@ -1,5 +1,5 @@
 // What the app needs from the browser page around it. On a phone there is none.
-import type { ScrollView, TextProps, View } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 
 import type { Language } from '@deaf-quran/core/text/language';
 
@@ -21,6 +21,8 @@ export interface HostPage {
   pressOnSpace: object;
   /** Props that let the arrow keys move a slider, by -1 or 1. */
   stepOnArrows(onStep: (direction: number) => void): object;
-  /** Props that make a run of text inside a paragraph answer a tap and a long press. */
-  pressableText(onPress: () => void, onLongPress: () => void): TextProps;
+  /** Props that make a Pressable or a run of text answer a tap and a long press. */
+  pressOrHold(onPress: (() => void) | undefined, onLongPress: () => void): object;
+  /** Props that let the keyboard reach and press a run of text inside a paragraph. */
+  pressOnEnter(onPress: () => void): object;
 }
