@@ -7,6 +7,8 @@ export type Prayer = (typeof PRAYERS)[number];
 /** The rows of a timetable. Sunrise ends fajr's time, and is not a prayer. */
 export const TIME_NAMES = ['fajr', 'sunrise', 'dhuhr', 'asr', 'maghrib', 'isha'] as const;
 export type TimeName = (typeof TIME_NAMES)[number];
+/** Milliseconds since 1970. */
+export type Times = Record<TimeName, number>;
 
 export const PRAYER_NAMES = defineStrings<Record<TimeName, string>>({
   ar: { fajr: 'الفجر', sunrise: 'الشروق', dhuhr: 'الظهر', asr: 'العصر', maghrib: 'المغرب', isha: 'العشاء' },

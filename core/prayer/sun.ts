@@ -4,17 +4,15 @@ import { CalculationMethod, CalculationParameters, Coordinates, HighLatitudeRule
 import type { Place } from '../places/place';
 
 import { addDays, DAY_MS, deviceNoonOf, HOUR_MS, type LocalDate, MINUTE_MS } from './dates';
+import { correctedTimes } from './highLatitudes';
 import { isRamadan } from './hijri';
 import { utcOffsetAt } from './localTime';
-import { LOW_SUN_LATITUDE, noonToAsrMs } from './lowSunAsr';
 import type { Method } from './methods';
-import { TIME_NAMES, type TimeName } from './prayers';
+import { TIME_NAMES, type TimeName, type Times } from './prayers';
 import type { PrayerSetup } from './setup';
 
-/** Milliseconds since 1970, on whole minutes. */
-export type Times = Record<TimeName, number>;
-
 export interface SunDay {
+  /** On whole minutes. */
   times: Times;
   /** The sun gave no valid order here, so the times are those of latitude 62°. */
   estimated: boolean;
@@ -78,12 +76,7 @@ export function sunDay(setup: PrayerSetup, date: LocalDate): SunDay {
     const day = new PrayerTimes(new Coordinates(lat, lng), noon, parameters);
     // adhan rounds the seconds away but leaves the milliseconds.
     const wholeMinute = (name: TimeName) => [name, Math.floor(+day[name] / MINUTE_MS) * MINUTE_MS];
-    const times = Object.fromEntries(TIME_NAMES.map(wholeMinute)) as Times;
-    if (Math.abs(lat) <= LOW_SUN_LATITUDE) return times;
-    const margins = parameters.methodAdjustments;
-    const sunNoon = times.dhuhr - margins.dhuhr * MINUTE_MS;
-    const minutes = Math.round(noonToAsrMs(sunNoon, lat, setup.asrSchool) / MINUTE_MS) + margins.asr;
-    return { ...times, asr: sunNoon + minutes * MINUTE_MS };
+    return correctedTimes(day, Object.fromEntries(TIME_NAMES.map(wholeMinute)) as Times);
   };
 
   const times = timesAt(place.lat, setup.highLatitudeRule);

@@ -162,6 +162,19 @@ describe('methods', () => {
     expect(Math.abs(minutesOf(asr) - minutesOf(clock))).toBeLessThanOrEqual(1);
   });
 
+  // The expected times are astronomy-engine's, in UTC.
+  test.each([
+    [47.6, -122.3, 'Egyptian', 'fajr', '2027-07-04', '2027-07-04T08:21:23Z'],
+    [53.5, -113, 'MuslimWorldLeague', 'isha', '2027-07-26', '2027-07-27T07:09:51Z'],
+    [59.9, 10.7, 'NorthAmerica', 'isha', '2027-08-12', '2027-08-12T22:49:32Z'],
+    [66.5, 25.7, 'MuslimWorldLeague', 'maghrib', '2027-07-07', '2027-07-07T21:55:48Z'],
+    [64.1, -21.9, 'MuslimWorldLeague', 'isha', '2027-08-05', '2027-08-06T01:34:02Z'],
+    [64.1, -21.9, 'MuslimWorldLeague', 'fajr', '2027-08-06', '2027-08-06T01:34:02Z'],
+  ] as const)('at %s°, %s° the %s %s is right though the sun only grazes its angle, or never reaches it', (lat, lng, method, prayer, date, expected) => {
+    const { times } = dayOf(setupAt({ lat, lng }, { method, highLatitudeRule: 'MiddleOfTheNight' }), date);
+    expect(Math.abs(times[prayer] - Date.parse(expected))).toBeLessThan(2 * MINUTE_MS);
+  });
+
   test('short summer nights are handled in the south too', () => {
     const [today, tomorrow] = prayerDays(setupAt({ lat: -54.8, lng: -68.3 }), '2027-12-21', 2);
     expect((tomorrow?.times.fajr ?? NaN) - (today?.times.isha ?? NaN)).toBeGreaterThan(3 * HOUR_MS);

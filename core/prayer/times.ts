@@ -2,9 +2,9 @@
 import { addDays, DAY_MS, type LocalDate, MINUTE_MS } from './dates';
 import { localDateOf } from './localTime';
 import type { Offsets } from './offsets';
-import { type Prayer, PRAYERS } from './prayers';
+import { type Prayer, PRAYERS, type Times } from './prayers';
 import type { PrayerSetup } from './setup';
-import { sunDay, type SunDay, type Times } from './sun';
+import { sunDay, type SunDay } from './sun';
 
 export interface PrayerDay extends SunDay {
   /** The place's date. Maghrib and isha belong to it even when they fall after midnight. */
