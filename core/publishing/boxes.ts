@@ -1,4 +1,4 @@
-// Lists an MP4's top-level boxes. A demuxer hides a cut: it plays the file as a shorter one.
+// Lists an MP4's boxes. A demuxer hides a cut: it plays the file as a shorter one.
 export interface ByteSource {
   size: number;
   read(start: number, end: number): Promise<Uint8Array>;
@@ -9,25 +9,44 @@ const LONG_HEADER_BYTES = 16;
 // Two boxes a fragment: more than a day of one-second fragments.
 const MAX_BOXES = 200_000;
 
-/** The box types in file order, or why the file does not divide into whole boxes. */
-export async function listBoxes(file: ByteSource): Promise<string[] | 'cutShort' | 'damaged'> {
-  const types: string[] = [];
-  let at = 0;
-  while (at + HEADER_BYTES <= file.size) {
+interface Box {
+  type: string;
+  /** Where its content lies in the file. */
+  start: number;
+  end: number;
+}
+
+export const hasBox = (boxes: Box[], wanted: string) => boxes.some(({ type }) => type === wanted);
+
+/** The boxes of the file, or of one box, in order; or why it does not divide into whole boxes. */
+export async function listBoxes(
+  file: ByteSource,
+  { start, end } = { start: 0, end: file.size },
+): Promise<Box[] | 'cutShort' | 'damaged'> {
+  const boxes: Box[] = [];
+  let at = start;
+  while (at + HEADER_BYTES <= end) {
     const header = new Uint8Array(LONG_HEADER_BYTES);
-    header.set(await file.read(at, Math.min(at + LONG_HEADER_BYTES, file.size)));
+    header.set(await file.read(at, Math.min(at + LONG_HEADER_BYTES, end)));
     const view = new DataView(header.buffer);
     const type = String.fromCharCode(...header.subarray(4, HEADER_BYTES));
     // Some cameras append their own data, which is no box, after a whole movie.
-    if (!/^[\w ]{4}$/.test(type)) return types.includes('moov') && types.includes('mdat') ? types : 'damaged';
+    if (!/^[\w ]{4}$/.test(type)) return hasBox(boxes, 'moov') && hasBox(boxes, 'mdat') ? boxes : 'damaged';
 
     // A size of 1 means that a 64-bit size follows, and 0 that the box runs to the end.
     const stated = view.getUint32(0);
-    const size = stated === 1 ? Number(view.getBigUint64(HEADER_BYTES)) : stated || file.size - at;
-    if (size < HEADER_BYTES || types.length === MAX_BOXES) return 'damaged';
-    if (at + size > file.size) return 'cutShort';
-    types.push(type);
+    const size = stated === 1 ? Number(view.getBigUint64(HEADER_BYTES)) : stated || end - at;
+    if (size < HEADER_BYTES || boxes.length === MAX_BOXES) return 'damaged';
+    if (at + size > end) return 'cutShort';
+    boxes.push({ type, start: at + (stated === 1 ? LONG_HEADER_BYTES : HEADER_BYTES), end: at + size });
     at += size;
   }
-  return types;
+  return boxes;
+}
+
+/** The index announces fragments, so this holds even for a file that was cut before the first one. */
+export async function isFragmented(file: ByteSource, boxes: Box[]): Promise<boolean> {
+  const index = boxes.find(({ type }) => type === 'moov');
+  const inside = index ? await listBoxes(file, index) : [];
+  return hasBox(boxes, 'moof') || (typeof inside !== 'string' && hasBox(inside, 'mvex'));
 }

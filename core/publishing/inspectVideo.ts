@@ -1,7 +1,7 @@
 // Decides whether every phone can play a video file, and measures it. Only its headers are read.
-import { CustomSource, Input, MP4, QTFF } from 'mediabunny';
+import type { Input } from 'mediabunny';
 
-import { type ByteSource, listBoxes } from './boxes';
+import { type ByteSource, hasBox, isFragmented, listBoxes } from './boxes';
 import { MAX_VIDEO_BYTES, type VideoFault } from './videoFaults';
 
 export interface VideoFacts {
@@ -28,7 +28,7 @@ async function inspect(input: Input, file: ByteSource): Promise<VideoFacts | Vid
   if (!(await input.canRead())) return 'video_not_mp4';
   const boxes = await listBoxes(file);
   if (boxes === 'damaged') return 'video_damaged';
-  if (boxes === 'cutShort' || !boxes.includes('moov') || !boxes.includes('mdat')) return 'video_cut_short';
+  if (boxes === 'cutShort' || !hasBox(boxes, 'moov') || !hasBox(boxes, 'mdat')) return 'video_cut_short';
 
   const video = await input.getPrimaryVideoTrack();
   if (!video) return 'video_no_picture';
@@ -43,8 +43,9 @@ async function inspect(input: Input, file: ByteSource): Promise<VideoFacts | Vid
   if (promised - seconds > MISSING_SECONDS_ALLOWED) return 'video_cut_short';
   // Cut between two fragments, a file is a shorter whole one, but for its closing index or its stated length.
   const provenWhole =
-    boxes.includes('mfra') || seconds - promised < Math.min(seconds, MISSING_SECONDS_ALLOWED);
-  if (boxes.includes('moof') && !provenWhole) return 'video_unfinished';
+    hasBox(boxes, 'mfra') || seconds - promised < Math.min(seconds, MISSING_SECONDS_ALLOWED);
+  const fragmented = await isFragmented(file, boxes);
+  if (fragmented && !provenWhole) return 'video_unfinished';
   const [width, height] = [await video.getDisplayWidth(), await video.getDisplayHeight()];
   if (seconds <= 0) return 'video_no_picture';
   const believable = seconds <= MAX_SECONDS && [width, height].every((side) => side > 0 && side <= MAX_SIDE);
@@ -56,9 +57,9 @@ async function inspect(input: Input, file: ByteSource): Promise<VideoFacts | Vid
     height,
     framesPerSecond: Math.round((await video.computePacketStats(FRAME_RATE_SAMPLE)).averagePacketRate),
     streamable:
-      (await input.getFormat()) === MP4 &&
-      !boxes.includes('moof') &&
-      boxes.indexOf('moov') < boxes.indexOf('mdat'),
+      (await input.getFormat()).name === 'MP4' &&
+      !fragmented &&
+      boxes.find(({ type }) => type === 'moov' || type === 'mdat')?.type === 'moov',
   };
 }
 
@@ -67,6 +68,8 @@ export async function inspectVideo(file: ByteSource): Promise<VideoFacts | Video
   if (file.size > MAX_VIDEO_BYTES) return 'video_too_large';
   if (file.size === 0) return 'video_cut_short';
 
+  // Loaded here, since most starts of the server never see an upload.
+  const { CustomSource, Input, MP4, QTFF } = await import('mediabunny');
   let unreadable = false;
   const read = (start: number, end: number) =>
     file.read(start, end).catch((error: unknown) => {

@@ -108,6 +108,11 @@ describe('an upload', () => {
     const cutAt = async (length: number) => (await admin.upload(fragmented.subarray(0, length))).body.code;
     expect(await cutAt(fragmented.lastIndexOf('mdat') + 20)).toBe('video_cut_short');
     expect(await cutAt(fragmented.lastIndexOf('moof') - 4)).toBe('video_unfinished');
+
+    // Its first fragment is described inside the index, so the cut leaves what looks like a plain MP4.
+    const late = sample('firstFragmentInIndex.mp4');
+    expect(await inspect(late)).toMatchObject({ streamable: false });
+    expect(await inspect(late.subarray(0, late.indexOf('moof') - 4))).toBe('video_unfinished');
   });
 
   it('is refused at once when it is too large, of no stated length, or longer than stated', async () => {

@@ -1,4 +1,6 @@
 // Finds the ayah that a cell or a subtitle names: 3, "Ayah 3", 2:255, or a verse ending in ﴿3﴾.
+import { exponentValue } from './times';
+
 interface AyahLabel {
   ayah: number;
   surah?: number;
@@ -24,7 +26,7 @@ function labelOf(match: RegExpExecArray | null | undefined): AyahLabel | undefin
 }
 
 export function ayahOfCell(cell: string): AyahLabel | undefined {
-  return labelOf(CELL.exec(cell));
+  return labelOf(CELL.exec(String(exponentValue(cell) ?? cell)));
 }
 
 export function ayahOfSubtitle(text: string): AyahLabel | undefined {

@@ -23,6 +23,8 @@ describe('the same cues come from', () => {
     ['named milliseconds', 'ayah,startMs\n1,500\n2,12250\n3,83500'],
     ['unnamed milliseconds', '1,500\n2,12250\n3,83500'],
     ['grouped milliseconds', 'ayah,start (ms)\n1,500\n2,"12,250"\n3,"83,500"'],
+    ['exponents', 'ayah,start\n1.00E+00,5.0E-01\n2.00E+00,1.225E+01\n3.00E+00,8.35e1'],
+    ['exponents of milliseconds, with decimal commas', '1;5,0E+02\n2;1,225E+04\n3;8,35E+04'],
     ['stated units', 'verse\ttime\n1\t500 ms\n2\t12.25s\n3\t83.5 sec'],
     ['a BOM, semicolons and decimal commas', '\ufeffayah;start\r\n1;0,5\r\n2;12,25\r\n3;83,5\r\n'],
     [
@@ -59,6 +61,8 @@ it.each([
   ['badTime', 4, 'Title\nayah,start\n1,0\n2,soon 5'],
   ['badTime', 4, 'ayah,start,note\n1,0,"two\nlines"\n2,1:75'],
   ['badTime', 2, 'ayah,start\n1,0,5\n2,12,25'],
+  ['badTime', 2, 'ayah,start\n1,1,5E+01'],
+  ['badAyah', 2, 'ayah,start\n1.5E+00,3'],
   ['badTime', 3, 'ayah,start\n1,0\n2,00:00:12:05'],
   ['badAyah', 2, 'ayah,start\n#DIV/0!,0.5\n2,12'],
   ['badAyah', 1, ',0.5\n2,12\n3,83'],

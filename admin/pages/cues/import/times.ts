@@ -1,8 +1,10 @@
-// Reads a start time as people write it: 1:23.5, 0:01:23,500, 83.5 s or 83500 ms.
+// Reads a start time as people write it: 1:23.5, 0:01:23,500, 83.5 s, 83500 ms or 8.35E+01.
 export type TimeUnit = 'seconds' | 'milliseconds';
 
 const CLOCK = /^(?:(\d{1,2}):(?=[0-5]?\d:))?(\d{1,3}):([0-5]?\d(?:[.,]\d+)?)$/;
 const AMOUNT = /^\+?(\d[\d.,' ]*|[.,]\d+)(\p{L}[\p{L} ]*)?$/u;
+/** A spreadsheet's scientific format. */
+const EXPONENT = /^\+?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/i;
 const THOUSANDS = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
 
 const UNIT_WORDS: [TimeUnit, RegExp][] = [
@@ -16,9 +18,13 @@ export function unitNamedIn(words: string): TimeUnit | undefined {
 }
 
 const decimal = (text: string) => Number(text.replace(',', '.'));
+const toMs = (value: number, unit: TimeUnit) => Math.round(value * (unit === 'seconds' ? 1000 : 1));
+
+/** The value of a number in exponent form, or undefined for any other text. */
+export const exponentValue = (text: string) => (EXPONENT.test(text) ? decimal(text) : undefined);
 
 /** True where the time depends on a unit that it does not state. */
-export const isBareNumber = (text: string) => /^\+?[\d.,' ]+$/.test(text);
+export const isBareNumber = (text: string) => /^\+?[\d.,' ]+$/.test(text) || EXPONENT.test(text);
 
 /** Milliseconds, or undefined where the text is no time. `unit` is that of a bare number. */
 export function readTime(text: string, unit: TimeUnit): number | undefined {
@@ -27,6 +33,9 @@ export function readTime(text: string, unit: TimeUnit): number | undefined {
     const [, hours = '0', minutes = '0', seconds = '0'] = clock;
     return Math.round(((Number(hours) * 60 + Number(minutes)) * 60 + decimal(seconds)) * 1000);
   }
+
+  const scientific = exponentValue(text);
+  if (scientific !== undefined) return toMs(scientific, unit);
 
   const [, amount, word] = AMOUNT.exec(text) ?? [];
   const stated = word ? unitNamedIn(word.toLowerCase()) : unit;
@@ -37,7 +46,7 @@ export function readTime(text: string, unit: TimeUnit): number | undefined {
   const grouped =
     separator && (stated === 'milliseconds' || moreGroups || fraction || /[' ]/.test(separator));
   const value = decimal(grouped ? digits.replaceAll(separator, '') : digits);
-  return Number.isNaN(value) ? undefined : Math.round(value * (stated === 'seconds' ? 1000 : 1));
+  return Number.isNaN(value) ? undefined : toMs(value, stated);
 }
 
 // No ayah is signed in less than this, and few take this many seconds.
