@@ -81,11 +81,11 @@ async function readSigned(folder: string, row: Row, readme: string, now: number)
   }
 }
 
-function readChain(folder: string, { Root = '', Intermediate = '', Leaf = '' }: Row, now: number): string {
+async function readChain(folder: string, { Root = '', Intermediate = '', Leaf = '' }: Row, now: number) {
   const certificate = (cell: string) =>
     new X509Certificate(readFileSync(join(folder, 'chain', `${cell.split(',')[0]}.der`)));
   const date = dateIn(Leaf);
-  verifyChain(
+  await verifyChain(
     { root: certificate(Root), intermediate: certificate(Intermediate), leaf: certificate(Leaf) },
     date ? Date.parse(date) : now,
   );
@@ -105,7 +105,7 @@ export const check: Check = async (dir) => {
     if (Outcome === undefined) continue;
     let outcome: string;
     try {
-      outcome = 'Leaf' in row ? readChain(folder, row, now) : await readSigned(folder, row, readme, now);
+      outcome = await ('Leaf' in row ? readChain(folder, row, now) : readSigned(folder, row, readme, now));
     } catch (error) {
       outcome = error instanceof AppleRejection ? error.reason : String(error);
     }

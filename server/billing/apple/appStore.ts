@@ -1,7 +1,7 @@
 // The App Store: a signed transaction names the subscription, and the Server API gives its state.
 import type { KeyObject, X509Certificate } from 'node:crypto';
 
-import { SignJWT } from 'jose';
+import { SignJWT } from 'jose/jwt/sign';
 import { z } from 'zod';
 
 import { BadReceipt, callStore, parseReply, type Store, StoreOutage, type StoreStatus } from '../store';

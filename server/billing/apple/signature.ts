@@ -1,8 +1,9 @@
 // Checks that a JWS was signed by the App Store: its certificate chain, then its signature.
 import { type KeyObject, X509Certificate } from 'node:crypto';
 
-import { X509Certificate as ParsedCertificate } from '@peculiar/x509';
-import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
+import { decodeProtectedHeader } from 'jose/decode/protected_header';
+import { compactVerify } from 'jose/jws/compact/verify';
+import { decodeJwt } from 'jose/jwt/decode';
 
 import { BadReceipt } from '../store';
 
@@ -31,21 +32,23 @@ export interface Chain {
 const issuedBy = (certificate: X509Certificate, issuer: X509Certificate) =>
   certificate.issuer === issuer.subject && certificate.verify(issuer.publicKey);
 
-// node:crypto does not list extensions.
-const carries = (certificate: X509Certificate, oid: string) =>
-  new ParsedCertificate(certificate.toString()).getExtension(oid) !== null;
+/** node:crypto does not list extensions. The library is slow to load, so that waits for the first receipt. */
+async function carries(certificate: X509Certificate, oid: string): Promise<boolean> {
+  const { X509Certificate: ParsedCertificate } = await import('@peculiar/x509');
+  return new ParsedCertificate(certificate.toString()).getExtension(oid) !== null;
+}
 
 const validAt = ({ validFrom, validTo }: X509Certificate, time: number) =>
   Date.parse(validFrom) <= time + CLOCK_SKEW_MS && Date.parse(validTo) >= time - CLOCK_SKEW_MS;
 
 /** Gives the leaf's key, if the chain was good at `time`. */
-export function verifyChain({ root, intermediate, leaf }: Chain, time: number): KeyObject {
+export async function verifyChain({ root, intermediate, leaf }: Chain, time: number): Promise<KeyObject> {
   const sound =
     issuedBy(intermediate, root) &&
     intermediate.ca &&
     issuedBy(leaf, intermediate) &&
-    carries(intermediate, INTERMEDIATE_OID) &&
-    carries(leaf, LEAF_OID);
+    (await carries(intermediate, INTERMEDIATE_OID)) &&
+    (await carries(leaf, LEAF_OID));
   if (!sound) throw new AppleRejection('VERIFICATION_FAILURE');
   if (![root, intermediate, leaf].every((certificate) => validAt(certificate, time))) {
     throw new AppleRejection('INVALID_CERTIFICATE');
@@ -70,7 +73,7 @@ export async function verifySignature(jws: string, root: X509Certificate, now: n
   try {
     const payload = decodeJwt(jws);
     const signedAt = typeof payload.signedDate === 'number' ? payload.signedDate : now;
-    const key = verifyChain({ root, ...suppliedCertificates(jws) }, signedAt);
+    const key = await verifyChain({ root, ...suppliedCertificates(jws) }, signedAt);
     await compactVerify(jws, key, { algorithms: ['ES256'] });
     return payload;
   } catch (cause) {

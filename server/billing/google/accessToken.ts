@@ -1,7 +1,7 @@
 // Exchanges the service account's key for an access token, and reuses it until shortly before it ends.
 import type { KeyObject } from 'node:crypto';
 
-import { SignJWT } from 'jose';
+import { SignJWT } from 'jose/jwt/sign';
 import { z } from 'zod';
 
 import { callStore, parseReply } from '../store';
