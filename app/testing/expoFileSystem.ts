@@ -10,7 +10,7 @@ export interface Mishap {
   ignoresRange?: boolean;
   /** Once the file holds this many bytes… */
   at?: number;
-  /** …the connection breaks, ends as if whole, spoils a byte, or goes silent until the task is paused. */
+  /** …the connection breaks, ends as if whole, spoils a byte, or goes silent until the task is stopped. */
   then?: 'break' | 'end' | 'spoil' | 'hang';
   /** Runs at that moment. */
   meanwhile?(): unknown;
@@ -25,9 +25,10 @@ function newPhone(platform: 'android' | 'ios') {
     capacity: 1e10,
     files: new Map<string, Buffer>(),
     folders: new Set<string>(),
-    /** Taken one for each request, in order. */
+    /** Taken in order, each by the first request that reaches its place in the file. */
     mishaps: [] as Mishap[],
-    requests: [] as { url: string; from: number; status: number }[],
+    /** `goesOnAsleep` is iOS's background session, which takes whatever network there is. */
+    requests: [] as { url: string; from: number; status: number; goesOnAsleep: boolean }[],
     running: 0,
     mostAtOnce: 0,
     /** Transfers that are silent now. */
@@ -89,6 +90,8 @@ export class Directory extends Entry {
   }
 }
 
+export const FileMode = { Append: 'wa' };
+
 export class File extends Entry {
   static createDownloadTask(url: string, destination: File, options: TaskOptions) {
     return new DownloadTask(url, destination, options);
@@ -104,11 +107,13 @@ export class File extends Entry {
   get size() {
     return phone.files.get(this.uri)?.length ?? 0;
   }
-  textSync() {
-    return this.content.toString();
+  async bytes() {
+    return this.content;
   }
-  write(text: string) {
-    store(this.uri, Buffer.from(text));
+  open(mode: string) {
+    if (mode !== FileMode.Append || !this.exists) throw new Error(`Cannot open ${this.uri} as ${mode}`);
+    const writeBytes = (bytes: Uint8Array) => store(this.uri, Buffer.concat([this.content, bytes]));
+    return { writeBytes, close() {} };
   }
   delete() {
     if (!phone.files.delete(this.uri)) throw new Error(`No such file: ${this.uri}`);
@@ -139,6 +144,9 @@ export const Paths = {
 };
 
 interface TaskOptions {
+  headers?: { Range?: string };
+  sessionType?: 'background' | 'foreground';
+  signal?: AbortSignal;
   onProgress(progress: { bytesWritten: number }): void;
 }
 
@@ -166,28 +174,27 @@ export class DownloadTask {
 
   async downloadAsync() {
     this.expect('idle');
-    const target = phone.platform === 'ios' ? `file:///tmp/${++temporaryFiles}` : this.destination.uri;
-    return this.run(this.url, target, 0);
+    const { signal, headers } = this.options;
+    signal?.throwIfAborted();
+    // Aborting cancels the task, and only iOS reliably settles a cancelled one.
+    if (signal && phone.platform === 'android') throw new Error('It may never settle');
+    const stop = () => this.pause();
+    signal?.addEventListener('abort', stop);
+    const file = await this.run(headers?.Range).finally(() => signal?.removeEventListener('abort', stop));
+    if (!file) signal?.throwIfAborted();
+    return file;
   }
 
   async resumeAsync() {
     this.expect('paused');
-    if (phone.platform === 'android')
-      return this.run(this.url, this.destination.uri, Number(this.resumeData));
-    // iOS repeats the request that is inside the resume data, whatever address the task was given.
-    const { url, target } = JSON.parse(this.resumeData ?? '') as { url: string; target: string };
-    return this.run(url, target, new File(target).size);
+    if (phone.platform === 'ios') throw new Error('iOS takes only resume data of its own making');
+    return this.run(`bytes=${this.resumeData}-`, Number(this.resumeData));
   }
 
   pause() {
     this.expect('active');
     this.pausing = true;
     this.wake?.();
-  }
-
-  savable() {
-    this.expect('paused');
-    return { url: this.url, fileUri: this.destination.uri, isDirectory: false, resumeData: this.resumeData };
   }
 
   release() {
@@ -198,47 +205,48 @@ export class DownloadTask {
     if (this.state !== state) throw new Error(`Cannot do that in state "${this.state}"`);
   }
 
-  private async run(url: string, target: string, from: number): Promise<File | null> {
+  /** Android writes into the destination, after the `kept` bytes. iOS fills a file of its own, and moves it there. */
+  private async run(range?: string, kept = 0): Promise<File | null> {
     const ios = phone.platform === 'ios';
+    const target = ios ? `file:///tmp/${++temporaryFiles}` : this.destination.uri;
     this.state = 'active';
     phone.mostAtOnce = Math.max(phone.mostAtOnce, ++phone.running);
     try {
-      await this.receive(url, target, from, phone.mishaps.shift() ?? {});
+      await this.receive(target, range, kept);
+      if (ios && !this.pausing && this.launch === phone.launch)
+        phone.files.set(this.destination.uri, new File(target).content);
     } catch (error) {
       this.state = 'error';
-      if (ios) phone.files.delete(target);
       throw error;
     } finally {
+      if (ios) phone.files.delete(target);
       if (this.launch !== phone.launch) await forever();
       phone.running--;
     }
-    const { size } = new File(target);
-    if (this.pausing) {
-      this.state = 'paused';
-      this.resumeData = ios ? (size > 0 ? JSON.stringify({ url, target }) : undefined) : String(size);
-      return null;
-    }
-    if (ios) {
-      phone.files.set(this.destination.uri, phone.files.get(target) ?? Buffer.alloc(0));
-      phone.files.delete(target);
-    }
-    this.state = 'completed';
-    return this.destination;
+    this.state = this.pausing ? 'paused' : 'completed';
+    return this.pausing ? null : this.destination;
   }
 
-  private async receive(url: string, target: string, from: number, mishap: Mishap): Promise<void> {
+  private async receive(target: string, range: string | undefined, kept: number): Promise<void> {
+    const { url } = this;
+    const [from = 0, last = Infinity] = range?.match(/\d+/g)?.map(Number) ?? [];
+    const [next] = phone.mishaps;
+    const mishap = next && (next.ignoresRange || (next.at ?? 0) <= last) ? next : {};
+    if (mishap === next) phone.mishaps.shift();
+
     const response = mishap.answer
       ? new Response(mishap.answer.body, mishap.answer)
-      : await fetch(url, { headers: from > 0 && !mishap.ignoresRange ? { Range: `bytes=${from}-` } : {} });
+      : await fetch(url, { headers: range && !mishap.ignoresRange ? { Range: range } : {} });
     const body = Buffer.from(await response.arrayBuffer());
-    phone.requests.push({ url, from, status: response.status });
+    const goesOnAsleep = phone.platform === 'ios' && this.options.sessionType !== 'foreground';
+    phone.requests.push({ url, from, status: response.status, goesOnAsleep });
     if (this.pausing || this.launch !== phone.launch) return;
     if (!response.ok) throw new Error(`HTTP ${response.status}`);
 
-    const start = response.status === 206 ? from : 0;
+    const [start, skipped] = response.status === 206 ? [kept, from - kept] : [0, 0];
     const whole = Buffer.concat([phone.files.get(target)?.subarray(0, start) ?? Buffer.alloc(0), body]);
     let mishapAt =
-      mishap.at === undefined ? Infinity : Math.min(Math.max(mishap.at, start), whole.length - 1);
+      mishap.at === undefined ? Infinity : Math.min(Math.max(mishap.at - skipped, start), whole.length - 1);
     for (let written = start; !this.pausing && this.launch === phone.launch;) {
       store(target, whole.subarray(0, written));
       this.options.onProgress({ bytesWritten: written });

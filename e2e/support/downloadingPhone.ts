@@ -8,6 +8,7 @@ import { createApi } from '../../app/services/api/client';
 import { createContentApi } from '../../app/services/api/content';
 import { createQueryClient } from '../../app/services/api/queryClient';
 import { createPhoneFiles } from '../../app/services/files/phoneFiles';
+import { fillDirectly, fillInPieces } from '../../app/services/files/phoneTransfers';
 import { selectJob, selectJobs, selectSaved } from '../../app/store/downloads';
 import { createCatalogue } from '../../app/tasks/catalogue/catalogue';
 import { createLinks } from '../../app/tasks/catalogue/links';
@@ -22,6 +23,9 @@ import { mediaPath } from '../../server/content/files';
 import type { TestServer } from '../../server/testing/testServer';
 
 export const until = (holds: () => unknown) => vi.waitUntil(holds, { interval: 1, timeout: 60_000 });
+
+/** Small enough that an iPhone fetches each test clip in several. */
+export const PIECE_BYTES = 8000;
 
 interface Launch {
   server: TestServer;
@@ -43,7 +47,7 @@ export async function launchApp(launch: Launch) {
   const content = createContentApi(api);
   const excluded = new Set<string>();
   const files = createPhoneFiles({
-    resumesFrom: phone.platform === 'android' ? 'partLength' : 'pauseData',
+    fillPart: phone.platform === 'android' ? fillDirectly : fillInPieces(() => PIECE_BYTES),
     excludeFromBackup: (uri) => excluded.add(uri),
     checksumOf,
   });

@@ -27,7 +27,7 @@ export function digest(context: Context, purpose: string, ...parts: (string | nu
 const signatureOf = (context: Context, { id, version, grant }: LinkTarget) =>
   `${digest(context, 'media link', id, version, grant)}.mp4`;
 
-/** A user's link holds no expiry, since iOS resumes a download only at the address where it began. */
+/** A user's link holds no expiry, so that it can be extended under a player that is using it. */
 export function linkPath(context: Context, target: LinkTarget): string {
   return `/api/media/${target.id}/${target.version}/${target.grant}/${signatureOf(context, target)}`;
 }

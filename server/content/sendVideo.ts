@@ -59,7 +59,7 @@ export async function sendVideo(reply: FastifyReply, path: string): Promise<void
       ...(range && { 'content-range': `bytes ${start}-${end - 1}/${size}` }),
       'x-content-type-options': 'nosniff',
       'accept-ranges': 'bytes',
-      // iOS gives resume data only for an answer that has one of these two.
+      // By these a client knows that two ranges are of the same file.
       etag: `"${size}-${mtime.getTime()}"`,
       'last-modified': mtime.toUTCString(),
       // No cache may answer for a link that has ended.

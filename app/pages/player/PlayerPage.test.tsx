@@ -20,7 +20,7 @@ import { proGranted } from '../../testing/pro';
 /* eslint-disable @typescript-eslint/no-require-imports -- Jest hoists mock factories above imports. */
 jest.mock('expo-file-system', () => require('../../testing/expoFileSystem'));
 jest.mock('../../services/files/live', () => ({
-  videoFiles: require('../../services/files/phoneFiles').createPhoneFiles({ resumesFrom: 'partLength' }),
+  videoFiles: require('../../services/files/phoneFiles').createPhoneFiles({}),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => undefined),

@@ -8,6 +8,9 @@ export interface Fingerprint {
 export interface Transfer {
   name: string;
   url: string;
+  sizeBytes: number;
+  /** While true, nothing may be fetched when the app is asleep and cannot see the network change. */
+  needsWifi(): boolean;
   /** Stops the transfer, keeping what has arrived. */
   signal: AbortSignal;
   /** Counts from the start of the file, not of this transfer. */

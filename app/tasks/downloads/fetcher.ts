@@ -8,10 +8,13 @@ import {
   jobProgressed,
   jobsChanged,
   selectBytesSoFar,
+  selectJob,
+  selectWifiOnly,
 } from '../../store/downloads';
 import type { RequestLink } from '../catalogue/links';
 import type { TaskContext } from '../context';
 
+import { needsWifi } from './holds';
 import { fileNameOf, type Shelf } from './shelf';
 
 /** Left free, so that the app and the phone can still save their own data. */
@@ -66,7 +69,14 @@ export function createFetcher({ store, clock }: TaskContext, shelf: Shelf, servi
       store.dispatch(jobProgressed({ id: media.id, bytes: Math.min(bytes, media.sizeBytes) }));
     };
     try {
-      await files.transfer({ name, url, signal, onProgress });
+      await files.transfer({
+        name,
+        url,
+        signal,
+        onProgress,
+        sizeBytes: media.sizeBytes,
+        needsWifi: () => needsWifi(selectJob(store.getState(), media.id), selectWifiOnly(store.getState())),
+      });
     } finally {
       admitted.delete(media);
     }

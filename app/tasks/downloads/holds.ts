@@ -12,9 +12,11 @@ export interface Conditions {
 
 export const wantsToRun = ({ status }: DownloadJob) => status === 'queued' || status === 'downloading';
 
+export const needsWifi = (job: DownloadJob | undefined, wifiOnly: boolean) => wifiOnly && !job?.anyNetwork;
+
 export function holdOf(job: DownloadJob, { pro, online, metered, wifiOnly }: Conditions): Hold | null {
   if (!wantsToRun(job)) return null;
   if (!pro) return 'pro';
   if (!online) return 'offline';
-  return metered && wifiOnly && !job.anyNetwork ? 'wifi' : null;
+  return metered && needsWifi(job, wifiOnly) ? 'wifi' : null;
 }
