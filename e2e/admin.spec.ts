@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseFiles, clipOf, fileOf, fillSignIn, openAdmin, startLine, test } from './support/admin';
 import { expect } from './support/test';
+import { holdVideos, playToNextCue } from './support/video';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -67,9 +68,10 @@ test('a video goes the whole way: a cut upload, imported cues, publishing, and a
   await tab(page, 'Surahs').click();
   await expect(page.getByText('1 of 114 surahs published')).toBeVisible();
 
+  await holdVideos(page);
   await page.goto('/watch/114');
   line.close();
-  await expect(page.getByTestId('ayah-114-2')).toBeVisible();
+  for (const ayahs of ['114-1', '114-2']) expect(await playToNextCue(page)).toMatchObject({ ayahs });
   for (const [seconds, ayah] of [
     [9.6, 5],
     [5.6, 3],

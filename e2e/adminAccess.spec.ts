@@ -1,7 +1,6 @@
 // Every admin screen and dialog passes axe and fits its window: in both languages, wide, and at 320 with 200% text.
-import AxeBuilder from '@axe-core/playwright';
-
 import { chooseFiles, clipOf, fileOf, fillSignIn, test } from './support/admin';
+import { violationsOn } from './support/axe';
 import { expect } from './support/test';
 
 const LOOKS = [
@@ -26,9 +25,7 @@ for (const { locale, width, textSize, colorScheme } of LOOKS) {
 
       async function audit(screen: string, shows: string) {
         await expect(page.locator(shows).first()).toBeVisible();
-        // One pass in the page itself; the default mode opens a blank page for every audit.
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+        const found = await violationsOn(page);
         const overflowing = await page
           .locator('html, dialog')
           .evaluateAll((boxes) =>

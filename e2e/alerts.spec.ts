@@ -1,7 +1,7 @@
 // Alerts in the browser, on a controlled clock: the adhan itself, its choices, its checks and the first launch.
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/test';
 
 interface Witness {
@@ -38,8 +38,7 @@ async function openPrayer(page: Page): Promise<void> {
 
 const witnessed = (page: Page) => page.evaluate(() => (window as unknown as { witness: Witness }).witness);
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-const expectAccessible = async (page: Page) =>
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+const expectAccessible = async (page: Page) => expect(await violationsOn(page)).toEqual([]);
 
 async function waitUntilFajr(page: Page): Promise<void> {
   await page.clock.fastForward(Date.parse('2027-05-03T00:53:00Z') - (await page.evaluate(() => Date.now())));

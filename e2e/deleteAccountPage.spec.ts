@@ -1,6 +1,5 @@
 // The web page that deletes an account without the app, in both languages, on the narrowest phone.
-import AxeBuilder from '@axe-core/playwright';
-
+import { violationsOn } from './support/axe';
 import { expect, test } from './support/test';
 
 const LOOKS = [
@@ -24,7 +23,7 @@ for (const { locale, colorScheme, labels } of LOOKS) {
         await page.getByRole('checkbox').check();
         await page.getByRole('button').click();
         await expect(page.getByRole(outcome)).toBeVisible();
-        expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+        expect(await violationsOn(page)).toEqual([]);
         expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
       }
 

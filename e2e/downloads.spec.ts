@@ -5,7 +5,7 @@ import { keepForOffline } from './support/offline';
 import { visit } from './support/screens';
 import { startServer } from './support/server';
 import { expect, test } from './support/test';
-import { subscribe, timeWhenShown, videoState } from './support/video';
+import { holdVideos, playToNextCue, subscribe, videoState } from './support/video';
 
 const keptFiles = (page: Page) =>
   page.evaluate(async () => (await caches.keys()).filter((name) => name.startsWith('video:')).length);
@@ -28,13 +28,17 @@ test.describe(() => {
     }
     await context.setOffline(true);
 
+    await holdVideos(page);
     await page.reload();
-    expect(await timeWhenShown(page, '103-1')).toBeGreaterThan(1.45);
-    expect(await timeWhenShown(page, '103-2')).toBeGreaterThan(3.45);
-    expect(await videoState(page)).toMatchObject({
-      currentSrc: expect.stringMatching(/^blob:/),
-      paused: false,
-    });
+    for (const [ayahs, cue] of [
+      ['103-1', 1.5],
+      ['103-2', 3.5],
+    ] as const) {
+      const { currentTime, ...rest } = await playToNextCue(page);
+      expect(rest).toMatchObject({ ayahs, paused: false });
+      expect(currentTime).toBeGreaterThan(cue - 0.05);
+    }
+    expect((await videoState(page)).currentSrc).toMatch(/^blob:/);
 
     // R9: once Pro has run out, setting the date back opens nothing, and the file stays.
     const today = Date.now();
@@ -90,9 +94,10 @@ test('R13: a paused download that is resumed after a refund opens the Paywall', 
 test('a Wi-Fi portal is never kept as the video, and a broken download goes on after a reload', async ({
   page,
 }) => {
+  await holdVideos(page);
   await page.goto('/watch/97');
   await subscribe(page);
-  await timeWhenShown(page, '97-1');
+  expect((await playToNextCue(page)).ayahs).toBe('97-1');
   await page.route('**/api/media/**', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Sign in</h1>' }),
   );

@@ -1,9 +1,9 @@
 // Every screen passes axe, fits its window, and contacts no host but our own. EVERY_LOOK=1 tries each in all colours.
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { THEME_COLOURS } from '../core/theme/palette';
 
+import { violationsOn } from './support/axe';
 import { becomeMember, betweenPrayers, SCREEN_PATHS, visit } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -34,14 +34,7 @@ const clippedText = (page: Page) =>
       .map((node) => `clipped: ${node.textContent?.slice(0, 40)}`),
   );
 
-async function faultsOf(page: Page): Promise<string[]> {
-  // Legacy mode audits inside the page, without opening a blank one each time.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const broken = violations.map(
-    ({ id, nodes }) => `${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '')}`,
-  );
-  return [...broken, ...(await clippedText(page))];
-}
+const faultsOf = async (page: Page) => [...(await violationsOn(page)), ...(await clippedText(page))];
 
 for (const { locale, member, width, colorScheme } of WALKS) {
   test.describe(`${locale}, ${member ? 'a Pro member' : 'a new guest'}, ${width} wide, ${colorScheme}`, () => {

@@ -2,31 +2,34 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/test';
-import { shownAyahs, subscribe, timeWhenShown, videoState } from './support/video';
+import { heldVideo, holdVideos, playToNextCue, shownAyahs, subscribe, videoState } from './support/video';
 
 /** The demo's clips open for 1.5 seconds, then give each ayah 2. */
 const cueOf = (ayah: number) => 1.5 + (ayah - 1) * 2;
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
-async function expectOnCue(page: Page, ayah: number): Promise<void> {
-  const time = await timeWhenShown(page, `114-${ayah}`);
-  expect(time).toBeGreaterThan(cueOf(ayah) - 0.05);
-  expect(time).toBeLessThan(cueOf(ayah + 1));
-  expect(await shownAyahs(page)).toBe(`114-${ayah}`);
+async function expectOnCue(page: Page, ayah: number, playbackRate = 1): Promise<void> {
+  const { currentTime, ...rest } = await playToNextCue(page);
+  expect(rest).toEqual({ ayahs: `114-${ayah}`, playbackRate, paused: false });
+  expect(currentTime).toBeGreaterThan(cueOf(ayah) - 0.05);
+  expect(currentTime).toBeLessThan(cueOf(ayah + 1));
 }
 
 test('the text changes on cue, after a seek, at half speed and on repeat', async ({ page }) => {
+  await holdVideos(page);
   await page.goto('/watch/114');
   await expect(page.getByTestId('surah-opening')).toBeVisible();
   await expectOnCue(page, 1);
 
   const bar = await page.getByTestId('seek-bar').boundingBox();
   await page.getByTestId('seek-bar').click({ position: { x: (bar?.width ?? 0) * 0.57, y: 22 } });
-  await expectOnCue(page, 4);
+  await expect.poll(() => shownAyahs(page)).toBe('114-4');
+  const { currentTime: soughtTo } = await videoState(page);
+  expect(soughtTo).toBeGreaterThan(cueOf(4));
+  expect(soughtTo).toBeLessThan(cueOf(5));
 
   await page.getByRole('radio', { name: '0.5×' }).click();
-  await expectOnCue(page, 5);
-  expect(await videoState(page)).toMatchObject({ playbackRate: 0.5, paused: false });
+  await expectOnCue(page, 5, 0.5);
 
   await page.getByRole('switch', { name: 'Repeat ayah' }).click();
   await page.getByRole('radio', { name: '1×' }).click();
@@ -35,7 +38,8 @@ test('the text changes on cue, after a seek, at half speed and on repeat', async
     const look = () =>
       seen.add(document.querySelector<HTMLElement>('[data-testid^="ayah-"]')?.dataset.testid);
     new MutationObserver(look).observe(document.body, { subtree: true, childList: true, attributes: true });
-    await new Promise((resolve) => video.addEventListener('seeking', resolve));
+    await Promise.all([new Promise((resolve) => video.addEventListener('seeking', resolve)), video.play()]);
+    video.pause();
     look();
     return [video.currentTime, [...seen]];
   });
@@ -49,8 +53,12 @@ test('the text changes on cue, after a seek, at half speed and on repeat', async
 test('it opens at the ayah asked for, steps by ayah, and keeps the place in another sign language', async ({
   page,
 }) => {
+  await holdVideos(page);
   await page.goto('/watch/112?ayah=2');
+  await heldVideo(page).waitFor();
+  // On repeat it stays on its ayah however long the next press takes.
   await page.getByRole('switch', { name: 'Repeat ayah' }).click();
+  await press(page, 'Play');
   await press(page, 'Pause');
   expect(await shownAyahs(page)).toBe('112-2');
   await press(page, 'Next ayah');
@@ -76,10 +84,12 @@ test('a long passage never shrinks or covers the signer, upright or on its side'
     const ayahCues = [{ ayah: 1, startMs: 1000 }];
     await route.fulfill({ response, json: { ...(await response.json()), ayahCues } });
   });
+  await holdVideos(page);
   await page.goto('/watch/107');
+  await heldVideo(page).waitFor();
   await expect(page.getByTestId('surah-opening')).toBeVisible();
   const before = await page.locator('video').boundingBox();
-  await expect.poll(() => shownAyahs(page)).toBe('107-1 107-2 107-3 107-4 107-5 107-6 107-7');
+  expect((await playToNextCue(page)).ayahs).toBe('107-1 107-2 107-3 107-4 107-5 107-6 107-7');
   expect(await page.locator('video').boundingBox()).toEqual(before);
   await expect(page.locator('video')).toHaveCSS('object-fit', 'contain');
 
@@ -123,6 +133,7 @@ test('it starts in a browser that fetches nothing until asked to play, and offer
 });
 
 test('a failed load, no connection and no video each have a caption', async ({ page, context }) => {
+  await holdVideos(page);
   await page.route('**/api/media/**', (route) => route.abort());
   await page.goto('/watch/114');
   await expect(page.getByText('Could not play the video')).toBeVisible();

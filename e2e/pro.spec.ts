@@ -1,9 +1,9 @@
 // The Paywall and the subscription in the browser, with the demo's local store.
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { newAccount, signIn } from './support/account';
-import { visit } from './support/screens';
+import { violationsOn } from './support/axe';
+import { keepNotices, visit } from './support/screens';
 import { startServer } from './support/server';
 import { expect, test } from './support/test';
 import { videoState } from './support/video';
@@ -50,6 +50,7 @@ test('acceptance check 5: a locked surah shows the Paywall, and plays after a pu
     'request',
     (request) => request.url().endsWith('/verify') && receipts.add(request.postDataJSON().receipt),
   );
+  await keepNotices(page);
   await page.goto('/watch/1');
   await expect(page.getByTestId('paywall')).toContainText('Watch Surah Al-Fatiha');
   await expect(page.getByTestId('price')).toHaveText('$19.99');
@@ -174,9 +175,10 @@ test.describe('in Arabic on a small phone', () => {
   test.use({ locale: 'ar', viewport: { width: 320, height: 568 } });
 
   test('Pro can be bought by keyboard, and axe finds nothing on either screen', async ({ page }) => {
+    await keepNotices(page);
     await page.goto('/paywall');
     await expect(page.getByTestId('price')).toBeVisible();
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await violationsOn(page)).toEqual([]);
     await page.getByRole('radio', { name: 'يفشل' }).press('Space');
     await page.getByTestId('price').evaluate((price) => price.scrollIntoView());
     await button(page, 'اشترك').press('Enter');
@@ -186,6 +188,6 @@ test.describe('in Arabic on a small phone', () => {
     await expect(page.getByTestId('notice')).toContainText('برو يعمل الآن');
     await visit(page, '/account/subscription');
     await expect(page.getByText(/يتجدد في/)).toBeVisible();
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await violationsOn(page)).toEqual([]);
   });
 });

@@ -4,6 +4,7 @@ import type { Browser, Page } from '@playwright/test';
 import { TEST_DATABASE_URL } from '../server/testing/database';
 
 import { button, newAccount, signIn, startServerPair } from './support/account';
+import { noticeAtRest } from './support/screens';
 import { expect, test } from './support/test';
 
 const isPoll = (url: string) => url.includes('/api/changes') && url.includes('wait=25');
@@ -72,6 +73,7 @@ test("another device's changes move Continue reading but not the open page, and 
   });
   await expect(page.getByTestId('notice')).toContainText('Another device turned off an alert: Fajr');
   await expect(page.getByTestId('ayah-112-1')).toBeInViewport();
+  await noticeAtRest(page);
   await button(page, 'Undo').click();
   await expect.poll(async () => (await read('/api/settings')).settings.fajrAlert.value).toBe(true);
   await button(page, 'Back').click();

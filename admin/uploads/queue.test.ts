@@ -32,7 +32,10 @@ async function queueOf(...names: string[]) {
     }),
   );
   const reaches = (...stages: string[]) =>
-    vi.waitFor(() => expect(queue.entries.get().map(({ stage }) => stage)).toEqual(stages), { interval: 1 });
+    vi.waitFor(() => expect(queue.entries.get().map(({ stage }) => stage)).toEqual(stages), {
+      interval: 1,
+      timeout: 60_000,
+    });
   return { queue, sending, finish, reaches };
 }
 

@@ -31,7 +31,7 @@ export async function signIn(page: Page, { email, password }: Credentials): Prom
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await page.keyboard.press('Enter');
-  await expect(page.getByTestId('sync-status')).toContainText('Synced', { timeout: 15_000 });
+  await expect(page.getByTestId('sync-status')).toContainText('Synced');
 }
 
 /** Two servers on one scratch PostgreSQL database. Gives nothing unless TEST_DATABASE_URL is set. */

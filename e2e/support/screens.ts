@@ -28,6 +28,31 @@ export async function visit(page: Page, path: string): Promise<void> {
   await expect(page.getByRole('status').filter({ hasText: /^(Loading…|جارٍ التحميل…)$/ })).toHaveCount(0);
 }
 
+/** Call it before the page opens. A notice closes after 3 seconds or more, so such timers get a minute longer. */
+export async function keepNotices(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    const setTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (run: TimerHandler, ms = 0, ...rest: unknown[]) =>
+        setTimer(run, ms > 3000 ? ms + 60_000 : ms, ...rest),
+    });
+  });
+}
+
+/** Waits until the notice has slid in. On a busy machine it can stand still for two frames, which fools a click. */
+export async function noticeAtRest(page: Page): Promise<void> {
+  const notice = page.getByTestId('notice');
+  await expect(notice).toBeInViewport({ ratio: 1 });
+  await notice.evaluate(async (card) => {
+    for (let last = NaN, still = 0; still < 10;) {
+      await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 10)));
+      const { top } = card.getBoundingClientRect();
+      still = Math.abs(top - last) < 1 ? still + 1 : 0;
+      last = top;
+    }
+  });
+}
+
 /** Signs up, buys Pro from the demo store and saves an ayah, in either language. */
 export async function becomeMember(page: Page): Promise<void> {
   await page.goto('/account/sign-up');

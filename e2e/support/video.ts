@@ -16,23 +16,41 @@ export const videoState = (page: Page) =>
     currentSrc,
   }));
 
-/** Waits in the page until this ayah shows, and gives the video's own time at that moment. */
-export function timeWhenShown(page: Page, ayah: string): Promise<number> {
-  return page.evaluate(
-    (testId) =>
-      new Promise<number>((resolve) => {
-        const look = () => {
-          const video = document.querySelector('video');
-          if (!video || !document.querySelector(`[data-testid="passage"] [data-testid="${testId}"]`)) return;
-          observer.disconnect();
-          resolve(video.currentTime);
-        };
-        const observer = new MutationObserver(look);
-        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-        look();
-      }),
-    `ayah-${ayah}`,
-  );
+/** Call it before the page opens. Each video is paused as it starts by itself, so that no test races a cue. */
+export async function holdVideos(page: Page): Promise<void> {
+  await page.addInitScript(() => {
+    function hold({ target: video }: Event) {
+      if (!(video instanceof HTMLVideoElement) || video.dataset.held || video.paused) return;
+      video.pause();
+      video.dataset.held = 'true';
+    }
+    addEventListener('playing', hold, { capture: true });
+  });
+}
+
+export const heldVideo = (page: Page) => page.locator('video[data-held]');
+
+/** Plays a held video until its ayahs change, and holds it again. Gives what was so at that moment. */
+export function playToNextCue(page: Page) {
+  return heldVideo(page).evaluate(async (video: HTMLVideoElement) => {
+    const shown = () =>
+      [...document.querySelectorAll<HTMLElement>('[data-testid="passage"] [data-testid^="ayah-"]')]
+        .map((text) => text.dataset.testid?.slice(5))
+        .join(' ');
+    const before = shown();
+    await new Promise<void>((resolve, reject) => {
+      const observer = new MutationObserver(() => {
+        if (shown() === before) return;
+        observer.disconnect();
+        resolve();
+      });
+      observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+      video.play().catch(reject);
+    });
+    const { currentTime, playbackRate, paused } = video;
+    video.pause();
+    return { ayahs: shown(), currentTime, playbackRate, paused };
+  });
 }
 
 /** Buys Pro on the Paywall that is showing, in the demo's local store. */
