@@ -9,6 +9,17 @@ const APP_ID = process.env.APP_ID ?? 'app.deafquran';
 const BUILD_NUMBER = 1;
 const TEAL = '#008183';
 
+/** The commands that put the script inside a phone app. Gradle and Xcode run the first. */
+const EMBEDDING = ['export:embed', 'run:android', 'run:ios'];
+const isRelease =
+  process.env.NODE_ENV === 'production' && process.argv.some((arg) => EMBEDDING.includes(arg));
+if (isRelease && !/^https:\/\/[^\s/]+\S*$/.test(process.env.EXPO_PUBLIC_SERVER_URL ?? '')) {
+  throw new Error(
+    'A release build needs EXPO_PUBLIC_SERVER_URL, the HTTPS address of your server, such as ' +
+      'https://quran.example. Set it in the environment or in app/.env.',
+  );
+}
+
 const config: ExpoConfig = {
   name: 'Deaf Quran',
   slug: 'deaf-quran',
