@@ -185,7 +185,7 @@ test.describe('in Arabic on a small phone', () => {
     await expect(page.getByTestId('outcome-failed')).toBeInViewport();
     await page.getByRole('radio', { name: 'ينجح' }).press('Space');
     await button(page, 'اشترك').press('Enter');
-    await expect(page.getByTestId('notice')).toContainText('برو يعمل الآن');
+    await expect(page.getByTestId('notice')).toContainText('تم تفعيل برو');
     await visit(page, '/account/subscription');
     await expect(page.getByText(/يتجدد في/)).toBeVisible();
     expect(await violationsOn(page)).toEqual([]);

@@ -23,6 +23,7 @@ export const accountStrings = defineStrings({
     signUp: 'إنشاء حساب',
     signInFirst: 'سجّل الدخول أولًا',
     signedIn: 'تم تسجيل الدخول',
+    signedUp: 'تم إنشاء حسابك',
     downloads: 'التنزيلات',
     lessons: 'الدروس',
     alerts: 'تنبيهات الأذان',
@@ -44,7 +45,7 @@ export const accountStrings = defineStrings({
     guestKept: 'ما حفظته على هذا الجهاز ينتقل إلى حسابك.',
 
     reset: 'استعادة كلمة المرور',
-    resetHint: 'اكتب بريدك. نرسل لك رمزًا.',
+    resetHint: 'اكتب بريدك لنرسل إليك رمزًا.',
     sendCode: 'أرسل الرمز',
     codeSent: 'افتح بريدك',
     codeSentHint: 'إذا كان لهذا البريد حساب، فقد أرسلنا إليه رمزًا.',
@@ -65,8 +66,8 @@ export const accountStrings = defineStrings({
 
     signLanguageHint: 'نعرض الفيديو بلغتك أولًا إذا كان موجودًا.',
     anyLanguage: 'أي لغة إشارة',
-    withVideo: 'فيها فيديو الآن',
-    withoutVideo: 'ليس فيها فيديو بعد',
+    withVideo: 'لغات لها فيديو',
+    withoutVideo: 'لغات ليس لها فيديو بعد',
     allLanguages: 'لغات الإشارة',
     coverage: (surahs: number, free: number) => `${countArabic(surahs, SURAHS)}، المجاني منها ${ar(free)}`,
 
@@ -115,11 +116,11 @@ export const accountStrings = defineStrings({
       password: 'اكتب كلمة المرور.',
       shortPassword: `كلمة المرور قصيرة. اكتب ${ar(PASSWORD_MIN_LENGTH)} أحرف أو أكثر.`,
       longPassword: `كلمة المرور طويلة. الحد ${ar(PASSWORD_MAX_LENGTH)} حرفًا.`,
-      displayName: `اكتب اسمًا من حرف إلى ${ar(DISPLAY_NAME_MAX_LENGTH)} حرفًا.`,
+      displayName: `اكتب اسمك، في ${ar(DISPLAY_NAME_MAX_LENGTH)} حرفًا أو أقل.`,
       code: `الرمز ${ar(RESET_CODE_LENGTH)} أرقام.`,
     },
     refusals: {
-      email_taken: 'لهذا البريد حساب. سجّل الدخول.',
+      email_taken: 'هذا البريد مسجّل من قبل. سجّل الدخول.',
       wrong_credentials: 'البريد أو كلمة المرور غير صحيحة.',
       wrong_password: 'كلمة المرور غير صحيحة.',
       wrong_code: 'الرمز غير صحيح أو قديم.',
@@ -139,6 +140,7 @@ export const accountStrings = defineStrings({
     signUp: 'Create account',
     signInFirst: 'Sign in first',
     signedIn: 'You are signed in',
+    signedUp: 'Your account is ready',
     downloads: 'Downloads',
     lessons: 'Lessons',
     alerts: 'Adhan alerts',
@@ -231,7 +233,7 @@ export const accountStrings = defineStrings({
       password: 'Type your password.',
       shortPassword: `Too short. Use ${PASSWORD_MIN_LENGTH} characters or more.`,
       longPassword: `Too long. Use ${PASSWORD_MAX_LENGTH} characters or fewer.`,
-      displayName: `Type a name of 1 to ${DISPLAY_NAME_MAX_LENGTH} characters.`,
+      displayName: `Type a name, in ${DISPLAY_NAME_MAX_LENGTH} characters or fewer.`,
       code: `The code has ${RESET_CODE_LENGTH} digits.`,
     },
     refusals: {

@@ -39,7 +39,7 @@ export const downloadStrings = defineStrings({
     oldStillPlays: 'النسخة القديمة ما زالت تعمل.',
     allDone: 'اكتملت التنزيلات',
     percent: (number: string) => `${number}٪`,
-    someFailed: 'بعض التنزيلات لم يكتمل. السبب في صفحة التنزيلات.',
+    someFailed: 'لم تكتمل بعض التنزيلات. السبب في صفحة التنزيلات.',
     videos: (count: number) => countArabic(count, VIDEOS),
     used: 'المساحة المستخدمة',
     free: (size: string) => `المتاح: ${size}`,
@@ -70,7 +70,7 @@ export const downloadStrings = defineStrings({
     emptyHint: 'نزّل الفيديو وشاهده بدون إنترنت.',
     proOnly: 'التنزيل لمشتركي برو',
     lapsed: 'تنزيلاتك محفوظة لكنها مقفلة',
-    lapsedHint: 'مع برو تعمل من جديد بدون تنزيل.',
+    lapsedHint: 'جدّد اشتراكك لتشاهدها دون تنزيل جديد.',
   },
   en: {
     title: 'Downloads',

@@ -3,9 +3,9 @@ import { defineStrings } from '@deaf-quran/core/text/language';
 
 export const proNoticeStrings = defineStrings({
   ar: {
-    subscribed: 'برو يعمل الآن. شكرًا لك.',
-    favoriteSaved: 'برو يعمل الآن. تم الحفظ في المفضلة.',
-    downloadQueued: 'برو يعمل الآن. أُضيف إلى التنزيلات.',
+    subscribed: 'تم تفعيل برو. شكرًا لك.',
+    favoriteSaved: 'تم تفعيل برو. تم الحفظ في المفضلة.',
+    downloadQueued: 'تم تفعيل برو. أُضيف إلى التنزيلات.',
   },
   en: {
     subscribed: 'Pro is on. Thank you.',

@@ -6,6 +6,7 @@ export const welcomeStrings = defineStrings({
   ar: {
     card: 'اشعر بالأذان',
     cardHint: 'جهّز التنبيهات في ٤ خطوات',
+    cardShort: 'جهّز التنبيهات',
     hideCard: 'إخفاء بطاقة البداية',
     title: 'أهلًا بك',
     step: (step: number, count: number) =>
@@ -13,8 +14,8 @@ export const welcomeStrings = defineStrings({
     steps: {
       language: { title: 'اختر لغتك', hint: 'يمكنك تغييرها لاحقًا.' },
       place: { title: 'أين أنت؟', hint: 'لنعرف مواقيت الصلاة عندك.' },
-      permission: { title: 'اسمح بالإشعارات', hint: 'بها يصلك الأذان: اهتزاز وصورة، بلا صوت.' },
-      test: { title: 'اشعر بالتنبيه', hint: 'لكل صلاة لون وصورة واهتزاز.' },
+      permission: { title: 'اسمح بالإشعارات', hint: 'ليصلك الأذان باهتزاز وصورة، بلا صوت.' },
+      test: { title: 'اشعر بالتنبيه', hint: 'لكل صلاة اهتزاز. المس صورتها لتشعر به.' },
     },
     changePlace: 'غيّر المكان',
     allowed: 'الإشعارات مفعّلة',
@@ -26,6 +27,7 @@ export const welcomeStrings = defineStrings({
   en: {
     card: 'Feel the adhan',
     cardHint: 'Set up alerts in 4 steps',
+    cardShort: 'Set up alerts',
     hideCard: 'Hide the welcome card',
     title: 'Welcome',
     step: (step, count) => `Step ${step} of ${count}`,
@@ -36,7 +38,10 @@ export const welcomeStrings = defineStrings({
         title: 'Allow notifications',
         hint: 'They bring the adhan: vibration and a picture, no sound.',
       },
-      test: { title: 'Feel an alert', hint: 'Each prayer has its own colour, picture and vibration.' },
+      test: {
+        title: 'Feel an alert',
+        hint: 'Each prayer has its own vibration. Tap its picture to feel it.',
+      },
     },
     changePlace: 'Change place',
     allowed: 'Notifications are allowed',

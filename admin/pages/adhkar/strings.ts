@@ -29,7 +29,7 @@ export const adhkarStrings = defineStrings({
     preview: 'كما يراه المستخدم',
     sameDhikr: 'صحّح الذكر نفسه فقط، فمن حفظه في المفضلة سيرى النص الجديد. لذكر آخر، أضف ذكرًا جديدًا.',
     repeat: 'عدد المرات',
-    badRepeat: `اكتب عددًا من ١ إلى ${arabic(DHIKR_LIMITS.repeat)}.`,
+    badRepeat: `اكتب عددًا من ١ إلى ${arabic(DHIKR_LIMITS.repeat)}`,
     noSource: 'اكتب المصدر.',
     labels: {
       title: 'العنوان بالعربية (اختياري)',

@@ -1,4 +1,8 @@
 // The Account tab: who is signed in and how sync is going, then the way to everything that is the user's own.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+
 import { selectSession } from '../../store/library';
 import { selectHasUnreadReply } from '../../store/support';
 import { accountStrings } from '../../strings/account';
@@ -22,8 +26,19 @@ export function AccountPage({ navigation: { navigate } }: TabProps<'Account'>) {
   const { unreadReply } = useStrings(commonStrings);
   const session = useAppSelector(selectSession);
   const hasReply = useAppSelector(selectHasUnreadReply);
+
+  // Signing in or out changes the card at the top, and the buttons that do it may be far below.
+  const column = useRef<ScrollView>(null);
+  const focused = useIsFocused();
+  const shown = useRef(session?.email);
+  useEffect(() => {
+    if (!focused || shown.current === session?.email) return;
+    shown.current = session?.email;
+    column.current?.scrollTo({ y: 0, animated: false });
+  }, [focused, session?.email]);
+
   return (
-    <Screen tab title={words.title}>
+    <Screen tab title={words.title} scrollRef={column}>
       {session ? <MemberCard email={session.email} /> : <GuestCard />}
       <SubscriptionCard />
       <Card>

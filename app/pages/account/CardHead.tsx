@@ -20,12 +20,10 @@ export function CardHead({
   button?: ReactNode;
   children: ReactNode;
 }) {
-  const { scale, ruler } = useTextScale();
-  const beside = scale <= LARGEST_BESIDE;
+  const beside = useTextScale() <= LARGEST_BESIDE;
   return (
     <>
       <Row>
-        {ruler}
         <Emblem icon={icon} size={64} />
         <View style={[styles.words, styles.between]}>{beside && children}</View>
         {button}

@@ -14,6 +14,7 @@ import { SettingCard } from '../components/SettingCard';
 import { ToggleRow } from '../components/Toggle';
 import { usePauseEnd } from '../components/useAlertProblems';
 import { useAppDispatch, useAppSelector } from '../components/useStore';
+import { useCramped } from '../components/useTextScale';
 
 const PAUSES = [
   ['hour', HOUR_MS],
@@ -23,6 +24,7 @@ const PAUSES = [
 ] as const;
 
 export function DeviceCards() {
+  const cramped = useCramped();
   const dispatch = useAppDispatch();
   const words = useStrings(alertStrings);
   const { enabled, pausedUntil } = useAppSelector(selectAlerts);
@@ -54,7 +56,7 @@ export function DeviceCards() {
                   label={words.pauses[name]}
                   aria-label={words.pauseFor(words.pauses[name])}
                   onPress={() => alerts.pause(ms)}
-                  style={styles.length}
+                  style={cramped ? styles.whole : styles.half}
                 />
               ))}
             </Row>
@@ -72,4 +74,4 @@ export function DeviceCards() {
   );
 }
 
-const styles = StyleSheet.create({ length: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '45%' }, whole: { width: '100%' } });

@@ -27,13 +27,13 @@ export function BrowserNote() {
   return <Caption icon="web" text={words.browser} testID="browser-note" {...offer} />;
 }
 
-/** Shows the gravest problem, with the way to the rest. */
-export function AlertProblems({ except = [] }: { except?: Problem[] }) {
+/** Shows the gravest problem, with the way to the rest. `noteApart` is for a page that places `BrowserNote` itself. */
+export function AlertProblems({ except = [], noteApart }: { except?: Problem[]; noteApart?: boolean }) {
   const navigation = useNavigation();
   const words = useStrings(problemStrings);
   const hidden = [...SHOWN_ELSEWHERE, ...except];
   const [first, ...rest] = useAlertProblems().filter(({ name }) => !hidden.includes(name));
-  if (!first) return <BrowserNote />;
+  if (!first) return noteApart ? null : <BrowserNote />;
   const { name, ...caption } = first;
   return (
     <>

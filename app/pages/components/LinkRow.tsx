@@ -3,6 +3,7 @@ import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Titled, type TitledProps } from './Titled';
+import { useCramped } from './useTextScale';
 
 interface LinkRowProps extends TitledProps {
   onPress(): void;
@@ -11,11 +12,12 @@ interface LinkRowProps extends TitledProps {
 }
 
 export function LinkRow({ onPress, badge, testID, ...head }: LinkRowProps) {
+  const cramped = useCramped();
   return (
     <Tappable onPress={onPress} testID={testID}>
       <Titled {...head}>
         {badge ? <Badge text={badge} /> : null}
-        <Icon name="chevron-right" />
+        {!cramped && <Icon name="chevron-right" />}
       </Titled>
     </Tappable>
   );

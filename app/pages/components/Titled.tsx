@@ -1,12 +1,14 @@
 // An icon, a title with an optional hint beneath, and something at the far end: the head of cards and rows.
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
+import { SPACE } from '../../theme/metrics';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { Row } from './Row';
+import { useCramped } from './useTextScale';
 
 export interface TitledProps {
   /** An icon's name, or a picture of your own. */
@@ -22,22 +24,45 @@ export function Titled({
   heading,
   children,
 }: TitledProps & { heading?: boolean; children?: ReactNode }) {
+  const cramped = useCramped();
+  const isIcon = typeof icon === 'string';
+  const picture = isIcon ? <Icon name={icon} /> : icon;
+  const words = (
+    <>
+      <Label bold={heading} level={heading ? 2 : undefined}>
+        {title}
+      </Label>
+      {hint ? (
+        <Label size="small" soft>
+          {hint}
+        </Label>
+      ) : null}
+    </>
+  );
+  // With large text, anything wider than an icon would leave too little room for a long word.
+  if (cramped && (!isIcon || Children.toArray(children).length > 0)) {
+    return (
+      <View style={styles.stacked}>
+        <View>{words}</View>
+        <Row wrap style={styles.ends}>
+          {picture}
+          {children}
+        </Row>
+      </View>
+    );
+  }
   return (
     <Row>
-      {typeof icon === 'string' ? <Icon name={icon} /> : icon}
-      <View style={styles.words}>
-        <Label bold={heading} level={heading ? 2 : undefined}>
-          {title}
-        </Label>
-        {hint ? (
-          <Label size="small" soft>
-            {hint}
-          </Label>
-        ) : null}
-      </View>
+      {picture}
+      <View style={styles.words}>{words}</View>
       {children}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  // The words come first for a screen reader, and are drawn under the picture.
+  stacked: { flexDirection: 'column-reverse', gap: SPACE.xs },
+  ends: { justifyContent: 'space-between' },
+});

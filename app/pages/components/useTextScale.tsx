@@ -1,24 +1,35 @@
 // How much larger than usual text is drawn. A browser does not say, so one unseen line is measured.
-import { useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 
 const LINE = 20;
+/** In a window narrower than this, counted at the usual text size, words beside a picture break in two. */
+const NARROWEST_BESIDE = 250;
 
-/** Put `ruler` anywhere in the page. */
-export function useTextScale() {
-  const { fontScale } = useWindowDimensions();
+const ScaleContext = createContext(1);
+const CrampedContext = createContext(false);
+
+export const useTextScale = (): number => use(ScaleContext);
+
+/** True when text is so large for the window that it needs a line's whole width. */
+export const useCramped = (): boolean => use(CrampedContext);
+
+export function TextScale({ children }: { children: ReactNode }) {
+  const { fontScale, width } = useWindowDimensions();
   const [measured, setMeasured] = useState(1);
-  const ruler = (
-    <Text
-      aria-hidden
-      // A page that is covered by another measures nothing.
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout.height / LINE)}
-      style={styles.ruler}
-    >
-      .
-    </Text>
+  const scale = Math.max(fontScale, measured);
+  return (
+    <ScaleContext value={scale}>
+      <CrampedContext value={width / scale < NARROWEST_BESIDE}>{children}</CrampedContext>
+      <Text
+        aria-hidden
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout.height / LINE)}
+        style={styles.ruler}
+      >
+        .
+      </Text>
+    </ScaleContext>
   );
-  return { scale: Math.max(fontScale, measured), ruler };
 }
 
 const styles = StyleSheet.create({

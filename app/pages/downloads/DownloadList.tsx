@@ -13,6 +13,7 @@ import { COLUMN, SPACE } from '../../theme/metrics';
 import { Button } from '../components/Button';
 import { Label } from '../components/Label';
 import { useLanguage, useNumber, useStrings } from '../components/look';
+import { Row } from '../components/Row';
 import { StateView } from '../components/StateView';
 
 import { DownloadRow } from './DownloadRow';
@@ -54,26 +55,26 @@ export const DownloadList = memo(function DownloadList({ all, onRemove }: Downlo
       key: 'kept',
       title: words.onPhone,
       data: kept.filter(({ id }) => !comingIds.has(id)).sort((a, b) => rankOf(a) - rankOf(b)),
-      buttons: (
-        <>
-          {conditions.pro && offered.length > 1 && (
-            <Button
-              kind="outline"
-              icon="update"
-              label={words.updateAll(formatBytes(totalBytes(offered), language))}
-              onPress={() => downloads.enqueue(idsOf(offered))}
-            />
-          )}
-          <Button
-            kind="outline"
-            icon="delete-outline"
-            label={words.deleteAll}
-            onPress={() => onRemove('deleteAll')}
-          />
-        </>
+      beside: (
+        <Button
+          kind="plain"
+          icon="delete-outline"
+          label={words.deleteAll}
+          onPress={() => onRemove('deleteAll')}
+        />
+      ),
+      buttons: conditions.pro && offered.length > 1 && (
+        <Button
+          kind="outline"
+          icon="update"
+          label={words.updateAll(formatBytes(totalBytes(offered), language))}
+          onPress={() => downloads.enqueue(idsOf(offered))}
+        />
       ),
     },
   ].filter(({ data }) => data.length > 0);
+  // Offline the queue stands still, and must not bury what can be watched.
+  if (!conditions.online) sections.reverse();
 
   return (
     <SectionList
@@ -85,9 +86,12 @@ export const DownloadList = memo(function DownloadList({ all, onRemove }: Downlo
       maxToRenderPerBatch={3}
       contentContainerStyle={styles.list}
       ListHeaderComponent={SETTINGS}
-      renderSectionHeader={({ section: { title, data, buttons } }) => (
+      renderSectionHeader={({ section: { title, data, beside, buttons } }) => (
         <View style={styles.heading}>
-          <Label size="heading" level={2}>{`${title} (${number(data.length)})`}</Label>
+          <Row wrap style={styles.title}>
+            <Label size="heading" level={2}>{`${title} (${number(data.length)})`}</Label>
+            {beside}
+          </Row>
           {buttons}
         </View>
       )}
@@ -100,4 +104,5 @@ export const DownloadList = memo(function DownloadList({ all, onRemove }: Downlo
 const styles = StyleSheet.create({
   list: { ...COLUMN, flexGrow: 1, padding: SPACE.lg },
   heading: { gap: SPACE.sm, paddingTop: SPACE.lg },
+  title: { justifyContent: 'space-between' },
 });

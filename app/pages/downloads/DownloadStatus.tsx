@@ -18,6 +18,7 @@ import { useLanguage, useStrings } from '../components/look';
 import { ProgressBar } from '../components/ProgressBar';
 import { Row } from '../components/Row';
 import { useAppSelector } from '../components/useStore';
+import { useCramped } from '../components/useTextScale';
 
 import { type Download, type Standing, STANDING_ICONS, useMediaName } from './useDownload';
 
@@ -34,6 +35,7 @@ export function DownloadStatus({ media, standing, job, saved, update, pro, onSta
   const common = useStrings(commonStrings);
   const name = useMediaName()(media);
   const bytes = useAppSelector((state) => selectBytesSoFar(state, id));
+  const cramped = useCramped();
   if (!standing) return null;
 
   const size = (amount: number) => formatBytes(amount, language);
@@ -82,9 +84,9 @@ export function DownloadStatus({ media, standing, job, saved, update, pro, onSta
   }
   return (
     <View style={styles.status}>
-      <Row style={styles.line}>
+      <Row wrap={cramped} style={styles.line}>
         <Icon name={STANDING_ICONS[standing]} size={20} />
-        <View style={styles.fill}>
+        <View style={[styles.fill, cramped && styles.ownLine]}>
           <Label size="small" bold aria-live="polite">
             {words.states[standing]}
           </Label>
@@ -118,5 +120,6 @@ const styles = StyleSheet.create({
   status: { gap: SPACE.sm },
   line: { gap: SPACE.sm, justifyContent: 'flex-end' },
   fill: { flex: 1 },
+  ownLine: { minWidth: '80%' },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { selectDevice, selectLanguage } from '../../store/device';
 import { Directed } from '../components/Directed';
 import { LanguageContext, PaletteContext } from '../components/look';
 import { useAppSelector } from '../components/useStore';
+import { TextScale } from '../components/useTextScale';
 
 export function Look({ children }: { children: ReactNode }) {
   const language = useAppSelector(selectLanguage);
@@ -25,7 +26,7 @@ export function Look({ children }: { children: ReactNode }) {
       <PaletteContext value={palette}>
         <StatusBar style="light" />
         <Directed role="main" style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.base }}>
-          {children}
+          <TextScale>{children}</TextScale>
         </Directed>
       </PaletteContext>
     </LanguageContext>

@@ -22,10 +22,9 @@ const NARROWEST = 68;
 
 function Benefit({ icon, title }: { icon: IconName; title: string }) {
   const { gold, well } = usePalette();
-  const { scale, ruler } = useTextScale();
+  const scale = useTextScale();
   return (
     <View role="listitem" style={[styles.benefit, { flexBasis: NARROWEST * scale }]}>
-      {ruler}
       <Star size={56} fill={well} stroke={gold}>
         <Icon name={icon} size={24} colour={gold} />
       </Star>

@@ -41,7 +41,7 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
   const selling = useOffer();
   const checkout = useCheckout(want.errand);
   const { height } = useWindowDimensions();
-  const { scale, ruler } = useTextScale();
+  const scale = useTextScale();
   const hasOffer = selling.offer !== undefined;
 
   // Again when the price arrives, since that may be the end of an outage.
@@ -78,7 +78,6 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
       <Caption icon="hand-heart-outline" text={words.staysFree} />
       {!pinned && <Card>{panel}</Card>}
       {selling.offer?.store === 'local' && <DemoStore />}
-      {ruler}
       <MoveDialog checkout={checkout} />
     </Screen>
   );

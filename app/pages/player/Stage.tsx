@@ -56,7 +56,7 @@ export function Stage({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const { scale, ruler } = useTextScale();
+  const scale = useTextScale();
   const { player, playback, view } = usePlayback(
     uri,
     { passages, start, durationMs: media.durationSec * 1000 },
@@ -94,7 +94,6 @@ export function Stage({
       ) : (
         <Header title={title} actions={!roomy && <DownloadButton compact media={media} />} />
       )}
-      {ruler}
       <View style={[styles.fill, sideBySide && styles.beside]}>
         <View testID="signer" style={[styles.picture, picture]}>
           {/* A texture, since Android's default surface ignores the stack's transitions. */}

@@ -15,6 +15,7 @@ import { PRAYER_COLOURS } from '../../theme/prayerColours';
 import { Label } from '../components/Label';
 import { useLanguage, useStrings } from '../components/look';
 import { PrayerPicture } from '../components/PrayerPicture';
+import { useCramped } from '../components/useTextScale';
 import { eachSecond } from '../components/useTicking';
 import { useWhileSeen } from '../components/useWhileSeen';
 
@@ -50,6 +51,7 @@ interface CountdownProps extends Pick<PrayerNow, 'last' | 'next'> {
 export function Countdown({ last, next, above, below }: CountdownProps) {
   const words = useStrings(prayerStrings);
   const language = useLanguage();
+  const cramped = useCramped();
   const [now, setNow] = useState(clock.now);
   useWhileSeen(useCallback(() => eachSecond(setNow), []));
 
@@ -80,7 +82,7 @@ export function Countdown({ last, next, above, below }: CountdownProps) {
           center
           ltr
           maxFontSizeMultiplier={1.3}
-          style={styles.digits}
+          style={[styles.digits, cramped && styles.narrowDigits]}
         >
           {localDigits(digits, language)}
         </Label>
@@ -102,4 +104,5 @@ const styles = StyleSheet.create({
   // A fixed basis, so that digits of different widths never move the ring.
   words: { flexBasis: 190, flexGrow: 1, maxWidth: 320 },
   digits: { fontSize: 38, lineHeight: 50, fontVariant: ['tabular-nums'] },
+  narrowDigits: { fontSize: 28, lineHeight: 38 },
 });

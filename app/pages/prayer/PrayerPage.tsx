@@ -11,7 +11,7 @@ import { placeStrings } from '../../strings/place';
 import { prayerStrings } from '../../strings/prayer';
 import { methodNames, prayerSettingsStrings } from '../../strings/prayerSettings';
 import { SPACE } from '../../theme/metrics';
-import { AlertProblems } from '../components/AlertProblems';
+import { AlertProblems, BrowserNote } from '../components/AlertProblems';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
@@ -56,9 +56,10 @@ function Times({ setup }: { setup: PrayerSetup }) {
       <NextPrayer setup={setup} view={view} />
       <ClockWarning />
       <MethodOffer country={setup.place.country} />
-      <AlertProblems />
+      <AlertProblems noteApart />
       <PlaceLink place={setup.place} hint={methodName} />
       <Timetable key={view.today.date} setup={setup} view={view} />
+      <BrowserNote />
       <Card>
         <LinkRow
           icon="vibrate"

@@ -13,6 +13,7 @@ import { Card } from '../components/Card';
 import { Label } from '../components/Label';
 import { useLanguage, useStrings } from '../components/look';
 import { PrayerPicture } from '../components/PrayerPicture';
+import { useCramped } from '../components/useTextScale';
 
 interface TimeRowProps {
   name: TimeName;
@@ -24,6 +25,7 @@ interface TimeRowProps {
 export function TimeRow({ name, day, setup, isNext }: TimeRowProps) {
   const words = useStrings(prayerStrings);
   const language = useLanguage();
+  const cramped = useCramped();
   const at = day.times[name];
   const date = localDateOf(at, setup.place);
   const offset = name === 'sunrise' ? 0 : setup.offsets[name];
@@ -36,7 +38,7 @@ export function TimeRow({ name, day, setup, isNext }: TimeRowProps) {
   ].filter((note) => note !== false);
   return (
     <Card role="listitem" tone={isNext ? 'gold' : 'colour'} style={styles.row}>
-      <PrayerPicture name={name} size={40} />
+      {!cramped && <PrayerPicture name={name} size={40} />}
       <View style={styles.words}>
         <View style={styles.line}>
           <Label size="heading" bold={isNext} soft={name === 'sunrise'}>

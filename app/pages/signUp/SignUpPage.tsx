@@ -23,7 +23,7 @@ export function SignUpPage({ navigation, route }: PageProps<'SignUp'>) {
   );
   const send = form.submitTo(async (values) => {
     await account.signUp(values);
-    finish(words.signedIn);
+    finish(words.signedUp);
   });
   return (
     <Screen title={words.signUp}>

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { selectSession } from '../../store/library';
 import { selectPro } from '../../store/pro';
 import { subscriptionStrings } from '../../strings/subscription';
+import { videoStrings } from '../../strings/videos';
 import { purchases } from '../../tasks/purchases/live';
 import { Button } from '../components/Button';
 import { Caption } from '../components/Caption';
@@ -13,6 +14,7 @@ import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
 import { SettingCard } from '../components/SettingCard';
 import { useAppSelector } from '../components/useStore';
+import { Benefits } from '../paywall/Benefits';
 import { Hero } from '../paywall/Hero';
 import type { PageProps } from '../routes';
 
@@ -25,6 +27,7 @@ import { useStatus } from './useStatus';
 
 export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
   const words = useStrings(subscriptionStrings);
+  const { lessons } = useStrings(videoStrings);
   const { status, pro, entitlement, needsAttention, icon, text, hint } = useStatus();
   const heldElsewhere = useAppSelector((state) => selectPro(state).heldElsewhere);
   const isGuest = useAppSelector(selectSession) === null;
@@ -54,6 +57,10 @@ export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
         />
       )}
       {needsAttention && recheck.data === false && <OutcomeCaption outcome="offline" />}
+      {needsAttention && recheck.data === true && (
+        <Caption icon="clock-check-outline" text={words.noChange} />
+      )}
+      {pro && <Benefits />}
       {manage && (
         <SettingCard icon="credit-card-outline" title={words.manageTitle} hint={words.manageHint}>
           <Button kind={needsAttention ? 'gold' : 'outline'} {...manage} />
@@ -73,10 +80,11 @@ export function SubscriptionPage({ navigation }: PageProps<'Subscription'>) {
             />
           )}
           <LinkRow icon="download" title={words.downloads} onPress={() => navigation.navigate('Downloads')} />
+          {pro && <LinkRow icon="school" title={lessons} onPress={() => navigation.navigate('Lessons')} />}
         </Card>
       )}
       {problem !== 'phoneOnly' && (
-        <SettingCard icon="restore" title={words.restoreTitle} hint={words.restoreHint}>
+        <SettingCard icon="restore" {...(pro ? words.restoreWithPro : words.restoreWithout)}>
           <Button
             kind="outline"
             label={words.restore}

@@ -10,6 +10,7 @@ import { Label } from '../components/Label';
 import { useInks, useStrings } from '../components/look';
 import { Row } from '../components/Row';
 import { Tappable } from '../components/Tappable';
+import { useTextScale } from '../components/useTextScale';
 
 export const TOPIC_ICONS: Record<TicketTopic, IconName> = {
   video: 'sign-language',
@@ -20,6 +21,9 @@ export const TOPIC_ICONS: Record<TicketTopic, IconName> = {
   other: 'message-text',
 };
 
+/** Three fit across the smallest phone, and large text makes fewer columns. */
+const NARROWEST = 90;
+
 interface TopicTilesProps {
   label: string;
   value: TicketTopic | null;
@@ -28,6 +32,7 @@ interface TopicTilesProps {
 
 export function TopicTiles({ label, value, onChange }: TopicTilesProps) {
   const inks = useInks();
+  const flexBasis = NARROWEST * useTextScale();
   const names = useStrings(topicNames);
   return (
     <Row wrap role="radiogroup" aria-label={label} style={styles.tiles}>
@@ -40,7 +45,7 @@ export function TopicTiles({ label, value, onChange }: TopicTilesProps) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(topic)}
-            style={[styles.tile, { backgroundColor: chosen ? inks.strong : inks.well }]}
+            style={[styles.tile, { flexBasis, backgroundColor: chosen ? inks.strong : inks.well }]}
           >
             <Icon name={TOPIC_ICONS[topic]} size={32} colour={ink} />
             <Label size="small" center colour={ink}>
@@ -55,7 +60,6 @@ export function TopicTiles({ label, value, onChange }: TopicTilesProps) {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  // A tile grows with its words, so large text makes fewer columns and breaks no word.
   tile: {
     flexGrow: 1,
     minWidth: '30%',

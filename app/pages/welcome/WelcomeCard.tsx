@@ -7,21 +7,29 @@ import { welcomeStrings } from '../../strings/welcome';
 import { SPACE } from '../../theme/metrics';
 import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
+import { Label } from '../components/Label';
 import { useStrings } from '../components/look';
 import { PrayerPicture } from '../components/PrayerPicture';
 import { Tappable } from '../components/Tappable';
 import { Titled } from '../components/Titled';
 import { useAppDispatch, useAppSelector } from '../components/useStore';
+import { useCramped } from '../components/useTextScale';
 
 export function WelcomeCard() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const words = useStrings(welcomeStrings);
+  const cramped = useCramped();
   if (useAppSelector(selectWelcomed)) return null;
   return (
     <Card tone="paper" style={styles.card}>
       <Tappable onPress={() => navigation.navigate('Welcome')} testID="welcome-card" style={styles.open}>
-        <Titled icon={<PrayerPicture name="fajr" />} title={words.card} hint={words.cardHint} />
+        {/* With large text the whole card would hide the list. */}
+        {cramped ? (
+          <Label size="small">{words.cardShort}</Label>
+        ) : (
+          <Titled icon={<PrayerPicture name="fajr" />} title={words.card} hint={words.cardHint} />
+        )}
       </Tappable>
       <IconButton
         icon="close"
