@@ -37,6 +37,7 @@ async function remove(name: string): Promise<void> {
 
 async function receive({ name, url, signal, onProgress }: Transfer): Promise<void> {
   let stored = await partBytes(name);
+  if (signal.aborted) return;
   const request = new AbortController();
   const stop = () => request.abort();
   signal.addEventListener('abort', stop);

@@ -15,7 +15,13 @@ export function erase(file: File): void {
 /** Android writes straight into the part, and its resume data is the part's length. */
 export const fillDirectly: FillPart = async ({ url, signal, onProgress }, { part }) => {
   const held = lengthOf(part);
-  const options = { onProgress: ({ bytesWritten }: { bytesWritten: number }) => onProgress(bytesWritten) };
+  const options = {
+    onProgress({ bytesWritten }: { bytesWritten: number }) {
+      onProgress(bytesWritten);
+      // The task starts on another thread, and forgets a pause that came before that.
+      if (signal.aborted) pause();
+    },
+  };
   const task = held
     ? DownloadTask.fromSavable(
         { url, fileUri: part.uri, isDirectory: false, resumeData: String(held) },
