@@ -7,14 +7,14 @@ import type { TimeName, Times } from './prayers';
 
 /** Nearer the equator the sun passes every method's angle steeply, and adhan is right. */
 const SHALLOW_TWILIGHT_LATITUDE = 45;
-/** Nearer the equator adhan's asr is within two minutes, and matches the published timetables. */
-const LOW_NOON_LATITUDE = 52;
 /** North of this, the Moonsighting Committee goes by its limits alone. */
 const COMMITTEE_LATITUDE = 55;
 /** The sun's radius and the bending of its light. */
 const HORIZON_ANGLE = 50 / 60;
 /** A rounded time this close stays, so that it agrees with the timetables that adhan matches. */
 const CLOSE_MS = 45_000;
+/** adhan measures the noon shadow at midnight UTC, and so do those timetables. */
+const CLOSE_ASR_MS = 90_000;
 
 /** The Committee's limits follow the season. adhan gives them where the angles are never reached. */
 function committeeReach({ coordinates, date }: PrayerTimes) {
@@ -60,22 +60,21 @@ function exactTimes(day: PrayerTimes, noon: number): Times {
 /** `times` are those of `day`, on whole minutes. */
 export function correctedTimes(day: PrayerTimes, times: Times): Times {
   const { calculationParameters: parameters, coordinates, date } = day;
-  const fromEquator = Math.abs(coordinates.latitude);
-  if (fromEquator <= SHALLOW_TWILIGHT_LATITUDE) return times;
+  if (Math.abs(coordinates.latitude) <= SHALLOW_TWILIGHT_LATITUDE) return times;
 
   const plain = Object.assign(CalculationMethod.Other(), { rounding: Rounding.None });
   const exact = exactTimes(day, +new PrayerTimes(coordinates, date, plain).dhuhr);
   const round = parameters.rounding === Rounding.Up ? Math.ceil : Math.round;
-  const corrected = (name: TimeName) => {
+  const corrected = (name: TimeName, closeMs = CLOSE_MS) => {
     const margin = parameters.methodAdjustments[name] + parameters.adjustments[name];
     const time = exact[name] + margin * MINUTE_MS;
-    return Math.abs(time - times[name]) <= CLOSE_MS ? times[name] : round(time / MINUTE_MS) * MINUTE_MS;
+    return Math.abs(time - times[name]) <= closeMs ? times[name] : round(time / MINUTE_MS) * MINUTE_MS;
   };
   return {
     fajr: corrected('fajr'),
     sunrise: corrected('sunrise'),
     dhuhr: times.dhuhr,
-    asr: fromEquator > LOW_NOON_LATITUDE ? corrected('asr') : times.asr,
+    asr: corrected('asr', CLOSE_ASR_MS),
     maghrib: corrected('maghrib'),
     isha: corrected('isha'),
   };
