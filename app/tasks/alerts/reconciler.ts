@@ -123,13 +123,14 @@ export function createReconciler(
     const [now, zone, exact, listed] = [clock.now(), phoneZone(), health.exactAlarms, timesOf(pending)];
     noteDeliveries(listed, shown, now);
     const permissions = `${health.permission} ${exact}`;
-    const { cancel, arm, keep } = differenceOf(wantedNow(listed, now, exact, zone), pending, {
+    const wanted = wantedNow(listed, now, exact, zone);
+    const { cancel, arm, keep } = differenceOf(wanted, pending, {
       now,
       rearm: armedUnder !== permissions,
       mayAdd: canAlert(health),
     });
     // First, since iOS silently drops what goes over its limit.
-    if (cancel.length > 0) await notifications.cancel(cancel);
+    if (cancel.length > 0) await (wanted.length === 0 ? notifications.cancelAll() : notifications.cancel(cancel));
     const taken = await armAll(arm, exact);
     const failed = taken.length < arm.length;
     armedUnder = failed ? undefined : permissions;
