@@ -30,8 +30,11 @@ export const verifyRequestSchema = z.object({
   receipt: z.string().trim().min(1).max(MAX_RECEIPT_LENGTH),
   /** A random id of this install, so that verifying again uses up no other device's pass. */
   installId: z.uuid().optional(),
-  /** Takes the subscription from any other account. The app sends it only after the user confirms. */
-  move: z.boolean().default(false),
+  /**
+   * Where another account holds the subscription: true takes it, once the user has confirmed that,
+   * and false leaves it there. With neither, the answer is 409 `held_elsewhere`.
+   */
+  move: z.boolean().optional(),
 });
 export type VerifyRequest = z.input<typeof verifyRequestSchema>;
 
@@ -59,4 +62,5 @@ export const endLocalSchema = z.object({
   state: z.enum(['expired', 'refunded']).default('expired'),
 });
 
-export type BillingRefusalCode = 'bad_receipt' | 'store_not_configured' | 'store_unavailable';
+export type BillingRefusalCode =
+  'bad_receipt' | 'held_elsewhere' | 'store_not_configured' | 'store_unavailable';

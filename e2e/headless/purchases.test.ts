@@ -275,6 +275,18 @@ describe('time', () => {
     expect(await again.purchases.recheck()).toBe(true);
   });
 
+  it('R9: nor does putting an old backup of the saved data back with it', async () => {
+    const { phone, app } = await subscriber(2);
+    await app.close();
+    const backup = new Map(phone.storage.entries);
+    phone.clock.advance(3 * DAY_MS);
+    await (await open(phone)).close();
+
+    phone.clock.jump(-3 * DAY_MS);
+    backup.forEach((value, key) => phone.storage.entries.set(key, value));
+    expect((await open(phone)).isPro()).toBe(false);
+  });
+
   it('R9: a clock set ahead locks nobody out once the server is heard, corrected or not', async () => {
     const { phone, app } = await subscriber(365);
     phone.clock.jump(800 * DAY_MS);

@@ -112,9 +112,11 @@ describe('accounts', () => {
 
     const shared = { pro: true, heldElsewhere: true, account: { pro: false } };
     expect(await entitlement({ ...b, pass })).toMatchObject(shared);
-    const restored = await verify({ receipt }, { ...b, pass });
+    const asked = await verify({ receipt }, { ...b, pass });
+    expect([asked.status, asked.body]).toMatchObject([409, { code: 'held_elsewhere' }]);
+    const restored = await verify({ receipt, move: false }, { ...b, pass });
     expect(restored.body.entitlement).toMatchObject(shared);
-    expect(JSON.stringify(restored.body)).not.toMatch(new RegExp(`${a.id}|${a.email}`));
+    expect(JSON.stringify([asked.body, restored.body])).not.toMatch(new RegExp(`${a.id}|${a.email}`));
     expect((await entitlement(a)).pro).toBe(true);
 
     await verify({ receipt, move: true }, { ...b, pass });

@@ -23,7 +23,7 @@ import { standingOf, subscriptionsOf } from './standing';
 import { BadReceipt, StoreOutage } from './store';
 import { linkTo, settle } from './subscriptions';
 import { subscriptionId } from './tables';
-import { verifyReceipt } from './verify';
+import { HeldElsewhere, verifyReceipt } from './verify';
 
 const refusal = (status: number, code: BillingRefusalCode, message: string, retryAfter?: number) =>
   new Refusal(status, code, message, retryAfter);
@@ -38,6 +38,12 @@ export function billingRoutes(api: Api, context: Context, { stores, info }: Retu
   function refuse(err: unknown): never {
     if (err instanceof BadReceipt)
       throw refusal(422, 'bad_receipt', `The receipt was refused: ${err.message}.`);
+    if (err instanceof HeldElsewhere)
+      throw refusal(
+        409,
+        'held_elsewhere',
+        'Another account has this subscription. Send "move" as true or false.',
+      );
     if (!(err instanceof StoreOutage)) throw err;
     context.log.warn({ err }, 'A purchase could not be verified');
     throw refusal(503, 'store_unavailable', 'The store cannot confirm the purchase just now. Try again.', 5);

@@ -104,13 +104,13 @@ export function saveStatus(context: Context, key: SubscriptionKey, read: StoreSt
   });
 }
 
-/** Links a paid subscription that has no account yet. Only `move` takes one from another account. */
+/** Links a paid subscription that has no account yet. Only `move` takes one from another account. Gives its holder. */
 export async function linkTo(context: Context, subscription: Subscription, userId: string, move = false) {
   const allowed = (row: Subscription) =>
     !row.test && givesAccess(row.state) && row.userId !== userId && (move || row.userId === null);
-  if (!allowed(subscription)) return;
-  await context.db.transaction().execute(async (trx) => {
+  if (!allowed(subscription)) return subscription.userId;
+  return context.db.transaction().execute(async (trx) => {
     const current = await lock(context, trx, subscription.store, subscription.storeId);
-    if (allowed(current)) await update(context, trx, current, { userId });
+    return (allowed(current) ? await update(context, trx, current, { userId }) : current).userId;
   });
 }

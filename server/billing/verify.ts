@@ -11,6 +11,9 @@ import { type Store, StoreOutage } from './store';
 import { linkTo, saveStatus } from './subscriptions';
 import { type Subscription, subscriptionId } from './tables';
 
+/** The subscription belongs to another account, and the caller has not said whether to move it. */
+export class HeldElsewhere extends Error {}
+
 async function readReceipt(context: Context, store: Store, request: VerifyRequest): Promise<Subscription> {
   const { storeId, paidUntil = 0 } = await store.identify(request.receipt);
   const now = context.now();
@@ -57,7 +60,9 @@ export async function verifyReceipt(
 ): Promise<VerifyAnswer> {
   const subscription = await readReceipt(context, store, request);
   const purchase = entitlementOf(subscription, context.now());
-  if (caller.userId) await linkTo(context, subscription, caller.userId, request.move);
+  const holder = caller.userId && (await linkTo(context, subscription, caller.userId, request.move));
+  if (holder && holder !== caller.userId && purchase.pro && request.move === undefined)
+    throw new HeldElsewhere();
 
   const held = await findPass(context, caller.passToken);
   const current = held && caller.passToken ? { passId: held.passId, token: caller.passToken } : undefined;

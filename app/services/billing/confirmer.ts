@@ -1,5 +1,5 @@
 // Shows the store's purchases to our server, and finishes each only once the answer is safely stored.
-import type { BillingInfo, Standing, VerifyAnswer } from '@deaf-quran/core/api/billing';
+import type { BillingInfo, Standing, VerifyAnswer, VerifyRequest } from '@deaf-quran/core/api/billing';
 import type { Entitlement } from '@deaf-quran/core/pro/entitlement';
 
 import type { billingCalls } from '../api/billing';
@@ -33,6 +33,13 @@ export function createConfirmer(calls: ReturnType<typeof billingCalls>, pass: Pa
   const reported = new Set<string>();
   const keyOf = ({ id, pending }: StorePurchase) => `${id} ${pending}`;
 
+  /** Held by another account, it stays there while the user is asked, and this device gets its pass. */
+  const verify = (request: VerifyRequest) =>
+    calls.verify(request).catch((error: unknown) => {
+      if (!(error instanceof ApiError && error.code === 'held_elsewhere')) throw error;
+      return calls.verify({ ...request, move: false });
+    });
+
   /** Rejects when it is worth trying again. */
   async function confirm(
     front: StoreFront,
@@ -43,7 +50,12 @@ export function createConfirmer(calls: ReturnType<typeof billingCalls>, pass: Pa
     const { userId } = ledger.read();
     let answer: VerifyAnswer;
     try {
-      answer = await calls.verify({ store: front.name, receipt, installId: await pass.installId(), move });
+      answer = await verify({
+        store: front.name,
+        receipt,
+        installId: await pass.installId(),
+        ...(move && { move }),
+      });
     } catch (error) {
       if (error instanceof ApiError && (error.code === 'bad_receipt' || error.code === 'invalid_input'))
         return 'refused';

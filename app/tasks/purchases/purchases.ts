@@ -7,11 +7,12 @@ import type { StoreFronts } from '../../services/billing/storeFront';
 import type { Network } from '../../services/network/network';
 import type { Secrets } from '../../services/secrets/types';
 import { selectSession } from '../../store/library';
-import { type Errand, proChanged, selectEntitlement, selectIsPro } from '../../store/pro';
+import { type Errand, proChanged, selectEntitlement, selectIsPro, selectPro } from '../../store/pro';
 import type { TaskContext } from '../context';
 import { createRetrier } from '../sync/retrier';
 
 import { createLedger } from './ledger';
+import { createSafeCopy } from './safeCopy';
 import { createTimekeeper } from './timekeeper';
 
 interface PurchaseServices {
@@ -28,8 +29,10 @@ interface PurchaseServices {
 const UNSETTLED: Outcome[] = ['confirming', 'pending', 'failed', 'unreachable'];
 
 export function createPurchases(context: TaskContext, services: PurchaseServices) {
-  const { store, loaded, lifecycle, clock } = context;
+  const { store, lifecycle, clock } = context;
   const { api, secrets, network, fronts, newId, onTouched } = services;
+  const safeCopy = createSafeCopy(context, secrets);
+  const loaded = context.loaded.then(safeCopy.recall);
   const pass = createPass(api, secrets, newId);
   const billing = createBillingService({
     calls: billingCalls(api),
@@ -74,12 +77,15 @@ export function createPurchases(context: TaskContext, services: PurchaseServices
   function watch(): void {
     let userId = selectSession(store.getState())?.userId;
     let entitlement = selectEntitlement(store.getState());
+    let { time } = selectPro(store.getState());
     store.subscribe(() => {
-      const before = { userId, entitlement };
+      const before = { userId, entitlement, time };
+      ({ time } = selectPro(store.getState()));
       userId = selectSession(store.getState())?.userId;
       entitlement = selectEntitlement(store.getState());
       if (userId && userId !== before.userId) void refresh();
       if (entitlement !== before.entitlement) timekeeper.keep();
+      if (entitlement !== before.entitlement || time !== before.time) safeCopy.save();
     });
     lifecycle.subscribe((inFront) => {
       timekeeper.keep();
