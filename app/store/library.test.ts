@@ -18,6 +18,7 @@ import {
   selectProfile,
   selectSettings,
 } from './library';
+import { librarySlice } from './librarySlice';
 import { signedIn, signedOut } from './session';
 import type { AppStore } from './store';
 import { selectSyncStatus } from './syncStatus';
@@ -80,6 +81,21 @@ test('signing out keeps the place, alerts and display settings, and hands the ne
 
   store.dispatch(changeSettings({ asrAlert: true }));
   expect([selectSettings(store.getState()).asrAlert, unsent()]).toEqual([true, 1]);
+});
+
+test('the list stays in order through edits, and sending one changes nothing in it', () => {
+  signIn('x');
+  const { favoriteSaved, editsStamped } = librarySlice.actions;
+  const listed = () => selectFavorites(store.getState());
+  for (const createdAt of [3, 1, 5, 4, 2]) {
+    store.dispatch(favoriteSaved({ kind: 'ayah', ref: `2:${createdAt}`, id: 'id', createdAt }));
+    listed();
+  }
+  remove(4);
+  const before = listed();
+  expect(before.map(({ ref }) => ref)).toEqual(['2:5', '2:3', '2:2', '2:1']);
+  store.dispatch(editsStamped({ userId: 'x', offset: 0 }));
+  expect(listed()).toBe(before);
 });
 
 test('a moving position redraws nothing that shows settings or favorites', () => {

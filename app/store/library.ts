@@ -1,17 +1,16 @@
 // What pages and tasks read and change of the user's favorites, position, settings and profile.
-import { createSelector, lruMemoize, type UnknownAction } from '@reduxjs/toolkit';
+import { lruMemoize, type UnknownAction } from '@reduxjs/toolkit';
 
 import { FREE_FAVORITE_LIMIT } from '@deaf-quran/core/pro/entitlement';
 import type { AyahRef } from '@deaf-quran/core/quran/surahs';
+import { createFavoriteList } from '@deaf-quran/core/sync/favoriteList';
 import {
   type Favorite,
   favoriteKey,
   type FavoriteKind,
   type FavoriteTarget,
-  favoriteTarget,
   type FavoriteValue,
 } from '@deaf-quran/core/sync/favorites';
-import { allRows } from '@deaf-quran/core/sync/rows';
 import { DEFAULT_PROFILE, DEFAULT_SETTINGS } from '@deaf-quran/core/sync/settings';
 import { entryOf, POSITION_KEY } from '@deaf-quran/core/sync/shelf';
 
@@ -36,7 +35,7 @@ function steady<Result>(select: (library: LibraryState) => Result): (state: Stat
 /** Null for a guest. */
 export const selectSession = (state: State) => state.library.session;
 /** The address of the user whose session the server ended, until someone signs in. */
-export const selectExpiredEmail = (state: State) => state.library.expiredEmail;
+export const selectExpiredEmail = (state: State) => state.library.expired?.email ?? null;
 export const selectSettings = steady((library) => fieldsOf(library, 'settings', DEFAULT_SETTINGS));
 export const selectProfile = steady((library) => fieldsOf(library, 'profile', DEFAULT_PROFILE));
 
@@ -45,18 +44,10 @@ export const selectPosition = steady(
   (library) => (entryOf(shelfOf(library), 'position', POSITION_KEY)?.value ?? null) as AyahRef | null,
 );
 
+const listFavorites = createFavoriteList();
+
 /** Newest first. */
-export const selectFavorites = createSelector(
-  [
-    (state: State) => shelfOf(state.library).rows.favorites,
-    (state: State) => shelfOf(state.library).outbox.favorites,
-  ],
-  (rows, outbox): Favorite[] =>
-    [...allRows(rows).filter(([key]) => !outbox[key]), ...Object.entries(outbox)]
-      .filter(([, { deleted }]) => !deleted)
-      .map(([key, { value }]) => ({ ...favoriteTarget(key), ...(value as FavoriteValue) }))
-      .sort((a, b) => b.createdAt - a.createdAt || (a.id < b.id ? -1 : 1)),
-);
+export const selectFavorites = (state: State): Favorite[] => listFavorites(shelfOf(state.library));
 
 function favoriteOf(state: State, target: FavoriteTarget): Favorite | undefined {
   const entry = entryOf(shelfOf(state.library), 'favorites', favoriteKey(target));

@@ -35,8 +35,8 @@ export const GUEST = 'guest';
 
 export interface LibraryState {
   session: Session | null;
-  /** The address whose session the server ended, so that Account can say so and offer it again. */
-  expiredEmail: string | null;
+  /** The user whose session the server ended, so that Account can say so and offer their address again. */
+  expired: Session | null;
   /** By user id, or GUEST. */
   shelves: Record<string, Shelf>;
   /** What the device was using at the last sign-out, so that alerts go on. Has no stamps and is never sent. */
@@ -47,7 +47,7 @@ export interface LibraryState {
 
 const initialState: LibraryState = {
   session: null,
-  expiredEmail: null,
+  expired: null,
   shelves: {},
   inherited: { settings: {}, profile: {} },
   clockOffset: null,
@@ -86,9 +86,13 @@ const withShelf = (state: LibraryState, owner: string, shelf: Shelf | undefined)
 /** An Undo names its owner, so that it does nothing once someone else has signed in. */
 type Timed<Payload> = PayloadAction<Payload> & { meta?: { now?: Moment; owner?: string } };
 
-/** The shelf functions copy what they change, and would be slow on Immer's drafts of thousands of rows. */
+/**
+ * The shelf functions copy what they change, and would be slow on Immer's drafts of thousands of rows.
+ * Immer would also walk all that they return, unless it is frozen at the top.
+ */
 function plain<Action>(reduce: (state: LibraryState, action: Action) => LibraryState) {
-  return (draft: LibraryState, action: Action) => reduce(original(draft) ?? draft, action);
+  return (draft: LibraryState, action: Action): LibraryState =>
+    Object.freeze(reduce(original(draft) ?? draft, action));
 }
 
 function editing<Payload>(edit: (shelf: Shelf, payload: Payload, now: Moment, state: LibraryState) => Shelf) {
@@ -149,9 +153,7 @@ export const librarySlice = createSlice({
           ])
         : withoutEdit(shelf, 'favorites', favoriteKey(target)),
     ),
-    clockMeasured: (state, { payload }: PayloadAction<number>) => {
-      state.clockOffset = payload;
-    },
+    clockMeasured: plain((state, { payload }: PayloadAction<number>) => ({ ...state, clockOffset: payload })),
     editsStamped: syncing<{ offset: number }>((shelf, { offset }, [wall, , run, tick]) =>
       withStamps(shelf, [wall, offset, run, tick]),
     ),
@@ -176,7 +178,7 @@ export const librarySlice = createSlice({
           }
           // The name shows at once, and the first pull brings its stamp.
           const inherited = { ...state.inherited, profile: { ...state.inherited.profile, displayName } };
-          return { ...state, session: { userId, email }, expiredEmail: null, shelves, inherited };
+          return { ...state, session: { userId, email }, expired: null, shelves, inherited };
         }),
       )
       .addCase(
@@ -188,7 +190,7 @@ export const librarySlice = createSlice({
           return {
             ...withShelf(state, userId, kept),
             session: null,
-            expiredEmail: expired ? state.session.email : null,
+            expired: expired ? state.session : null,
             inherited: {
               settings: forThisPlaceOnly(fieldsOf(state, 'settings', DEFAULT_SETTINGS)),
               profile: { signDialect: fieldsOf(state, 'profile', DEFAULT_PROFILE).signDialect },
@@ -200,7 +202,7 @@ export const librarySlice = createSlice({
         accountErased,
         plain((state, { payload }) => ({
           ...withShelf(state, payload.userId, undefined),
-          expiredEmail: null,
+          expired: state.expired?.userId === payload.userId ? null : state.expired,
         })),
       ),
 });

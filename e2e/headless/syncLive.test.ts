@@ -134,7 +134,7 @@ test('it passes on news of other subjects, and hears of a remote sign-out', asyn
   for (const { id, current } of await other.account.devices())
     if (!current) await other.account.signOutDevice(id);
   await eventually(() => selectSession(phone.state())).toBeNull();
-  expect(phone.state().library.expiredEmail).toBe(user.email);
+  expect(phone.state().library.expired?.email).toBe(user.email);
   expect(phone.notices()).toHaveLength(1);
   await phone.signIn(user);
   expect(phone.notices()).toEqual([]);

@@ -15,6 +15,7 @@ import {
   selectSettings,
 } from '../../app/store/library';
 import { librarySlice } from '../../app/store/librarySlice';
+import { createSavedEntry } from '../../app/store/persistence/savedEntry';
 import { selectSyncStatus } from '../../app/store/syncStatus';
 import { androidStorage } from '../../app/testing/device';
 import { startTestServer, type TestServer, type TestUser } from '../../server/testing/testServer';
@@ -191,12 +192,13 @@ test("every ayah as a favorite, and as many edits waiting, fit Android's storage
   // One real deletion gives the shape. Making 6,236 of them one at a time would only be slow.
   remove(phone, '1:1');
   await phone.flush();
-  const saved = JSON.parse(storage.entries.get(`deaf-quran:${librarySlice.name}`) ?? '');
+  const entry = createSavedEntry(`deaf-quran:${librarySlice.name}`, storage, () => true);
+  const saved = JSON.parse(JSON.stringify((await entry.read()).saved));
   const { rows, outbox } = saved.state.shelves[user.id];
   for (const [key, row] of allRows(rows.favorites)) {
     outbox.favorites[key] = { ...outbox.favorites['ayah:1:1'], ...row };
   }
-  await storage.setItem(`deaf-quran:${librarySlice.name}`, JSON.stringify(saved));
+  await entry.writeWhole(saved);
 
   const again = await world.newPhone(0, { storage, secrets: phone.secrets });
   expect(selectSyncStatus(again.state()).unsent).toBe(6236);

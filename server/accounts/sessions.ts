@@ -4,6 +4,7 @@ import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import type { Device } from '@deaf-quran/core/api/accounts';
 
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
 import { logRevocations } from './revocations';
@@ -75,14 +76,17 @@ export async function listDevices(context: Context, userId: string): Promise<Omi
     }));
 }
 
-export async function resumeSession(context: Context, token: string): Promise<Caller | null> {
-  const now = context.now();
-  const session = await context.db
+const sessionOfToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'userId', 'lastUsedAt', 'email', 'isAdmin'])
-    .where('tokenHash', '=', hashToken(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash),
+);
+
+export async function resumeSession(context: Context, token: string): Promise<Caller | null> {
+  const now = context.now();
+  const [session] = await sessionOfToken(context.db, { tokenHash: hashToken(token) });
   if (!session || now - session.lastUsedAt > SESSION_IDLE_MS) return null;
   if (now - session.lastUsedAt > NOTE_USE_EVERY_MS) {
     await context.db

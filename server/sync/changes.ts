@@ -1,5 +1,6 @@
 // The pull: all that changed for a user since a cursor, at once or as soon as something does.
 import type { ServerResponse } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
@@ -9,9 +10,11 @@ import { signedOut } from '../accounts/caller';
 import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
 import { randomHex } from '../database/meta';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
 import { readFavorites } from './favorites';
+import type { Wake } from './feed';
 import { noFields, readFields } from './fields';
 
 /** Voids every cursor, so that each device pulls everything and sends what the server lacks. */
@@ -23,19 +26,22 @@ export async function startEpoch(db: Db): Promise<void> {
     .execute();
 }
 
+/** Through the session, so that one which has ended reads nothing that was written after its end. */
+const headOf = prepared((db, { sessionId }: { sessionId: string }) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['lastChange', sql<string>`(select value from meta where name = 'epoch')`.as('epoch')])
+    .where('sessions.id', '=', sessionId),
+);
+
 /** A cursor is the epoch, the start of the user's id, and their change number. Any other gets everything. */
 async function readChanges(
   db: Db,
   { userId, sessionId }: Caller,
   since: string | undefined,
 ): Promise<Changes> {
-  // Through the session, so that one which has ended reads nothing that was written after its end.
-  const head = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['lastChange', sql<string>`(select value from meta where name = 'epoch')`.as('epoch')])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+  const [head] = await headOf(db, { sessionId });
   if (!head) throw signedOut();
   const stream = `${head.epoch}${userId.slice(0, 8)}`;
   const cursor = `${stream}.${head.lastChange}`;
@@ -43,9 +49,9 @@ async function readChanges(
 
   const [, streamSeen, seen] = /^(\w+)\.(\d+)$/.exec(since ?? '') ?? [];
   const full = streamSeen !== stream || Number(seen) > head.lastChange;
-  const range = { after: full ? 0 : Number(seen), upTo: head.lastChange };
-  const favorites = await readFavorites(db, userId, range);
-  return { cursor, full, favorites, ...(await readFields(db, userId, range)) };
+  const range = { userId, after: full ? 0 : Number(seen), upTo: head.lastChange };
+  const favorites = await readFavorites(db, range);
+  return { cursor, full, favorites, ...(await readFields(db, range)) };
 }
 
 interface Pull {
@@ -59,21 +65,22 @@ interface Pull {
 export async function pullChanges(context: Context, pull: Pull): Promise<Changes> {
   const { caller, since, waitMs, response } = pull;
   let over = waitMs === 0 || response.destroyed;
-  let wake = () => {};
+  let wake: Wake = () => {};
   const end = () => {
     over = true;
     wake();
   };
   const timer = setTimeout(end, waitMs);
-  const unsubscribe = context.feed.subscribe(caller.userId, () => wake());
+  const unsubscribe = context.feed.subscribe(caller.userId, (writer) => wake(writer));
   response.once('close', end);
   try {
     for (;;) {
       // Armed before the read, so that a change made during the read is not slept through.
-      const woken = new Promise<void>((resolve) => (wake = resolve));
+      const woken = new Promise<string | undefined>((resolve) => (wake = resolve));
       const changes = await readChanges(context.db, caller, since);
       if (changes.cursor !== since || over || pull.isClosing()) return changes;
-      await woken;
+      // The device that made the change has it already, so the others are answered first.
+      if ((await woken) === caller.sessionId) await setImmediate();
       // Thousands of polls end together at shutdown; an empty answer needs no query.
       if (response.destroyed || pull.isClosing()) return changes;
     }

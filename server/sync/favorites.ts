@@ -3,8 +3,10 @@ import type { Favorite, Refused } from '@deaf-quran/core/api/sync';
 import { parseAyahRef } from '@deaf-quran/core/quran/surahs';
 import { replaces, type Version } from '@deaf-quran/core/sync/merge';
 
+import type { Caller } from '../accounts/sessions';
 import { knownDhikrIds } from '../adhkar/queries';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
 import { iso, refuse, refuseStamp, refuseTime } from './stamps';
@@ -32,10 +34,31 @@ function toWire({ id, kind, ref, createdAt, updatedAt, deleted }: Row): Favorite
 const favoritesOf = (db: Db, userId: string) =>
   db.selectFrom('favorites').select(COLUMNS).where('userId', '=', userId);
 
-export async function readFavorites(db: Db, userId: string, range?: ChangeRange): Promise<Favorite[]> {
-  const all = favoritesOf(db, userId).orderBy('change');
-  const query = range ? all.where('change', '>', range.after).where('change', '<=', range.upTo) : all;
-  return (await query.execute()).map(toWire);
+const changedIn = prepared((db, { userId, after, upTo }: ChangeRange) =>
+  favoritesOf(db, userId).where('change', '>', after).where('change', '<=', upTo).orderBy('change'),
+);
+
+const storedUnder = prepared((db, { userId, refs }: { userId: string; refs: string[] }) =>
+  favoritesOf(db, userId).where('ref', 'in', refs),
+);
+
+const upsert = prepared((db, rows: SyncTables['favorites'][]) =>
+  db
+    .insertInto('favorites')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'ref', 'kind']).doUpdateSet((row) => ({
+        id: row.ref('excluded.id'),
+        createdAt: row.ref('excluded.createdAt'),
+        updatedAt: row.ref('excluded.updatedAt'),
+        deleted: row.ref('excluded.deleted'),
+        change: row.ref('excluded.change'),
+      })),
+    ),
+);
+
+export async function readFavorites(db: Db, range: ChangeRange): Promise<Favorite[]> {
+  return (await changedIn(db, range)).map(toWire);
 }
 
 async function checked(context: Context, favorites: Favorite[]): Promise<(Row | Refused)[]> {
@@ -54,10 +77,10 @@ async function checked(context: Context, favorites: Favorite[]): Promise<(Row | 
 }
 
 /** Gives the winning row of every favorite sent, by its key. */
-function merge(context: Context, userId: string, rows: Row[]): Promise<Map<string, Row>> {
+function merge(context: Context, { userId, sessionId }: Caller, rows: Row[]): Promise<Map<string, Row>> {
   return inChange(context, userId, async (trx, change) => {
     const refs = rows.map(({ ref }) => ref);
-    const stored = await favoritesOf(trx, userId).where('ref', 'in', refs).execute();
+    const stored = await storedUnder(trx, { userId, refs });
     const winners = new Map(stored.map((row) => [keyOf(row), row]));
     // By key, since PostgreSQL refuses an upsert that holds one key twice.
     const changed = new Map<string, Row>();
@@ -68,28 +91,19 @@ function merge(context: Context, userId: string, rows: Row[]): Promise<Map<strin
       changed.set(keyOf(row), row);
     }
     if (changed.size === 0) return winners;
-    await trx
-      .insertInto('favorites')
-      .values([...changed.values()].map((row) => ({ userId, change, ...row })))
-      .onConflict((conflict) =>
-        conflict.columns(['userId', 'ref', 'kind']).doUpdateSet((row) => ({
-          id: row.ref('excluded.id'),
-          createdAt: row.ref('excluded.createdAt'),
-          updatedAt: row.ref('excluded.updatedAt'),
-          deleted: row.ref('excluded.deleted'),
-          change,
-        })),
-      )
-      .execute();
-    await context.feed.announce(trx, userId);
+    await upsert(
+      trx,
+      [...changed.values()].map((row) => ({ userId, change, ...row })),
+    );
+    await context.feed.announce(trx, userId, sessionId);
     return winners;
   });
 }
 
 /** Gives, for each favorite in the order sent, the winning row or its refusal. */
-export async function pushFavorites(context: Context, userId: string, favorites: Favorite[]) {
+export async function pushFavorites(context: Context, caller: Caller, favorites: Favorite[]) {
   const items = await checked(context, favorites);
   const rows = items.filter((item): item is Row => !('refused' in item));
-  const winners = rows.length > 0 ? await merge(context, userId, rows) : undefined;
+  const winners = rows.length > 0 ? await merge(context, caller, rows) : undefined;
   return items.map((item) => ('refused' in item ? item : toWire(winners?.get(keyOf(item)) ?? item)));
 }

@@ -6,28 +6,32 @@ import type { Db } from '../database/schema';
 
 const CHANNEL = 'deaf_quran_changes';
 
+/** `writer` is the session that made the change, where one did. */
+export type Wake = (writer?: string) => void;
+
 export interface Feed {
   /** Call it inside the transaction that makes the change. Those woken see the change once it commits. */
-  announce(trx: Db, userId: string): Promise<void>;
+  announce(trx: Db, userId: string, writer?: string): Promise<void>;
   /** Gives the function that unsubscribes. A wake-up may be spurious. */
-  subscribe(userId: string, wake: () => void): () => void;
+  subscribe(userId: string, wake: Wake): () => void;
   wakeAll(): void;
   close(): Promise<void>;
 }
 
 export async function openFeed(postgresUrl: string | undefined): Promise<Feed> {
-  const waiting = new Map<string, Set<() => void>>();
-  const wakeUser = (userId: string) => waiting.get(userId)?.forEach((wake) => wake());
+  const waiting = new Map<string, Set<Wake>>();
+  const wakeUser = (userId: string, writer?: string) => waiting.get(userId)?.forEach((wake) => wake(writer));
+  const onMessage = (message: string) => wakeUser(...(message.split(' ') as [string, string?]));
   const wakeAll = () => waiting.forEach((_wakers, userId) => wakeUser(userId));
   const stopListening = postgresUrl
-    ? await listen(postgresUrl, CHANNEL, { onMessage: wakeUser, onConnected: wakeAll })
+    ? await listen(postgresUrl, CHANNEL, { onMessage, onConnected: wakeAll })
     : undefined;
 
   return {
-    async announce(trx, userId) {
+    async announce(trx, userId, writer = '') {
       // PostgreSQL delivers at commit. On SQLite's one connection, a woken reader queues behind the commit.
-      if (postgresUrl) await sql`select pg_notify(${CHANNEL}, ${userId})`.execute(trx);
-      else wakeUser(userId);
+      if (postgresUrl) await sql`select pg_notify(${CHANNEL}, ${`${userId} ${writer}`})`.execute(trx);
+      else wakeUser(userId, writer);
     },
     subscribe(userId, wake) {
       const wakers = waiting.get(userId) ?? new Set();

@@ -2,12 +2,14 @@
 import type { Changes, Position, Refused, Stamped, Topic } from '@deaf-quran/core/api/sync';
 import { replaces, type Version } from '@deaf-quran/core/sync/merge';
 
+import type { Caller } from '../accounts/sessions';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
 import { FIELD_RULES } from './fieldRules';
 import { iso, refuse, refuseStamp } from './stamps';
-import { type ChangeRange, inChange, writeFields } from './writes';
+import { allChanges, type ChangeRange, inChange, writeFields } from './writes';
 
 type Area = keyof typeof FIELD_RULES;
 
@@ -18,22 +20,26 @@ export const toPosition = ({ value, updatedAt }: Stamped): Position => ({
   updatedAt,
 });
 
-async function storedFields(db: Db, userId: string, range?: ChangeRange) {
-  const all = db
+const changedIn = prepared((db, { userId, after, upTo }: ChangeRange) =>
+  db
     .selectFrom('fields')
     .select(['area', 'name', 'value', 'updatedAt'])
-    .where('userId', '=', userId);
-  const query = range ? all.where('change', '>', range.after).where('change', '<=', range.upTo) : all;
-  return (await query.execute()).map((row) => ({ ...row, value: JSON.parse(row.value) as unknown }));
+    .where('userId', '=', userId)
+    .where('change', '>', after)
+    .where('change', '<=', upTo),
+);
+
+async function storedFields(db: Db, range: ChangeRange) {
+  return (await changedIn(db, range)).map((row) => ({ ...row, value: JSON.parse(row.value) as unknown }));
 }
 
 export type Fields = Pick<Changes, 'position' | 'settings' | 'profile' | 'touched'>;
 
 export const noFields = (): Fields => ({ position: null, settings: {}, profile: {}, touched: [] });
 
-export async function readFields(db: Db, userId: string, range?: ChangeRange): Promise<Fields> {
+export async function readFields(db: Db, range: ChangeRange): Promise<Fields> {
   const fields = noFields();
-  for (const row of await storedFields(db, userId, range)) {
+  for (const row of await storedFields(db, range)) {
     if (row.area === 'touched') fields.touched.push(row.name as Topic);
     else if (row.area === 'position') fields.position = toPosition(toWire(row));
     else fields[row.area][row.name] = toWire(row);
@@ -42,7 +48,7 @@ export async function readFields(db: Db, userId: string, range?: ChangeRange): P
 }
 
 export async function readProfile(db: Db, userId: string) {
-  const { displayName, signDialect } = (await readFields(db, userId)).profile;
+  const { displayName, signDialect } = (await readFields(db, allChanges(userId))).profile;
   return {
     displayName: String(displayName?.value ?? ''),
     signDialect: typeof signDialect?.value === 'string' ? signDialect.value : null,
@@ -60,7 +66,7 @@ function checked(area: Area, name: string, sent: Stamped, now: number): Version 
 /** Gives, for each field sent, the winning value or its refusal. */
 export async function pushFields(
   context: Context,
-  userId: string,
+  { userId, sessionId }: Caller,
   area: Area,
   sent: Record<string, Stamped>,
 ) {
@@ -74,7 +80,7 @@ export async function pushFields(
   if (accepted.length === 0) return answers;
 
   await inChange(context, userId, async (trx, change) => {
-    const stored = await storedFields(trx, userId);
+    const stored = await storedFields(trx, allChanges(userId));
     const changed = [];
     for (const field of accepted) {
       const { name, value, updatedAt } = field;
@@ -86,7 +92,7 @@ export async function pushFields(
     }
     if (changed.length === 0) return;
     await writeFields(trx, changed);
-    await context.feed.announce(trx, userId);
+    await context.feed.announce(trx, userId, sessionId);
   });
   return answers;
 }

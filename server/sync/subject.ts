@@ -1,4 +1,6 @@
 // The sync routes: favorites, position, settings, profile, and the long poll for changes.
+import { constants } from 'node:zlib';
+
 import {
   changesQuerySchema,
   changesSchema,
@@ -23,6 +25,7 @@ import type { Api, Subject } from '../subject';
 import { pullChanges } from './changes';
 import { pushFavorites, readFavorites } from './favorites';
 import { pushFields, readFields, readProfile, toPosition } from './fields';
+import { allChanges } from './writes';
 
 const FAVORITES_BODY_LIMIT = 512 * 1024;
 /** The tabs of one browser share a session. */
@@ -31,14 +34,22 @@ const OPEN_POLLS_PER_SESSION = 16;
 /** These answers are built from checked rows; checking thousands again would double the time of a first sync. */
 const serializerCompiler = () => JSON.stringify;
 
+/** Among random ids, a far match is chance and costs more than it saves. A 1 kB window gives a tenth fewer bytes. */
+const compress = {
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 10 } },
+};
+
 function favoriteRoutes(api: Api, context: Context): void {
   api.get(
     '/favorites',
     {
       schema: { summary: 'All favorites, tombstones included', response: { 200: favoritesSchema } },
+      compress,
       serializerCompiler,
     },
-    async (request) => ({ favorites: await readFavorites(context.db, requireUser(request).userId) }),
+    async (request) => ({
+      favorites: await readFavorites(context.db, allChanges(requireUser(request).userId)),
+    }),
   );
   api.put(
     '/favorites',
@@ -52,7 +63,7 @@ function favoriteRoutes(api: Api, context: Context): void {
       serializerCompiler,
     },
     async (request) => ({
-      favorites: await pushFavorites(context, requireUser(request).userId, request.body.favorites),
+      favorites: await pushFavorites(context, requireUser(request), request.body.favorites),
     }),
   );
 }
@@ -61,7 +72,7 @@ function fieldRoutes(api: Api, context: Context): void {
   api.get(
     '/position',
     { schema: { summary: 'The reading position, or null', response: { 200: positionSchema.nullable() } } },
-    async (request) => (await readFields(context.db, requireUser(request).userId)).position,
+    async (request) => (await readFields(context.db, allChanges(requireUser(request).userId))).position,
   );
   api.put(
     '/position',
@@ -75,12 +86,7 @@ function fieldRoutes(api: Api, context: Context): void {
     async (request) => {
       const { updatedAt, ...value } = request.body;
       const sent = { position: { value, updatedAt } };
-      const { position = sent.position } = await pushFields(
-        context,
-        requireUser(request).userId,
-        'position',
-        sent,
-      );
+      const { position = sent.position } = await pushFields(context, requireUser(request), 'position', sent);
       if ('refused' in position) throw new Refusal(400, position.refused.code, position.refused.message);
       return toPosition(position);
     },
@@ -89,7 +95,9 @@ function fieldRoutes(api: Api, context: Context): void {
   api.get(
     '/settings',
     { schema: { summary: 'The settings that the user has changed', response: { 200: settingsSchema } } },
-    async (request) => ({ settings: (await readFields(context.db, requireUser(request).userId)).settings }),
+    async (request) => ({
+      settings: (await readFields(context.db, allChanges(requireUser(request).userId))).settings,
+    }),
   );
   api.put(
     '/settings',
@@ -101,7 +109,7 @@ function fieldRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => ({
-      settings: await pushFields(context, requireUser(request).userId, 'settings', request.body.settings),
+      settings: await pushFields(context, requireUser(request), 'settings', request.body.settings),
     }),
   );
 
@@ -123,7 +131,7 @@ function fieldRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => ({
-      profile: await pushFields(context, requireUser(request).userId, 'profile', request.body.profile),
+      profile: await pushFields(context, requireUser(request), 'profile', request.body.profile),
     }),
   );
 }
@@ -146,6 +154,7 @@ function changesRoute(api: Api, context: Context): void {
         response: { 200: changesSchema },
       },
       config: { rateLimit: false },
+      compress,
       serializerCompiler,
     },
     (request, reply) => {
@@ -167,7 +176,7 @@ export const syncSubject: Subject = {
   },
 
   async exportData({ db }, userId) {
-    const { position, settings } = await readFields(db, userId);
-    return { favorites: await readFavorites(db, userId), position, settings };
+    const { position, settings } = await readFields(db, allChanges(userId));
+    return { favorites: await readFavorites(db, allChanges(userId)), position, settings };
   },
 };

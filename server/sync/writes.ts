@@ -1,47 +1,63 @@
 // How any write joins a user's stream of changes.
+import { setImmediate } from 'node:timers/promises';
+
 import type { Topic } from '@deaf-quran/core/api/sync';
 
 import { signedOut } from '../accounts/caller';
 import type { Context } from '../context';
+import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
 import type { SyncTables } from './tables';
 
-/** The change numbers that one pull covers. */
+/** The change numbers of one user that a pull covers. */
 export interface ChangeRange {
+  userId: string;
   after: number;
   upTo: number;
 }
+
+const countChange = prepared((db, { userId }: { userId: string }) =>
+  db
+    .updateTable('users')
+    .set((row) => ({ lastChange: row('lastChange', '+', 1) }))
+    .where('id', '=', userId)
+    .returning('lastChange'),
+);
 
 /**
  * Takes the user's next change number, or nothing if the account is gone. This locks the user's row until
  * the transaction ends, so numbers commit in order and a cursor never passes a row that is still to come.
  */
 async function nextChange(trx: Db, userId: string): Promise<number | undefined> {
-  const user = await trx
-    .updateTable('users')
-    .set((row) => ({ lastChange: row('lastChange', '+', 1) }))
-    .where('id', '=', userId)
-    .returning('lastChange')
-    .executeTakeFirst();
+  const [user] = await countChange(trx, { userId });
   return user?.lastChange;
 }
 
+export const allChanges = (userId: string): ChangeRange => ({
+  userId,
+  after: 0,
+  upTo: Number.MAX_SAFE_INTEGER,
+});
+
 /** Runs a signed-in user's write as one transaction, under their next change number. */
-export function inChange<Result>(
+export async function inChange<Result>(
   context: Context,
   userId: string,
   write: (trx: Db, change: number) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(async (trx) => {
+  const result = await context.db.transaction().execute(async (trx) => {
     const change = await nextChange(trx, userId);
     if (change === undefined) throw signedOut();
     return write(trx, change);
   });
+  // No one waits for an acknowledgement, so the polls that this change woke are answered first.
+  await setImmediate();
+  return result;
 }
 
-export async function writeFields(trx: Db, rows: SyncTables['fields'][]): Promise<void> {
-  await trx
+export const writeFields = prepared((db, rows: SyncTables['fields'][]) =>
+  db
     .insertInto('fields')
     .values(rows)
     .onConflict((conflict) =>
@@ -50,9 +66,8 @@ export async function writeFields(trx: Db, rows: SyncTables['fields'][]): Promis
         updatedAt: row.ref('excluded.updatedAt'),
         change: row.ref('excluded.change'),
       })),
-    )
-    .execute();
-}
+    ),
+);
 
 /** Tells the user's devices to fetch a topic again. `trx` must be the transaction that changes it. */
 export async function touch(context: Context, trx: Db, userId: string, topic: Topic): Promise<void> {

@@ -5,20 +5,24 @@ import { afterEach, expect, test, vi } from 'vitest';
 import { fitsAndroidEntry } from '../../services/storage/androidLimit';
 import { type TestContext, testContext } from '../../testing/context';
 import { fakeStorage } from '../../testing/device';
+import { proGranted } from '../../testing/pro';
 import { deviceChanged } from '../device';
 import { jobProgressed, jobsChanged, jobsQueued } from '../downloads';
 import {
   addFavorite,
+  changeProfile,
   changeSettings,
+  movePosition,
   removeFavorite,
   selectFavorites,
   selectSession,
   selectSettings,
 } from '../library';
-import { signedIn } from '../session';
+import { accountErased, signedIn, signedOut } from '../session';
 import { selectStorageStatus } from '../storageStatus';
 
-import { toJson } from './toJson';
+import { patchBetween, withPatch } from './patch';
+import { LONGEST_PATCH } from './savedEntry';
 
 afterEach(() => vi.useRealTimers());
 
@@ -120,14 +124,82 @@ test("Android's limit is counted in bytes", () => {
   ]);
 });
 
-test('the saved text is what JSON.stringify would give', () => {
+test('a patch turns any state into any other', () => {
+  const { state } = fc.letrec<{ state: Record<string, unknown>; value: unknown }>((tie) => ({
+    state: fc.dictionary(fc.constantFrom('a', 'b', 'c'), tie('value')),
+    value: fc.oneof({ maxDepth: 3 }, fc.constantFrom(null, undefined, 0, 'a', [], [1]), tie('state')),
+  }));
+  const stored = (value: unknown) => JSON.parse(JSON.stringify(value));
   fc.assert(
-    fc.property(
-      fc.jsonValue({ maxDepth: 8 }),
-      (value) => toJson({ value, gone: undefined }) === JSON.stringify({ value }),
-    ),
+    fc.property(state, state, (before, after) => {
+      expect(withPatch(stored(before), stored(patchBetween(before, after)))).toEqual(stored(after));
+    }),
     { seed: 1 },
   );
+});
+
+const MANY = Array.from({ length: 200 }, (_, at) => `7:${at + 1}`);
+const X = { userId: 'x', email: 'x@example.org', displayName: 'X' };
+
+/** Makes the library large enough to be saved in patches, and ends on a whole write. */
+async function fill(app: TestContext): Promise<TestContext> {
+  app.store.dispatch(proGranted());
+  for (const ref of MANY) app.store.dispatch(addFavorite(ayah(ref)));
+  await app.flush();
+  return app;
+}
+
+test('a large library takes small writes, and a kill after any write loses nothing that was flushed', async () => {
+  const app = await fill(await opened());
+  const { entries } = app.storage;
+  const written: { length: number; left: Map<string, string>; flushed: number }[] = [];
+  let flushed = 0;
+  app.storage.setItem = async (key, text) => {
+    written.push({ length: text.length, left: new Map(entries.set(key, text)), flushed });
+  };
+  for (; flushed < 70; flushed++) {
+    app.store.dispatch(addFavorite(ayah(`2:${flushed + 1}`)));
+    app.store.dispatch(movePosition({ surah: 2, ayah: flushed + 1 }));
+    await app.flush();
+  }
+  expect(written.filter(({ length }) => length > LONGEST_PATCH)).toHaveLength(1);
+  for (const { left, flushed: before } of written) {
+    expect(refs(await opened(fakeStorage(left)))).toHaveLength(MANY.length + before + 1);
+  }
+});
+
+test('a whole write that is reported as failed, yet happened, voids no later change', async () => {
+  const app = await fill(await opened());
+  const { setItem } = app.storage;
+  app.storage.setItem = (key, text) => setItem(key, text).then(() => Promise.reject(new Error('Timed out')));
+  const more = MANY.map((ref) => ayah(ref.replace('7:', '2:')));
+  for (const target of more) app.store.dispatch(addFavorite(target));
+  await expect(app.flush()).rejects.toThrow();
+  app.storage.setItem = setItem;
+  for (const target of more) app.store.dispatch(removeFavorite(target));
+  await app.flush();
+  expect(refs(await opened(app.storage))).toHaveLength(MANY.length);
+});
+
+test('a damaged patch is set aside with a caption, and what was written whole opens', async () => {
+  const { storage } = await fill(await opened());
+  storage.entries.set('deaf-quran:library:patch', '{"version":1,"sta');
+  const app = await opened(storage);
+  expect([refs(app).length, notices(app).length]).toEqual([MANY.length, 1]);
+  expect(notices(await opened(storage))).toEqual([]);
+});
+
+test('nothing of an erased account stays in a whole write or in its patch', async () => {
+  const app = await opened();
+  app.store.dispatch(signedIn(X));
+  await fill(app);
+  app.store.dispatch(signedOut({ userId: 'x', expired: true }));
+  await app.flush();
+  app.store.dispatch(movePosition({ surah: 2, ayah: 1 }));
+  await app.flush();
+  app.store.dispatch(accountErased(X));
+  await app.flush();
+  expect([...app.storage.entries.values()].join()).not.toMatch(/ayah:7|x@example/);
 });
 
 /** As in Chromium, each tab reads its own copy of localStorage, which hears of the others' writes a little later. */
@@ -201,31 +273,43 @@ test('signing in in one tab signs in the other', async () => {
   const { tabs, settle } = await openTabs();
   tabs[1].store.dispatch(addFavorite(ayah('1:1')));
   await settle();
-  tabs[0].store.dispatch(signedIn({ userId: 'x', email: 'x@example.org', displayName: 'X' }));
+  tabs[0].store.dispatch(signedIn(X));
   await settle();
   expect([selectSession(tabs[1].store.getState())?.userId, refs(tabs[1])]).toEqual(['x', ['1:1']]);
 });
 
-test("however two tabs' writes interleave, nothing is lost and nothing comes back", async () => {
-  const step = fc.record({
-    tab: fc.nat(1),
-    ayah: fc.nat(3),
-    then: fc.constantFrom('nothing', 'save', 'save', 'spread'),
-  });
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), async (steps) => {
-      const { tabs, spread, settle, openTab } = await openTabs();
-      const wanted = new Set<string>();
-      for (const { tab, ayah: number, then } of steps) {
-        const ref = `${tab + 1}:${number + 1}`;
-        tabs[tab].store.dispatch(wanted.has(ref) ? removeFavorite(ayah(ref)) : addFavorite(ayah(ref)));
-        if (!wanted.delete(ref)) wanted.add(ref);
-        if (then !== 'nothing') await tabs[tab].flush();
-        if (then === 'spread') spread();
-      }
-      await settle();
-      for (const tab of [...tabs, await openTab()]) expect(refs(tab)).toEqual([...wanted].sort());
-    }),
-    { seed: 1, numRuns: 100 },
-  );
-});
+test.each(['small', 'large'])(
+  "however two tabs' writes to a %s library interleave, nothing is lost and nothing comes back",
+  async (size) => {
+    const step = fc.record({
+      tab: fc.nat(1),
+      ayah: fc.nat(3),
+      then: fc.constantFrom('nothing', 'save', 'save', 'spread'),
+      writeWhole: fc.constantFrom(false, false, false, true),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), async (steps) => {
+        const { tabs, spread, settle, openTab } = await openTabs();
+        const wanted = new Set<string>();
+        if (size === 'large') {
+          await fill(tabs[0]);
+          await settle();
+          MANY.forEach((ref) => wanted.add(ref));
+        }
+        for (const [at, { tab, ayah: number, then, writeWhole }] of steps.entries()) {
+          // A change too long for a patch.
+          if (writeWhole)
+            tabs[tab].store.dispatch(changeProfile({ displayName: `${at}`.repeat(LONGEST_PATCH) }));
+          const ref = `${tab + 1}:${number + 1}`;
+          tabs[tab].store.dispatch(wanted.has(ref) ? removeFavorite(ayah(ref)) : addFavorite(ayah(ref)));
+          if (!wanted.delete(ref)) wanted.add(ref);
+          if (then !== 'nothing') await tabs[tab].flush();
+          if (then === 'spread') spread();
+        }
+        await settle();
+        for (const tab of [...tabs, await openTab()]) expect(refs(tab)).toEqual([...wanted].sort());
+      }),
+      { seed: 1, numRuns: size === 'small' ? 100 : 20 },
+    );
+  },
+);

@@ -1,5 +1,5 @@
 // redux-persist over an adapter that never passes off a failed read as "empty", and that confirms each write.
-import { createAction, type Reducer, type Store } from '@reduxjs/toolkit';
+import { createAction, lruMemoize, type Reducer, type Store } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
 import type { DeviceStorage } from '../../services/storage/types';
@@ -10,18 +10,21 @@ import { storageStatusChanged } from '../storageStatus';
 
 import type { Choose } from './mergeTabs';
 import type { Json } from './sameJson';
-import { createSavedSlice, KEY_PREFIX, STORE_VERSION } from './savedSlice';
+import { type MayPatch, STORE_VERSION } from './savedEntry';
+import { createSavedSlice, KEY_PREFIX } from './savedSlice';
 
 interface SliceOptions {
   /** Fields that live only as long as the app runs. */
   except?: string[];
   choose?: Choose;
+  /** For a slice that can be large and changes often. */
+  mayPatch?: MayPatch;
 }
 
 const changedInOtherTab = createAction<{ name: string; state: Json }>('persist/changedInOtherTab');
 
 export function createPersistence(storage: DeviceStorage, newName: () => string) {
-  const slices = new Map<string, ReturnType<typeof createSavedSlice>>();
+  const slices: ReturnType<typeof createSavedSlice>[] = [];
   let store: Store;
   let retry = () => {};
   let retried: Promise<void> | null = null;
@@ -53,7 +56,7 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
 
   async function saveAll(): Promise<void> {
     try {
-      await Promise.all([...slices.values()].map((slice) => slice.save()));
+      await Promise.all(slices.map((slice) => slice.save()));
       warned = false;
     } catch (error) {
       if (!warned) warn('writeFailed');
@@ -69,23 +72,24 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
     /** Wraps a slice's reducer so that its state is kept under a key of its own. */
     persisted<State extends object>(
       { name, reducer }: { name: string; reducer: Reducer<State> },
-      { except = [], choose }: SliceOptions = {},
+      { except = [], choose, mayPatch }: SliceOptions = {},
     ): Reducer<State> {
       const unsaved: string[] = ['_persist', ...except];
+      const savedFields = lruMemoize((state: Json) =>
+        Object.fromEntries(Object.entries(state).filter(([field]) => !unsaved.includes(field))),
+      );
       const saved = createSavedSlice(
         KEY_PREFIX + name,
         storage,
         {
-          read: () =>
-            Object.fromEntries(
-              Object.entries<unknown>(store.getState()[name]).filter(([field]) => !unsaved.includes(field)),
-            ),
+          read: () => savedFields(store.getState()[name]),
           replace: (state) => store.dispatch(changedInOtherTab({ name, state })),
           choose,
+          mayPatch,
         },
         newName,
       );
-      slices.set(KEY_PREFIX + name, saved);
+      slices.push(saved);
 
       const following: Reducer<State> = (state, action) => {
         if (!state || !changedInOtherTab.match(action) || action.payload.name !== name) {
@@ -112,7 +116,7 @@ export function createPersistence(storage: DeviceStorage, newName: () => string)
     start(started: Store): Promise<void> {
       store = started;
       storage.onForeignWrite?.((key) => {
-        if (slices.has(key)) void saveSoon();
+        if (key.startsWith(KEY_PREFIX)) void saveSoon();
       });
       return new Promise((resolve) => {
         persistStore(store, null, () => {
