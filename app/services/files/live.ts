@@ -23,7 +23,7 @@ const inPieces = fillInPieces(() => (lifecycle.isInFront() ? PIECE_BYTES.inFront
 /** An iPhone that locked itself would put the download to sleep. */
 const fillAwake: FillPart = (...request) => inPieces(...request).finally(deviceScreen.keepAwake());
 
-export const videoFiles: VideoFiles = createPhoneFiles({
+const phoneFiles = createPhoneFiles({
   fillPart: Platform.OS === 'android' ? fillDirectly : fillAwake,
   excludeFromBackup: (folderUri) => ios?.excludeFromBackup(folderUri),
   async checksumOf(fileUri) {
@@ -33,3 +33,5 @@ export const videoFiles: VideoFiles = createPhoneFiles({
     return info.exists ? (info.md5 ?? '') : '';
   },
 });
+
+export const videoFiles: VideoFiles = { ...phoneFiles, wifiOnlyNeedsAppOpen: Platform.OS === 'ios' };

@@ -24,6 +24,8 @@ export interface OpenVideo {
 
 /** A name is first a part, which grows, and then kept, which is all that can be played. */
 export interface VideoFiles {
+  /** True on iOS, where a Wi-Fi-only download sleeps with the app. */
+  wifiOnlyNeedsAppOpen?: boolean;
   freeBytes(): Promise<number>;
   /** Every name that takes up space, as a part or kept. */
   names(): Promise<string[]>;

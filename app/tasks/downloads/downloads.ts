@@ -107,6 +107,7 @@ export function createDownloads(context: TaskContext, services: FetcherServices 
 
     remove: (ids: string[]) => forget(ids, downloadsDeleted),
 
+    wifiOnlyNeedsAppOpen: Boolean(files.wifiOnlyNeedsAppOpen),
     freeBytes: () => files.freeBytes(),
     open: shelf.open,
     examine: shelf.examine,
