@@ -164,6 +164,13 @@ export const librarySlice = createSlice({
     changesPulled: syncing<{ since: string | null; pull: Pull }>((shelf, { since, pull }, now) =>
       since === shelf.cursor ? { ...withPull(shelf, pull), syncedAt: now[0] } : shelf,
     ),
+    /** The server holds all the rows that a user who has left had pulled up to `cursor`. */
+    rowsDropped: plain(
+      (state, { payload: { userId, cursor } }: PayloadAction<{ userId: string; cursor: string | null }>) => {
+        const shelf = state.shelves[userId];
+        return shelf?.cursor === cursor ? withShelf(state, userId, parked(shelf)) : state;
+      },
+    ),
   },
   extraReducers: (builder) =>
     builder
@@ -185,7 +192,7 @@ export const librarySlice = createSlice({
         signedOut,
         plain((state, { payload: { userId, expired } }) => {
           if (state.session?.userId !== userId) return state;
-          // After an expiry the rows stay too: if a restore ended the session, the server needs them back.
+          // After an expiry the rows stay until the server has said that no restore made it lose them.
           const kept = expired ? shelfOf(state) : parked(shelfOf(state));
           return {
             ...withShelf(state, userId, kept),

@@ -7,6 +7,7 @@ export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 256;
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 export const RESET_CODE_LENGTH = 8;
+export const MAX_DEPARTED = 10;
 
 /** Spaces, and the unseen direction marks that come along when an address is copied from Arabic text. */
 const STRAY = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
@@ -65,6 +66,15 @@ export const confirmResetSchema = z.object({
 });
 export const deleteAccountSchema = z.object({ password: passwordSchema });
 
+/** Users who have left a device that still holds something of theirs, with the cursor that each had reached. */
+export const departedSchema = z.object({
+  users: z
+    .array(z.object({ userId: z.string().max(64), cursor: z.string().max(100).nullable() }))
+    .max(MAX_DEPARTED),
+});
+/** For each in order: `nothing` if the account was deleted, and `all` if the server may need its rows back. */
+export const keepSchema = z.object({ keep: z.array(z.enum(['nothing', 'unsent', 'all'])) });
+
 export const doneSchema = z.object({});
 
 /** The answer to signing up, signing in and confirming a reset. */
@@ -89,4 +99,6 @@ export const devicesSchema = z.object({
 export type SignUp = z.infer<typeof signUpSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
+export type Departed = z.infer<typeof departedSchema>['users'][number];
+export type Keep = z.infer<typeof keepSchema>['keep'][number];
 export type Device = z.infer<typeof devicesSchema>['devices'][number];

@@ -185,6 +185,15 @@ test('a synced change that turns an alert off or moves the place can be undone o
   });
 });
 
+test("signing in warns of the account's place and alerts only on a phone that had a place", async () => {
+  const [a, placed] = [await signedIn(), await world.newPhone()];
+  placed.dispatch(changeSettings({ locationMode: 'manual', manualPlace: CAIRO }));
+  await change(a, a, { locationMode: 'manual', manualPlace: RIYADH, fajrAlert: false });
+  await placed.signIn(user);
+  await placed.pull();
+  expect([(await signedIn()).notices().length, placed.notices().length]).toEqual([0, 1]);
+});
+
 test("one user's Undo does nothing to the next user", async () => {
   const [a, b] = [await signedIn(), await signedIn()];
   await change(b, a, { locationMode: 'manual', manualPlace: RIYADH });
@@ -234,6 +243,24 @@ test('an account deleted elsewhere is erased from this phone too, with a caption
   expect(JSON.stringify(phone.notices())).toMatch(/Your account was deleted|تم حذف حسابك/);
   expect(selectSettings(phone.state()).manualPlace).toEqual(RIYADH);
 });
+
+test.each(['was ended by the server', 'was left'])(
+  'a phone whose session %s keeps only the unsent edits, and none once the account is deleted',
+  async (how) => {
+    const phone = await signedIn();
+    const stored = () => [...phone.storage.entries.values()].join();
+    phone.dispatch(ayah('55:1'));
+    await phone.settle();
+    phone.dispatch(ayah('36:1'));
+    if (how === 'was left') await phone.account.signOut();
+    else await phone.expire().then(() => phone.under('none', phone.push));
+    await eventually(() => ['55:1', '36:1'].map((ref) => stored().includes(ref))).toEqual([false, true]);
+
+    await server.call('DELETE', '/api/account', { token: user.token, body: { password: user.password } });
+    phone.lifecycle.setInFront(true);
+    await eventually(() => tracesOn(phone)).toEqual([]);
+  },
+);
 
 test('a deletion whose reply was lost finishes when it is tried again', async () => {
   const phone = await signedIn();

@@ -79,6 +79,7 @@ test('a phone whose session the backup missed sends its rows once its user signs
   await restore();
   await phone.under('none', phone.pull);
   await expect.poll(phone.favorites).toEqual([]);
+  await expect.poll(() => world.log.at(-1)).toMatchObject({ url: '/api/account/departed', status: 200 });
   await phone.signIn(user);
   await phone.settle();
   expect((await signedIn()).favorites()).toEqual(['2:255']);

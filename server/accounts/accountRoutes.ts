@@ -1,7 +1,13 @@
-// A signed-in user's own account: their devices, the export of their data, and deletion.
+// A user's own account: their devices, the export of their data, and its deletion here and on those devices.
 import { z } from 'zod';
 
-import { deleteAccountSchema, devicesSchema, doneSchema } from '@deaf-quran/core/api/accounts';
+import {
+  deleteAccountSchema,
+  departedSchema,
+  devicesSchema,
+  doneSchema,
+  keepSchema,
+} from '@deaf-quran/core/api/accounts';
 
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
@@ -9,6 +15,7 @@ import type { Api, Subject } from '../subject';
 
 import { requireUser, usersOnly } from './caller';
 import { confirmPassword } from './credentials';
+import { whatToKeep } from './departed';
 import { endSessions, listDevices } from './sessions';
 import { deleteUser } from './users';
 
@@ -77,5 +84,17 @@ export function accountRoutes(api: Api, context: Context, subjects: Subject[]): 
       await deleteUser(context, userId);
       return {};
     },
+  );
+
+  api.post(
+    '/account/departed',
+    {
+      schema: {
+        summary: 'What a device need still keep of users who have left it',
+        body: departedSchema,
+        response: { 200: keepSchema },
+      },
+    },
+    async ({ body }) => ({ keep: await Promise.all(body.users.map((user) => whatToKeep(context.db, user))) }),
   );
 }

@@ -13,7 +13,7 @@ import type { Account } from './users';
 const MINUTE = 60_000;
 
 const checking = createQueue(4);
-const nextSlowTurn = createSlowLane();
+const inSlowLane = createSlowLane();
 
 const forPair = (email: string, address: string): Allowance => ({
   of: ['pair', email, address],
@@ -26,6 +26,12 @@ const forAddress = (address: string): Allowance => ({
   max: 100,
   windowMs: 5 * MINUTE,
 });
+
+/** In the slow lane these count in place of the three above, and no answer shows how they stand. */
+const whenSlowed = (email: string, address: string): Allowance[] => [
+  { of: ['slowed pair', email, address], max: 5, windowMs: 60 * MINUTE },
+  { of: ['slowed account', email], max: 10, windowMs: 15 * MINUTE },
+];
 
 export const wrongCredentials = () =>
   new Refusal(401, 'wrong_credentials', 'The email or the password is wrong.');
@@ -51,6 +57,28 @@ export async function trustAddress(
   await forget(context, trx, forPair(account.email, address));
 }
 
+/**
+ * For an address that has used up its guesses. Only a real account with tries left takes a turn, so a guesser
+ * soon has nothing to fill the line with, and those who share the address still get in.
+ */
+function checkSlowly(context: Context, account: Account | undefined, password: string, address: string) {
+  const allowances = account ? whenSlowed(account.email, address) : [];
+  return inSlowLane(address, {
+    async mayTry() {
+      if (!account) return false;
+      return spendOrRefuse(context, allowances).then(
+        () => true,
+        (error: unknown) => (error instanceof UsedUp ? false : Promise.reject(error)),
+      );
+    },
+    async check() {
+      if (!(await passwordMatches(account?.passwordHash, password))) return undefined;
+      for (const allowance of allowances) await refund(context, context.db, allowance);
+      return account;
+    },
+  });
+}
+
 /** Gives the account, or a refusal that is the same whether or not the email has one. */
 export async function checkCredentials(
   context: Context,
@@ -67,10 +95,10 @@ export async function checkCredentials(
     .executeTakeFirst();
   // Counted before the check and given back after, or guesses sent together would all get through. Counted
   // only in its turn, or a class signing in together would use up its address's allowance while it queues.
-  const check = (shared: Allowance[], ifWrong: () => Refusal = wrongCredentials) =>
+  const check = (shared: Allowance[]) =>
     checking(async () => {
       await spendOrRefuse(context, [forPair(email, address), ...shared]);
-      if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw ifWrong();
+      if (!(await passwordMatches(account?.passwordHash, password)) || !account) throw wrongCredentials();
       await db.transaction().execute(async (trx) => {
         await forget(context, trx, forPair(email, address));
         for (const allowance of shared) await refund(context, trx, allowance);
@@ -82,8 +110,9 @@ export async function checkCredentials(
   const ofAddress = forAddress(address);
   return check([forAccount(email), ofAddress]).catch(async (error: unknown) => {
     if (!(error instanceof UsedUp) || error.allowance !== ofAddress) throw error;
-    if (!(await nextSlowTurn(address))) throw error;
-    return check([forAccount(email)], () => error);
+    const admitted = await checkSlowly(context, account, password, address);
+    if (!admitted) throw error;
+    return admitted;
   });
 }
 

@@ -1,5 +1,9 @@
 // Removes an account from the database, for its deletion and again after a restore.
+import { createHash } from 'node:crypto';
+
 import type { Db } from '../database/schema';
+
+export const hashUserId = (userId: string) => createHash('sha256').update(userId).digest('base64url');
 
 /** Every table that holds the user's rows follows by cascade. */
 export async function eraseUser(trx: Db, userId: string): Promise<void> {
@@ -8,6 +12,11 @@ export async function eraseUser(trx: Db, userId: string): Promise<void> {
     .insertInto('deletedSessions')
     .columns(columns)
     .expression(trx.selectFrom('sessions').select(columns).where('userId', '=', userId))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await trx
+    .insertInto('deletedUsers')
+    .values({ idHash: hashUserId(userId) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await trx.deleteFrom('users').where('id', '=', userId).execute();

@@ -68,24 +68,41 @@ test('many addresses get thirty guesses in all, and the owner still gets in from
   expect(await signIn(server, email, PASSWORD, HOME)).toBe(200);
 });
 
-test('one address gets a hundred guesses across emails, then a crawl that still lets its users in', async () => {
+test('one address gets a hundred guesses across emails, and no flood after that keeps its users out', async () => {
   const server = await serverForTest();
-  const [regular, newcomer] = [await server.signUp(), await server.signUp()];
+  const [regular, newcomer, victim] = [await server.signUp(), await server.signUp(), await server.signUp()];
   const guess = (at: number) => signIn(server, `user${at}@example.org`, 'guess', SCHOOL);
   await signIn(server, regular.email, PASSWORD, SCHOOL);
   expect(await tally(100, guess)).toEqual({ 401: 100 });
 
   let release = () => {};
   pauses.held = new Promise((resolve) => (release = resolve));
-  const slowed = Array.from({ length: 7 }, (_, at) => guess(at));
-  expect(await Promise.race(slowed)).toBe(429);
+  const flood = tally(120, (at) => (at % 2 ? guess(at) : signIn(server, victim.email, 'guess', SCHOOL)));
+  await expect.poll(() => pauses.asked.length, { timeout: 20_000 }).toBe(120);
   expect(await signIn(server, regular.email, PASSWORD, SCHOOL)).toBe(200);
-  expect(pauses.asked).toEqual([2000]);
+  const arriving = signIn(server, newcomer.email, PASSWORD, SCHOOL);
   release();
-  expect(await Promise.all(slowed)).toEqual(Array(7).fill(429));
-  expect(pauses.asked).toHaveLength(6);
+  expect([await arriving, await flood]).toEqual([200, { 429: 120 }]);
 
-  expect(await signIn(server, newcomer.email, PASSWORD, SCHOOL)).toBe(200);
+  // Only five of the guesses at the real account were checked, and its owner gets in from elsewhere.
+  expect(await signIn(server, victim.email, PASSWORD, SCHOOL)).toBe(429);
+  expect(await signIn(server, victim.email, PASSWORD, HOME)).toBe(200);
+});
+
+test('a slowed address is answered alike for a wrong password and for an email with no account', async () => {
+  const server = await serverForTest();
+  await tally(100, (at) => signIn(server, `user${at}@example.org`, 'guess', SCHOOL));
+  async function answersFor(email: string) {
+    const answers = [];
+    for (let tries = 0; tries < 12; tries++) {
+      pauses.asked = [];
+      const body = { email, password: 'guess' };
+      const answer = await server.call('POST', '/api/auth/signin', { body, from: SCHOOL });
+      answers.push([answer.status, answer.body, pauses.asked]);
+    }
+    return answers;
+  }
+  expect(await answersFor((await server.signUp()).email)).toEqual(await answersFor('nobody@example.org'));
 });
 
 test('right passwords never count, however many come from one address at once', async () => {

@@ -2,8 +2,6 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createTransport } from 'nodemailer';
-
 import type { Context } from '../context';
 import { randomHex } from '../database/meta';
 import { OperatorError } from '../refusal';
@@ -22,7 +20,11 @@ export const mailFolder = ({ dataDir }: Context) => join(dataDir, 'mail');
 
 function throughSmtp(url: string, from: string): Send {
   const timeouts = { connectionTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS };
-  return (mail) => createTransport({ url, ...timeouts }).sendMail({ from, ...mail });
+  return async (mail) => {
+    // On first use, since loading it would slow every start.
+    const { createTransport } = await import('nodemailer');
+    return createTransport({ url, ...timeouts }).sendMail({ from, ...mail });
+  };
 }
 
 function toFolder(context: Context): Send {

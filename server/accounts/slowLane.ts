@@ -1,20 +1,34 @@
-// Lets an address that has used up its guesses go on at a crawl, so that those who share it can still sign in.
+// Checks one address's passwords one at a time, once it has used up its guesses.
 import { setTimeout } from 'node:timers/promises';
 
-const GAP_MS = 2000;
+const GAP_MS = 250;
 /** The last of them is answered before the app gives up on its request. */
-const MOST_WAITING = 6;
+const MOST_WAITING = 48;
 
-/** Gives a function that waits for the address's next turn, or answers false at once if too many are waiting. */
-export function createSlowLane(): (address: string) => Promise<boolean> {
-  const lanes = new Map<string, { waiting: number; last: Promise<void> }>();
-  return async (address) => {
+interface Try<Result> {
+  /** Whether it is worth a turn. One that is not takes none from anyone, and is answered just as late. */
+  mayTry(): Promise<boolean>;
+  check(): Promise<Result | undefined>;
+}
+
+/** The pause hides how long the work took, and whether there was any. */
+const paced = async <Result>(work?: Promise<Result>) => (await Promise.all([work, setTimeout(GAP_MS)]))[0];
+
+/** Gives a function that answers with what `check` gives, or with nothing if the try was not checked. */
+export function createSlowLane() {
+  const lanes = new Map<string, { waiting: number; last: Promise<unknown> }>();
+  return async <Result>(address: string, { mayTry, check }: Try<Result>): Promise<Result | undefined> => {
+    if ((lanes.get(address)?.waiting ?? 0) >= MOST_WAITING) return undefined;
+    const worthATurn = await paced(mayTry());
     const lane = lanes.get(address) ?? { waiting: 0, last: Promise.resolve() };
-    if (lane.waiting >= MOST_WAITING) return false;
+    if (!worthATurn) return lane.last.then(() => paced<undefined>());
+
     lanes.set(address, lane);
     lane.waiting++;
-    await (lane.last = lane.last.then(() => setTimeout(GAP_MS)));
-    if (--lane.waiting === 0) lanes.delete(address);
-    return true;
+    const turn = lane.last.then(() => paced(check()));
+    lane.last = turn.catch(() => {});
+    return turn.finally(() => {
+      if (--lane.waiting === 0) lanes.delete(address);
+    });
   };
 }

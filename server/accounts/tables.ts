@@ -22,6 +22,8 @@ export interface AccountsTables {
   };
   /** The tokens of deleted accounts, tied to no one, so that each device learns to erase its copy. */
   deletedSessions: { tokenHash: string; lastUsedAt: number };
+  /** The hashed ids of deleted accounts, for the devices whose sessions had ended before. */
+  deletedUsers: { idHash: string };
   resetCodes: { userId: string; codeHash: string; expiresAt: number };
   /** Where a user has signed in from, as a keyed hash. Others' guessing does not shut them out there. */
   knownAddresses: { userId: string; key: string; seenAt: number };
@@ -75,4 +77,12 @@ export const accountsMigration: Migration = {
       .addColumn('resetsAt', 'bigint', (column) => column.notNull())
       .execute();
   },
+};
+
+export const deletedUsersMigration: Migration = {
+  up: (db) =>
+    db.schema
+      .createTable('deletedUsers')
+      .addColumn('idHash', 'text', (column) => column.primaryKey())
+      .execute(),
 };

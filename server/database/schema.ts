@@ -1,7 +1,7 @@
 // All tables, and the migrations that make them. Times are bigint milliseconds, flags 0 or 1, JSON text.
 import type { Kysely, Migration } from 'kysely';
 
-import { accountsMigration, type AccountsTables } from '../accounts/tables';
+import { accountsMigration, type AccountsTables, deletedUsersMigration } from '../accounts/tables';
 import { adhkarMigration, type AdhkarTables } from '../adhkar/tables';
 import { billingMigration, type BillingTables } from '../billing/tables';
 import { contentMigration, type ContentTables } from '../content/tables';
@@ -33,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-publishing': publishingMigration,
   '007-adhkar': adhkarMigration,
   '008-support': supportMigration,
+  '009-deleted-users': deletedUsersMigration,
 };

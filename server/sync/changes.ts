@@ -26,6 +26,16 @@ export async function startEpoch(db: Db): Promise<void> {
     .execute();
 }
 
+/** False for a cursor from before a restore, whose device may hold rows that the server has lost. */
+export async function isOfThisEpoch(db: Db, cursor: string): Promise<boolean> {
+  const epoch = await db
+    .selectFrom('meta')
+    .select('value')
+    .where('name', '=', 'epoch')
+    .executeTakeFirstOrThrow();
+  return cursor.startsWith(epoch.value);
+}
+
 /** Through the session, so that one which has ended reads nothing that was written after its end. */
 const headOf = prepared((db, { sessionId }: { sessionId: string }) =>
   db

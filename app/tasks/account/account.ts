@@ -14,6 +14,7 @@ import { accountErased, signedIn, signedOut } from '../../store/session';
 import { syncStrings } from '../../strings/sync';
 import type { TaskContext } from '../context';
 
+import { tidyDeparted } from './departed';
 import { createTokens } from './tokens';
 
 /** A user with their own token. Sync binds each request to one, so that nothing crosses accounts. */
@@ -33,7 +34,8 @@ interface AccountServices {
 /** For steps whose failure must not hold the user back. A failed write has its own caption. */
 const ignore = () => {};
 
-export function createAccount({ store, loaded, flush }: TaskContext, services: AccountServices) {
+export function createAccount(context: TaskContext, services: AccountServices) {
+  const { store, loaded, flush, lifecycle } = context;
   const { api, secrets, network, sharing, deviceName } = services;
   const calls = accountCalls(api);
   const tokens = createTokens(secrets);
@@ -58,6 +60,7 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
     if (signedInUser() !== userId) return;
     leave(userId, true);
     explain('sessionEnded');
+    void tidyDeparted(context, calls).catch(ignore);
   }
 
   function erase(userId: string): void {
@@ -98,6 +101,12 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
       });
       await tokens.removeLeft(token);
     }
+  }
+
+  /** What has to wait for the server. A failure is tried again at the next start, return or connection. */
+  function tidy(): void {
+    void endLeftSessions().catch(ignore);
+    void tidyDeparted(context, calls).catch(ignore);
   }
 
   /** Works offline. Unsent edits stay on the device until the same user returns. */
@@ -147,8 +156,9 @@ export function createAccount({ store, loaded, flush }: TaskContext, services: A
     start(): void {
       api.setTokenSource(async () => (await currentLogin())?.token ?? null);
       api.onSignedOut((token, deleted) => void onTokenRefused(token, deleted).catch(ignore));
-      network.subscribe(({ online }) => void (online && endLeftSessions().catch(ignore)));
-      void endLeftSessions().catch(ignore);
+      network.subscribe(({ online }) => online && tidy());
+      lifecycle.subscribe((inFront) => inFront && tidy());
+      tidy();
     },
     currentLogin,
     signUp: async (form: SignUp) => enter(await calls.signUp({ ...form, deviceName })),

@@ -11,6 +11,7 @@ import { selectLanguage } from '../../store/device';
 import { selectSession, selectSettings } from '../../store/library';
 import { librarySlice } from '../../store/librarySlice';
 import { noticeShown } from '../../store/notices';
+import { selectPrayerSetup } from '../../store/place';
 import { syncStrings } from '../../strings/sync';
 import type { Login } from '../account/account';
 import type { TaskContext } from '../context';
@@ -96,7 +97,10 @@ export function createExchange(context: TaskContext, api: Api) {
       const since = shelfOf(userId)?.cursor ?? null;
       const { touched, ...pull } = await pullChanges(api, since, waitSeconds, { token, signal });
       const changed = pull.full || pull.cursor !== since;
-      if (changed) applyRemote(changesPulled({ userId, since, pull }));
+      // A new device with no place has had no prayer times, so the account's settings take nothing from it.
+      if (since === null && !selectPrayerSetup(store.getState()))
+        store.dispatch(changesPulled({ userId, since, pull }));
+      else if (changed) applyRemote(changesPulled({ userId, since, pull }));
       return { changed, touched: isPresent(userId) ? touched : ([] as Topic[]) };
     },
   };
