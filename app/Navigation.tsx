@@ -6,12 +6,14 @@ import { useMemo } from 'react';
 
 import { late, latePage, LateView } from './LateView';
 import { usePalette, useRtl, useStrings } from './pages/components/look';
+import { Backstage } from './pages/frame/Backstage';
 import { CrashBoundary } from './pages/frame/CrashBoundary';
 import { links } from './pages/frame/links';
 import { TabBar } from './pages/frame/TabBar';
 import { ReaderPage } from './pages/reader/ReaderPage';
 import type { StackRoutes, TabRoutes } from './pages/routes';
 import { SurahsPage } from './pages/surahs/SurahsPage';
+import { hostPage } from './services/page/page';
 import { commonStrings } from './strings/common';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -30,7 +32,11 @@ const QuranTab = () => <SurahsPage footer={<LateView part="WelcomeCard" />} />;
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <Backstage>{children}</Backstage>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Quran" component={QuranTab} />
       {LATE_TABS}
     </Tab.Navigator>
@@ -57,11 +63,17 @@ export function Navigation() {
       documentTitle={{ formatter: () => appName }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={{
+          headerShown: false,
+          cardStyle: { flex: 1 },
+          detachPreviousScreen: !hostPage.hiddenScreen,
+        }}
         screenLayout={({ children }) => (
-          <CrashBoundary onCrash={reportCrash} onLeave={goHome}>
-            {children}
-          </CrashBoundary>
+          <Backstage>
+            <CrashBoundary onCrash={reportCrash} onLeave={goHome}>
+              {children}
+            </CrashBoundary>
+          </Backstage>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -1,5 +1,5 @@
 // The Adhkar tab: morning, evening and supplications, each with its counter.
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { ADHKAR_CATEGORIES, type AdhkarCategory } from '@deaf-quran/core/adhkar/dhikr';
 import { categoryAt } from '@deaf-quran/core/adhkar/hours';
@@ -38,9 +38,14 @@ export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>
   const [sizing, setSizing] = useState(false);
   const [byTheHour] = useState(() => categoryAt(clock.now()));
 
-  const opened = all.find(({ id }) => id === params?.id);
-  const category =
-    opened?.category ?? ADHKAR_CATEGORIES.find((name) => name === params?.category) ?? byTheHour;
+  const linked = (link: typeof params) => {
+    const opened = all.find(({ id }) => id === link?.id);
+    const named = ADHKAR_CATEGORIES.find((name) => name === link?.category);
+    return { opened, category: opened?.category ?? named ?? byTheHour };
+  };
+  // The pill answers the tap at once, and the cards follow.
+  const opening = useDeferredValue(params);
+  const { opened, category } = linked(opening);
   const listed = all.filter((dhikr) => dhikr.category === category && (!dhikr.retired || dhikr === opened));
 
   return (
@@ -66,7 +71,7 @@ export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>
             label: words.categories[value],
             icon: ICONS[value],
           }))}
-          value={category}
+          value={linked(params).category}
           onChange={(chosen) => navigation.setParams({ category: chosen, id: undefined })}
         />
       }
@@ -86,7 +91,7 @@ export function AdhkarPage({ route: { params }, navigation }: TabProps<'Adhkar'>
           adhkar={listed}
           uthmani={uthmani}
           size={size}
-          opening={params}
+          opening={opening}
         />
       ) : (
         <Pending {...progress} />

@@ -12,6 +12,7 @@ import { COLUMN, SPACE } from '../../theme/metrics';
 import { Caption } from '../components/Caption';
 import { useStrings } from '../components/look';
 import { StateView } from '../components/StateView';
+import { useSlices } from '../components/useSlices';
 import { useAppSelector } from '../components/useStore';
 
 import { DhikrCard } from './DhikrCard';
@@ -37,11 +38,8 @@ export function DhikrList({ category, adhkar, uthmani, size, opening }: DhikrLis
   const allDone = useAppSelector((state) =>
     adhkar.every(({ id, repeat }) => selectDhikrCount(state, id, day) >= repeat),
   );
-  // The cards in view are drawn first, and the rest without holding up the screen.
-  const drawn = useDeferredValue(
-    Infinity,
-    adhkar.findIndex(({ id }) => id === opening?.id) + 1 + FIRST_CARDS,
-  );
+  const first = adhkar.findIndex(({ id }) => id === opening?.id) + 1 + FIRST_CARDS;
+  const drawn = useSlices({ first, step: 3, total: adhkar.length });
   const drawnSize = useDeferredValue(size);
 
   useEffect(() => {

@@ -1,20 +1,36 @@
 // Hands the chosen language, direction and colours to everything below, and to the system's bars.
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { memo, type ReactNode, useEffect, useMemo } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 
 import { paletteOf } from '@deaf-quran/core/theme/palette';
 
 import { hostPage } from '../../services/page/page';
 import { selectDevice, selectLanguage } from '../../store/device';
 import { Directed } from '../components/Directed';
-import { LanguageContext, PaletteContext } from '../components/look';
+import { LanguageContext, PaletteContext, usePalette } from '../components/look';
 import { useAppSelector } from '../components/useStore';
 import { TextScale } from '../components/useTextScale';
 
+function Ground({ children }: { children: ReactNode }) {
+  return <View style={[styles.fill, { backgroundColor: usePalette().base }]}>{children}</View>;
+}
+
+// In the browser, drawing a Directed again draws every view inside it again.
+const Window = memo(function Window({ children }: { children: ReactNode }) {
+  return (
+    <Directed role="main" style={styles.fill}>
+      <Ground>
+        <TextScale>{children}</TextScale>
+      </Ground>
+    </Directed>
+  );
+});
+
 export function Look({ children }: { children: ReactNode }) {
   const language = useAppSelector(selectLanguage);
-  const { theme, scheme } = useAppSelector(selectDevice);
+  const theme = useAppSelector((state) => selectDevice(state).theme);
+  const scheme = useAppSelector((state) => selectDevice(state).scheme);
   const systemIsDark = useColorScheme() === 'dark';
   const dark = scheme === 'system' ? systemIsDark : scheme === 'dark';
   const palette = useMemo(() => paletteOf(theme, dark ? 'dark' : 'light'), [theme, dark]);
@@ -25,10 +41,10 @@ export function Look({ children }: { children: ReactNode }) {
     <LanguageContext value={language}>
       <PaletteContext value={palette}>
         <StatusBar style="light" />
-        <Directed role="main" style={{ flex: 1, overflow: 'hidden', backgroundColor: palette.base }}>
-          <TextScale>{children}</TextScale>
-        </Directed>
+        <Window>{children}</Window>
       </PaletteContext>
     </LanguageContext>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });

@@ -1,4 +1,6 @@
 // The reader: a surah ayah by ayah, or the mushaf page by page, opened at any ayah.
+import { useDeferredValue } from 'react';
+
 import { ayahExists, type AyahRef, surahOf } from '@deaf-quran/core/quran/surahs';
 
 import { selectDevice } from '../../store/device';
@@ -20,8 +22,9 @@ import { useReadingPosition } from './useReadingPosition';
 function Reader({ linked }: { linked: AyahRef }) {
   const words = useStrings(quranStrings);
   const { value: text, ...progress } = useQuranText();
-  const { readingMode } = useAppSelector(selectDevice);
-  const size = useAppSelector((state) => selectSettings(state).fontSize);
+  // The bar answers a tap at once, and the text follows.
+  const readingMode = useDeferredValue(useAppSelector((state) => selectDevice(state).readingMode));
+  const size = useDeferredValue(useAppSelector((state) => selectSettings(state).fontSize));
   const { at, jumps, scrolledTo, jumpTo } = useReadingPosition(linked);
   const View = readingMode === 'pages' ? MushafPage : AyahList;
   return (

@@ -1,5 +1,6 @@
 // The top of the index: the title, the ways to Search and Favorites, and "Continue reading".
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectPosition } from '../../store/library';
@@ -42,7 +43,7 @@ function ContinueCard() {
   );
 }
 
-export function Masthead() {
+export const Masthead = memo(function Masthead() {
   const navigation = useNavigation();
   const words = useStrings(quranStrings);
   const well = { backgroundColor: usePalette().sheet };
@@ -71,7 +72,7 @@ export function Masthead() {
       <ContinueCard />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   masthead: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg, gap: SPACE.md },

@@ -1,5 +1,5 @@
 // The first screen: the 114 surahs or the 30 juz, under the masthead.
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,8 @@ export function SurahsPage({ footer }: { footer?: ReactNode }) {
   const palette = usePalette();
   const words = useStrings(quranStrings);
   const [listing, setListing] = useState<Listing>('surahs');
+  // The pill answers the tap at once, and the rows follow.
+  const listed = useDeferredValue(listing);
   const { top, left, right } = useSafeAreaInsets();
   const options = (['surahs', 'juzs'] as const).map((value) => ({ value, label: words[value] }));
 
@@ -38,7 +40,7 @@ export function SurahsPage({ footer }: { footer?: ReactNode }) {
       <View style={[styles.fill, { backgroundColor: palette.sheet }]}>
         <ScrollView>
           {header}
-          <IndexList key={listing} listing={listing} />
+          <IndexList key={listed} listing={listed} />
         </ScrollView>
         {footer}
       </View>

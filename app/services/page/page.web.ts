@@ -40,6 +40,8 @@ export const hostPage: HostPage = {
 
   drawnInViewOnly: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 50px' },
 
+  hiddenScreen: { contentVisibility: 'hidden', visibility: 'hidden' },
+
   pressAtOnce: { delayPressIn: 0 },
 
   pressOnSpace: {

@@ -15,6 +15,8 @@ export interface HostPage {
   holdScroll(list: ScrollView | null): () => void;
   /** A style for the rows of a long list, so that those out of view cost no layout or paint. */
   drawnInViewOnly: object;
+  /** A style that hides a screen behind another and keeps its layout. Without one, the navigator hides it. */
+  hiddenScreen?: object;
   /** Props that show a control as pressed as soon as it is touched, as phones do. */
   pressAtOnce: object;
   /** Props that let the space bar work a switch, a tab or a radio button. */
