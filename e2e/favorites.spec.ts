@@ -1,4 +1,5 @@
 // Saving, opening and deleting favorites on one device.
+import { noticeAtRest } from './support/screens';
 import { expect, test } from './support/test';
 
 test('a long press saves an ayah, which then opens from Favorites', async ({ page }) => {
@@ -9,6 +10,11 @@ test('a long press saves an ayah, which then opens from Favorites', async ({ pag
   await page.getByRole('button', { name: 'Show pages' }).click();
   await page.getByTestId('ayah-2-256').click({ delay: 700 });
   await expect(page.getByRole('button', { name: 'Remove Al-Baqara 2:256 from favorites' })).toBeVisible();
+  await noticeAtRest(page);
+  const [notice, star] = await Promise.all(
+    ['notice', 'favorite-2-256'].map((id) => page.getByTestId(id).boundingBox()),
+  );
+  expect(notice.y + notice.height, 'the notice stays above the action bar').toBeLessThanOrEqual(star.y);
 
   await page.goto('/favorites');
   await expect(page.getByTestId('favorites-count')).toContainText('2 saved');
@@ -67,6 +73,7 @@ for (const locale of ['en', 'ar']) {
       await expect(page.getByTestId('ayah-112-1')).toHaveCount(0);
       await expect(page).toHaveURL(/\/favorites$/);
 
+      await noticeAtRest(page);
       await page.getByRole('button', { name: /^(Undo|تراجع)$/ }).click();
       await page.getByTestId('favorite-112-1').click();
       await expect(page.getByText(/^(No favorites yet|المفضلة فارغة)$/)).toBeVisible();

@@ -19,11 +19,9 @@ export interface Notice {
 interface NoticesState {
   /** The first is on screen. */
   queue: Notice[];
-  /** The height of the controls at the foot of the screen, where they are taller than a tab bar. */
-  clearance: number;
 }
 
-const initialState: NoticesState = { queue: [], clearance: 0 };
+const initialState: NoticesState = { queue: [] };
 
 export const noticesSlice = createSlice({
   name: 'notices',
@@ -33,9 +31,6 @@ export const noticesSlice = createSlice({
       // A new caption shows at once. A passing one makes way; a sticky one comes back after it.
       state.queue = [payload, ...state.queue.filter(({ sticky, text }) => sticky && text !== payload.text)];
     },
-    clearanceChanged: (state, { payload }: PayloadAction<number>) => {
-      state.clearance = payload;
-    },
     noticeClosed: (state) => {
       state.queue.shift();
     },
@@ -44,8 +39,8 @@ export const noticesSlice = createSlice({
     builder.addMatcher(isAnyOf(signedIn, signedOut), (state) => {
       state.queue = state.queue.filter(({ personal }) => !personal);
     }),
-  selectors: { selectNotice: (state) => state.queue[0], selectClearance: (state) => state.clearance },
+  selectors: { selectNotice: (state) => state.queue[0] },
 });
 
-export const { noticeShown, noticeClosed, clearanceChanged } = noticesSlice.actions;
-export const { selectNotice, selectClearance } = noticesSlice.selectors;
+export const { noticeShown, noticeClosed } = noticesSlice.actions;
+export const { selectNotice } = noticesSlice.selectors;

@@ -7,6 +7,7 @@ import { COLUMN, SPACE } from '../../theme/metrics';
 
 import { Header, type HeaderProps } from './Header';
 import { ToneContext, usePalette } from './look';
+import { Uncovered } from './Uncovered';
 
 interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -57,9 +58,9 @@ export function Screen(props: ScreenProps) {
           </ToneContext>
         </View>
         {footer && (
-          <View style={homeBar}>
+          <Uncovered style={homeBar}>
             <View style={styles.footer}>{footer}</View>
-          </View>
+          </Uncovered>
         )}
       </View>
     </KeyboardAvoidingView>

@@ -54,8 +54,8 @@ export function FavoritesPage() {
             renderItem={({ item }) => <FavoriteRow kind={item.kind} target={item.ref} text={text} />}
             ListHeaderComponent={count}
             initialNumToRender={3}
-            maxToRenderPerBatch={4}
-            windowSize={15}
+            maxToRenderPerBatch={2}
+            windowSize={7}
             contentContainerStyle={styles.list}
           />
         </GestureHandlerRootView>

@@ -1,10 +1,10 @@
 // Shows the store's current notice above every screen, with Undo where it has one.
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { noticeClosed, selectClearance, selectNotice } from '../../store/notices';
+import { noticeClosed, selectNotice } from '../../store/notices';
 import { commonStrings } from '../../strings/common';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { Button } from '../components/Button';
@@ -12,12 +12,15 @@ import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { usePalette, useStrings } from '../components/look';
 import { Titled } from '../components/Titled';
+import { useClearance } from '../components/Uncovered';
 import { useAppDispatch, useAppSelector } from '../components/useStore';
 
 /** Long enough for someone who reads their second language slowly. */
 const readingTime = (text: string) => 3000 + text.length * 90;
 const UNDO_TIME = 5000;
 const ABOVE_BARS = 76;
+/** The library's spring keeps Undo moving under the finger for most of a second. */
+const SLIDE = { type: 'timing', duration: 120 } as const;
 
 function NoticeCard() {
   const notice = useAppSelector(selectNotice);
@@ -58,10 +61,12 @@ const TYPES = { notice: () => <NoticeCard /> };
 export function Notices() {
   const notice = useAppSelector(selectNotice);
   const dispatch = useAppDispatch();
-  const clearance = useAppSelector(selectClearance);
+  const clearance = useClearance();
   const { bottom } = useSafeAreaInsets();
 
-  const bottomOffset = Math.max(bottom + ABOVE_BARS, clearance + SPACE.xs);
+  // With very large text the controls can fill the window, and the notice must still be seen.
+  const highest = useWindowDimensions().height / 2;
+  const bottomOffset = Math.min(highest, Math.max(bottom + ABOVE_BARS, clearance + SPACE.xs));
 
   useEffect(
     () => (notice ? Toast.show({ type: 'notice', bottomOffset }) : Toast.hide()),
@@ -76,7 +81,16 @@ export function Notices() {
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
 
-  return <Toast config={TYPES} type="notice" position="bottom" autoHide={false} swipeable={false} />;
+  return (
+    <Toast
+      config={TYPES}
+      type="notice"
+      position="bottom"
+      autoHide={false}
+      swipeable={false}
+      animationConfig={SLIDE}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

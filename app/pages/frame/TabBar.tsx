@@ -9,6 +9,7 @@ import { Glyph, type GlyphName } from '../components/Glyph';
 import { Label } from '../components/Label';
 import { usePalette, useStrings } from '../components/look';
 import { Tappable } from '../components/Tappable';
+import { Uncovered } from '../components/Uncovered';
 import { useAppSelector } from '../components/useStore';
 import type { TabRoutes } from '../routes';
 
@@ -25,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const words = useStrings(commonStrings);
   const hasUnreadReply = useAppSelector(selectHasUnreadReply);
   return (
-    <View style={{ backgroundColor: palette.base, paddingBottom: insets.bottom }}>
+    <Uncovered style={{ backgroundColor: palette.base, paddingBottom: insets.bottom }}>
       <View role="tablist" aria-label={words.appName} style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -54,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           );
         })}
       </View>
-    </View>
+    </Uncovered>
   );
 }
 

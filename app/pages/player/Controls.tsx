@@ -1,13 +1,10 @@
 // The panel under a video: the seek bar, the buttons and the speeds. Notices are kept clear of it.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clearanceChanged } from '../../store/notices';
 import { COLUMN, SPACE } from '../../theme/metrics';
 import { Directed } from '../components/Directed';
-import { useAppDispatch } from '../components/useStore';
+import { Uncovered } from '../components/Uncovered';
 
 import { SeekBar } from './SeekBar';
 import { SpeedButton, SpeedChoices } from './Speed';
@@ -21,19 +18,8 @@ interface ControlsProps extends TransportProps {
 export function Controls({ durationSec, compact, ...transport }: ControlsProps) {
   const { playback } = transport;
   const { bottom } = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
-  const [height, setHeight] = useState(0);
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(clearanceChanged(height));
-      return () => void dispatch(clearanceChanged(0));
-    }, [dispatch, height]),
-  );
   return (
-    <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={[styles.controls, { paddingBottom: bottom + SPACE.sm }]}
-    >
+    <Uncovered style={[styles.controls, { paddingBottom: bottom + SPACE.sm }]}>
       {/* Time runs left to right in Arabic players too. */}
       <Directed rtl={false}>
         <SeekBar playback={playback} durationSec={durationSec}>
@@ -42,7 +28,7 @@ export function Controls({ durationSec, compact, ...transport }: ControlsProps) 
         <Transport {...transport} />
         {!compact && <SpeedChoices playback={playback} />}
       </Directed>
-    </View>
+    </Uncovered>
   );
 }
 

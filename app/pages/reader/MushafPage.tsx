@@ -13,6 +13,7 @@ import { ActionBar } from '../components/ActionBar';
 import { ArabicText } from '../components/ArabicText';
 import { ayahTestId, useAyahBar } from '../components/AyahBlock';
 import { usePalette } from '../components/look';
+import { Uncovered } from '../components/Uncovered';
 import { useFavoriteActions } from '../components/useFavorite';
 
 import { Basmala } from './Basmala';
@@ -79,8 +80,10 @@ export function MushafPage(props: ReadingViewProps) {
           ))}
         </ScrollView>
       </View>
-      <ActionBar {...bar} />
-      <PageTurner page={page} at={at} onTurn={turn} />
+      <Uncovered style={styles.bars}>
+        <ActionBar {...bar} />
+        <PageTurner page={page} at={at} onTurn={turn} />
+      </Uncovered>
     </View>
   );
 }
@@ -88,6 +91,7 @@ export function MushafPage(props: ReadingViewProps) {
 const styles = StyleSheet.create({
   column: { ...COLUMN, flex: 1, gap: SPACE.xs, paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
   frame: { flex: 1, borderWidth: 2, borderRadius: RADIUS.frame, overflow: 'hidden' },
+  bars: { gap: SPACE.xs },
   page: { padding: SPACE.sm },
   ribbon: { borderRadius: RADIUS.pill, marginVertical: SPACE.xs },
 });

@@ -5,7 +5,7 @@ import { clock } from '../../services/clock/clock';
 import { loadOnce } from '../../services/loadOnce';
 import { quranText } from '../../services/quran/text';
 
-const SLICE_MS = 25;
+const SLICE_MS = 15;
 
 export const searchIndex = loadOnce(async () => {
   const [uthmani, plain] = await Promise.all([quranText.uthmani.load(), quranText.plain.load()]);

@@ -15,6 +15,7 @@ import { Label } from '../components/Label';
 import { useNumber, usePalette, useStrings } from '../components/look';
 import { Star } from '../components/Star';
 import { Tappable } from '../components/Tappable';
+import { useCramped } from '../components/useTextScale';
 
 interface IndexRowProps {
   number: number;
@@ -76,6 +77,7 @@ export const SurahRow = memo(function SurahRow({
   onPhone = false,
 }: { number: number } & Partial<SurahMark>) {
   const words = useStrings(quranStrings);
+  const cramped = useCramped();
   const surah = surahOf(number);
   if (!surah) return null;
   return (
@@ -87,7 +89,7 @@ export const SurahRow = memo(function SurahRow({
       testID={`surah-${number}`}
     >
       {locked !== undefined && <VideoBadge locked={locked} onPhone={onPhone} />}
-      <Glyph name={surah.revealedIn === 'makkah' ? 'kaaba' : 'dome'} size={30} />
+      {!cramped && <Glyph name={surah.revealedIn === 'makkah' ? 'kaaba' : 'dome'} size={30} />}
     </IndexRow>
   );
 });
