@@ -98,6 +98,15 @@ test('the list stays in order through edits, and sending one changes nothing in 
   expect(listed()).toBe(before);
 });
 
+test('a signed-in user whose shelf has gone gets it back from the next pull', () => {
+  const { changesPulled, rowsDropped } = librarySlice.actions;
+  signIn('x');
+  store.dispatch(rowsDropped({ userId: 'x', cursor: null }));
+  const rows = { favorites: {}, settings: {}, profile: {}, position: {} };
+  store.dispatch(changesPulled({ userId: 'x', since: null, pull: { cursor: 'next', full: true, rows } }));
+  expect(store.getState().library.shelves.x?.cursor).toBe('next');
+});
+
 test('a moving position redraws nothing that shows settings or favorites', () => {
   add(1);
   const [settings, favorites] = [selectSettings(store.getState()), selectFavorites(store.getState())];

@@ -127,7 +127,8 @@ function editingFields<Fields extends object>(part: Part, defaults: Partial<Reco
 /** The sync task's results go to the shelf of the user who asked, even if they have since left. */
 function syncing<Payload>(apply: (shelf: Shelf, payload: Payload, now: Moment) => Shelf) {
   return plain((state, { payload, meta }: Timed<Payload & { userId: string }>) => {
-    const shelf = state.shelves[payload.userId];
+    // Another tab may have dropped this shelf in the instant that its user signed in here.
+    const shelf = payload.userId === ownerOf(state) ? shelfOf(state) : state.shelves[payload.userId];
     return shelf && meta?.now ? withShelf(state, payload.userId, apply(shelf, payload, meta.now)) : state;
   });
 }

@@ -85,6 +85,24 @@ test('the answers are the same whether or not the email has an account, up to th
   expect(await answersFor('nobody@example.org')).toEqual(known);
 });
 
+test('someone who guesses codes keeps no one at the same address from resetting', async () => {
+  const from = '203.0.113.7';
+  const { email } = await server.signUp();
+  const tryCode = async (of: string, code: string) =>
+    (
+      await server.call('POST', '/api/auth/reset/confirm', {
+        from,
+        body: { email: of, code, password: NEW_PASSWORD },
+      })
+    ).status;
+  await Promise.all(Array.from({ length: 100 }, (_, at) => tryCode(`user${at}@example.org`, '12345678')));
+  const code = await mailedCode(email);
+  expect([await tryCode(email, another(code)), await tryCode(email, code)]).toEqual([429, 200]);
+  expect(
+    (await server.call('POST', '/api/auth/reset', { from, body: { email: 'a@example.org' } })).status,
+  ).toBe(200);
+});
+
 test('serve without SMTP says that reset is not available', async () => {
   const answer = await ask('a@example.org', await serverForTest({ mode: 'serve' }));
   expect(answer).toMatchObject({ status: 501, body: { code: 'reset_unavailable' } });

@@ -15,12 +15,13 @@ import { Refusal } from '../refusal';
 import type { Api } from '../subject';
 
 import { admit } from './admit';
-import { type Allowance, forget, keyedHash, spend, spendOrRefuse } from './attempts';
+import { type Allowance, forget, keyedHash, spend, spendOrRefuse, UsedUp } from './attempts';
 import { clientAddress } from './caller';
 import { accounts } from './credentials';
 import { mailSender } from './mail';
 import { hashPassword } from './passwords';
 import { CODE_MINUTES, resetMail } from './resetMail';
+import { paced } from './slowLane';
 import { lockUnchanged, setPassword } from './users';
 
 const MINUTE = 60_000;
@@ -33,6 +34,7 @@ const resetsFrom = (address: string): Allowance => ({
   max: 100,
   windowMs: 5 * MINUTE,
 });
+const codesFrom = (address: string): Allowance => ({ ...resetsFrom(address), of: ['codes', address] });
 
 const wrongCode = () => new Refusal(400, 'wrong_code', 'The code is wrong or too old. Ask for a new one.');
 
@@ -53,14 +55,31 @@ function issueCode(context: Context, email: string): Promise<string | undefined>
   });
 }
 
-async function accountOfCode(context: Context, email: string, code: string) {
-  if ((await spend(context, context.db, triesAtCode(email))) > 0) return undefined;
-  return accounts(context.db)
+const withLiveCode = (context: Context, email: string) =>
+  accounts(context.db)
     .innerJoin('resetCodes', 'resetCodes.userId', 'users.id')
     .where('email', '=', email)
+    .where('expiresAt', '>', context.now());
+
+async function accountOfCode(context: Context, email: string, code: string) {
+  if ((await spend(context, context.db, triesAtCode(email))) > 0) return undefined;
+  return withLiveCode(context, email)
     .where('codeHash', '=', keyedHash(context, [email, code]))
-    .where('expiresAt', '>', context.now())
     .executeTakeFirst();
+}
+
+/** At an address that has used up its tries, the right code still works. Any other gets that same refusal. */
+async function checkCode(context: Context, email: string, code: string, address: string) {
+  try {
+    await spendOrRefuse(context, [codesFrom(address)]);
+  } catch (error) {
+    if (!(error instanceof UsedUp)) throw error;
+    const live = withLiveCode(context, email).executeTakeFirst();
+    const account = await paced(live.then((found) => found && accountOfCode(context, email, code)));
+    if (!account) throw error;
+    return account;
+  }
+  return accountOfCode(context, email, code);
 }
 
 export function resetRoutes(api: Api, context: Context): void {
@@ -104,8 +123,7 @@ export function resetRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const { email, code, password } = request.body;
-      await spendOrRefuse(context, [resetsFrom(clientAddress(request))]);
-      const account = await accountOfCode(context, email, code);
+      const account = await checkCode(context, email, code, clientAddress(request));
       if (!account) throw wrongCode();
       const passwordHash = await hashPassword(password);
       return context.db.transaction().execute(async (trx) => {

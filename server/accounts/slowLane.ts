@@ -12,7 +12,8 @@ interface Try<Result> {
 }
 
 /** The pause hides how long the work took, and whether there was any. */
-const paced = async <Result>(work?: Promise<Result>) => (await Promise.all([work, setTimeout(GAP_MS)]))[0];
+export const paced = async <Result>(work?: Promise<Result>) =>
+  (await Promise.all([work, setTimeout(GAP_MS)]))[0];
 
 /** Gives a function that answers with what `check` gives, or with nothing if the try was not checked. */
 export function createSlowLane() {
