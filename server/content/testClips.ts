@@ -43,7 +43,7 @@ export function testClips(): TestClip[] {
   return [
     ...[1, 97, 103, 105, 106, 107, 108, 109, 110, 111, 112, 113, 114].map((surah) => surahClip(surah, 'sdl')),
     surahClip(112, 'esl'),
-    lessonClip(1, 'درس تجريبي ١ · Test lesson 1', true),
-    lessonClip(2, 'درس تجريبي ٢ · Test lesson 2', true),
+    lessonClip(1, 'درس تجريبي ١ – Test lesson 1', true),
+    lessonClip(2, 'درس تجريبي ٢ – Test lesson 2', true),
   ];
 }
