@@ -25,7 +25,7 @@ async function signUpWithFavorites({ request }: Page): Promise<void> {
 }
 
 /** Leaves something in every saved slice. */
-async function useOnline(page: Page): Promise<void> {
+async function workOnline(page: Page): Promise<void> {
   await page.goto('/account');
   await signIn(page, ACCOUNT);
   await page.goto('/prayer');
@@ -53,7 +53,7 @@ async function useOnline(page: Page): Promise<void> {
 }
 
 /** Leaves two edits in the outbox. */
-async function useOffline(page: Page): Promise<void> {
+async function workOffline(page: Page): Promise<void> {
   await page.route('**/api/**', (route) => route.abort());
   await visit(page, '/quran/112/1');
   await page.getByTestId('favorite-112-4').dispatchEvent('click');
@@ -74,8 +74,8 @@ try {
     geolocation: betweenPrayers(),
   });
   await signUpWithFavorites(page);
-  await useOnline(page);
-  await useOffline(page);
+  await workOnline(page);
+  await workOffline(page);
   const entries = await page.evaluate<[string, string][]>('Object.entries(localStorage)');
   const saved = entries.filter(([key]) => key.startsWith('deaf-quran:')).sort();
   writeFileSync(FILE, `${JSON.stringify(Object.fromEntries(saved), null, 2)}\n`);
