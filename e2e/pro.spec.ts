@@ -38,7 +38,7 @@ test('acceptance check 4: the 11th favorite opens the Paywall, and is saved once
   await list.close();
 
   await visit(page, '/account/subscription');
-  await button(page, 'End the subscription now').click();
+  await button(page, 'End Pro now').click();
   await expect(page.getByText('Pro has ended')).toBeVisible();
   await visit(page, '/favorites');
   await expect(page.getByTestId(/^favorite-/)).toHaveCount(11);

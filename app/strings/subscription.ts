@@ -151,7 +151,7 @@ export const subscriptionStrings = defineStrings({
       },
       approve: 'Approve the purchase',
       decline: 'Decline the purchase',
-      expire: 'End the subscription now',
+      expire: 'End Pro now',
     },
   },
 });

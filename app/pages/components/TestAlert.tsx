@@ -1,16 +1,15 @@
 // Sends a real alert in ten seconds, and counts down to it.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { selectAlerts } from '../../store/alerts';
 import { alertCheckStrings } from '../../strings/alertCheck';
 import { alerts } from '../../tasks/alerts/live';
-import { SPACE } from '../../theme/metrics';
 
 import { Button } from './Button';
 import { Caption } from './Caption';
 import { Label } from './Label';
 import { useNumber, useStrings } from './look';
+import { Row } from './Row';
 import { SettingCard } from './SettingCard';
 import { Star } from './Star';
 import { useAppSelector } from './useStore';
@@ -22,14 +21,16 @@ function Progress({ at, inBrowser }: { at: number; inBrowser: boolean }) {
   const left = at - useTicking(at);
   if (left <= 0) return <Caption kind="success" icon="vibrate" text={words.sent} hint={words.sentHint} />;
   return (
-    <View testID="test-countdown" style={styles.countdown}>
-      <Star size={96}>
-        <Label size="display">{number(Math.floor(left / 1000))}</Label>
+    <Row testID="test-countdown">
+      <Star size={56}>
+        <Label size="heading" maxFontSizeMultiplier={1.2}>
+          {number(Math.floor(left / 1000))}
+        </Label>
       </Star>
-      <Label role="status" aria-live="polite" size="heading" center>
+      <Label role="status" aria-live="polite" size="heading" fill>
         {inBrowser ? words.waitNow : words.lockNow}
       </Label>
-    </View>
+    </Row>
   );
 }
 
@@ -52,5 +53,3 @@ export function TestAlert() {
     </SettingCard>
   );
 }
-
-const styles = StyleSheet.create({ countdown: { alignItems: 'center', gap: SPACE.sm } });

@@ -92,7 +92,7 @@ export function DownloadStatus({ media, standing, job, saved, update, pro, onSta
           </Label>
           {job && (
             <Label size="small" soft>
-              {words.soFar(size(bytes), size(whole))}
+              {bytes > 0 ? words.soFar(size(bytes), size(whole)) : size(whole)}
             </Label>
           )}
         </View>

@@ -9,6 +9,8 @@ import { billingCalls } from '../../services/api/billing';
 import { api } from '../../services/api/live';
 import { createStoreFronts } from '../../services/billing/storeFronts';
 import { selectIsFavorite } from '../../store/library';
+import { store } from '../../store/live';
+import { noticeShown, selectNotice } from '../../store/notices';
 import { openApp, pass } from '../../testing/openApp';
 import type { FakeStoreBilling } from '../../testing/storeBilling';
 
@@ -57,7 +59,9 @@ async function press(role: string, name: string | RegExp) {
 
 test("the Paywall shows the store's price and captions, then saves the favorite that it was opened for", async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const store = await openApp('/paywall?want=favorite&kind=ayah&ref=2:255');
+  store.dispatch(noticeShown({ icon: 'star', text: 'Saved to favorites' }));
+  await openApp('/paywall?want=favorite&kind=ayah&ref=2:255');
+  expect(selectNotice(store.getState())).toBeUndefined();
   expect(screen.getByTestId('price')).toHaveTextContent('SAR 74.99');
   expect(
     screen.getByText(STORE === 'apple' ? /Cancel in the App Store/ : /in Google Play/),

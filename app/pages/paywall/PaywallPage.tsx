@@ -3,6 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { noticeClosed, selectNotice } from '../../store/notices';
+import type { AppThunk } from '../../store/store';
 import { paywallStrings } from '../../strings/paywall';
 import { catalogue } from '../../tasks/catalogue/live';
 import { Button } from '../components/Button';
@@ -10,6 +12,7 @@ import { Caption } from '../components/Caption';
 import { Card } from '../components/Card';
 import { useStrings } from '../components/look';
 import { Screen } from '../components/Screen';
+import { useAppDispatch } from '../components/useStore';
 import { useTextScale } from '../components/useTextScale';
 import type { PageProps } from '../routes';
 import { DemoStore } from '../subscription/DemoStore';
@@ -34,8 +37,14 @@ const WHAT_PRO_GIVES = (
   </>
 );
 
+const closePassingNotice: AppThunk = (dispatch, getState) => {
+  const notice = selectNotice(getState());
+  if (notice && !notice.sticky) dispatch(noticeClosed());
+};
+
 export function PaywallPage(props: PageProps<'Paywall'>) {
   const words = useStrings(paywallStrings);
+  const dispatch = useAppDispatch();
   const want = useWant(props);
   const status = useStatus();
   const selling = useOffer();
@@ -43,6 +52,9 @@ export function PaywallPage(props: PageProps<'Paywall'>) {
   const { height } = useWindowDimensions();
   const scale = useTextScale();
   const hasOffer = selling.offer !== undefined;
+
+  // "Saved to favorites", left from the tenth, would seem to be about the eleventh.
+  useEffect(() => void dispatch(closePassingNotice), [dispatch]);
 
   // Again when the price arrives, since that may be the end of an outage.
   useEffect(() => void catalogue.refresh(), [hasOffer]);

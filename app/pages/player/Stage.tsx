@@ -69,27 +69,27 @@ export function Stage({
   const text = useRef<ScrollView>(null);
   useEffect(() => void text.current?.scrollTo({ y: 0, animated: false }), [passage]);
 
-  const [fullScreen, setFullScreen] = useState(false);
+  const [enlarged, setEnlarged] = useState(false);
   const landscape = media.width > media.height;
   useEffect(
-    () => (fullScreen ? deviceScreen.fill({ landscape, onLeft: () => setFullScreen(false) }) : undefined),
-    [fullScreen, landscape],
+    () => (enlarged ? deviceScreen.fill({ landscape, onLeft: () => setEnlarged(false) }) : undefined),
+    [enlarged, landscape],
   );
 
   const sideBySide = window.width > window.height;
-  const roomy = window.height / scale >= ROOMY_HEIGHT && !fullScreen;
+  const roomy = window.height / scale >= ROOMY_HEIGHT && !enlarged;
   const cramped = !sideBySide && window.width / scale < CRAMPED_WIDTH;
   const margin = Math.max(insets.left, insets.right);
   const shape = media.width / media.height;
   const widest = Math.min(window.height * shape, window.width - 2 * margin - NARROWEST_PANEL);
   const share = cramped ? 0.3 : window.height / scale >= TALL_HEIGHT ? 0.5 : 0.4;
   const picture = sideBySide
-    ? { width: fullScreen ? widest : Math.min(widest, window.width * 0.56) }
-    : { height: Math.min(window.width / shape, window.height * (fullScreen ? 0.6 : share)) };
+    ? { width: enlarged ? widest : Math.min(widest, window.width * 0.56) }
+    : { height: Math.min(window.width / shape, window.height * (enlarged ? 0.6 : share)) };
 
   return (
     <View style={[styles.fill, { backgroundColor: palette.base, paddingHorizontal: margin }]}>
-      {fullScreen ? (
+      {enlarged ? (
         <View style={{ height: insets.top }} />
       ) : (
         <Header title={title} actions={!roomy && <DownloadButton compact media={media} />} />
@@ -124,7 +124,7 @@ export function Stage({
               {!roomy && !cramped && <VideoDetails compact {...details} />}
               {children(passages[passage])}
               {cramped && !roomy && <VideoDetails compact {...details} />}
-              {fullScreen && (
+              {enlarged && (
                 <Label level={1} bold center>
                   {title}
                 </Label>
@@ -137,8 +137,8 @@ export function Stage({
             compact={!roomy}
             wordless={cramped}
             passageCount={passages.length}
-            fullScreen={fullScreen}
-            onFullScreen={setFullScreen}
+            fullScreen={enlarged}
+            onFullScreen={setEnlarged}
           />
         </View>
       </View>

@@ -5,7 +5,7 @@ import { OPENING, type Passage, passageAt } from '@deaf-quran/core/signs/timelin
 
 import type { VideoSurface } from '../../services/video/types';
 
-export interface PlaybackState {
+export interface PlaybackView {
   /** False until the first frame can be shown. */
   started: boolean;
   buffering: boolean;
@@ -49,7 +49,7 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
   const startMs = start.atMs;
   const listeners = new Set<() => void>();
   const placeAt = (ms: number) => ({ passage: passageAt(passages, ms), seconds: Math.floor(ms / 250) / 4 });
-  let state: PlaybackState = {
+  let state: PlaybackView = {
     started: false,
     buffering: true,
     playing: false,
@@ -62,8 +62,8 @@ export function createPlayback(player: VideoPlayer, { passages, start, durationM
   let surface: VideoSurface | undefined;
   let patience: ReturnType<typeof setTimeout> | undefined;
 
-  function set(change: Partial<PlaybackState>): void {
-    if (Object.entries(change).every(([key, value]) => state[key as keyof PlaybackState] === value)) return;
+  function set(change: Partial<PlaybackView>): void {
+    if (Object.entries(change).every(([key, value]) => state[key as keyof PlaybackView] === value)) return;
     state = { ...state, ...change };
     listeners.forEach((listener) => listener());
   }

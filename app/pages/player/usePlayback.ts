@@ -11,7 +11,7 @@ import {
   type Playback,
   type PlaybackFailure,
   type PlaybackPlan,
-  type PlaybackState,
+  type PlaybackView,
 } from './playback';
 
 /** One source for the life of the component. Mount it again for another. */
@@ -34,6 +34,6 @@ export function usePlayback(uri: string, plan: PlaybackPlan, onFailure: (failure
 }
 
 /** Redraws the caller only when this one field changes. */
-export function usePlaybackField<Field extends keyof PlaybackState>(playback: Playback, field: Field) {
+export function usePlaybackField<Field extends keyof PlaybackView>(playback: Playback, field: Field) {
   return useSyncExternalStore(playback.subscribe, () => playback.current()[field]);
 }

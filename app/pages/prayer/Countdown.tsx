@@ -1,7 +1,7 @@
 // The time left until the next prayer, as digits and as a ring that empties. Only this draws each second.
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
@@ -20,6 +20,9 @@ import { eachSecond } from '../components/useTicking';
 import { useWhileSeen } from '../components/useWhileSeen';
 
 const RING = 124;
+/** On a narrow phone this still fits beside the digits, which keeps the day's times in view. */
+const SMALL_RING = 88;
+const NARROW = 380;
 const STROKE = 10;
 const CENTRE = RING / 2;
 const RADIUS = CENTRE - STROKE / 2;
@@ -29,7 +32,7 @@ function Ring({ share, colour }: { share: number; colour: string }) {
   const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, fill: 'none', strokeWidth: STROKE };
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width={RING} height={RING}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${RING} ${RING}`}>
         <Circle {...circle} stroke="#000000" strokeOpacity={0.35} />
         <Circle
           {...circle}
@@ -52,6 +55,8 @@ export function Countdown({ last, next, above, below }: CountdownProps) {
   const words = useStrings(prayerStrings);
   const language = useLanguage();
   const cramped = useCramped();
+  const narrow = useWindowDimensions().width < NARROW || cramped;
+  const ring = narrow ? SMALL_RING : RING;
   const [now, setNow] = useState(clock.now);
   useWhileSeen(useCallback(() => eachSecond(setNow), []));
 
@@ -65,14 +70,14 @@ export function Countdown({ last, next, above, below }: CountdownProps) {
 
   return (
     <View style={styles.countdown}>
-      <View style={styles.ring}>
+      <View style={[styles.ring, { width: ring, height: ring }]}>
         <Ring
           share={Math.min(1, (seconds * 1000) / (next.at - last.at))}
           colour={PRAYER_COLOURS[next.prayer].glow}
         />
-        <PrayerPicture name={next.prayer} size={RING - 2 * STROKE - 12} />
+        <PrayerPicture name={next.prayer} size={ring * 0.74} />
       </View>
-      <View style={styles.words}>
+      <View style={[styles.words, narrow && !cramped && styles.narrowWords]}>
         {above}
         <Label
           testID="countdown"
@@ -82,7 +87,7 @@ export function Countdown({ last, next, above, below }: CountdownProps) {
           center
           ltr
           maxFontSizeMultiplier={1.3}
-          style={[styles.digits, cramped && styles.narrowDigits]}
+          style={[styles.digits, narrow && styles.narrowDigits]}
         >
           {localDigits(digits, language)}
         </Label>
@@ -100,9 +105,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.sm,
   },
-  ring: { width: RING, height: RING, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   // A fixed basis, so that digits of different widths never move the ring.
   words: { flexBasis: 190, flexGrow: 1, maxWidth: 320 },
+  narrowWords: { flexBasis: 150 },
   digits: { fontSize: 38, lineHeight: 50, fontVariant: ['tabular-nums'] },
   narrowDigits: { fontSize: 28, lineHeight: 38 },
 });

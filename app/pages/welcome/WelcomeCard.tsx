@@ -1,10 +1,10 @@
 // A small card beside the surah list that invites a new user to set up alerts. It can be closed for good.
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { alertsChanged, selectWelcomed } from '../../store/alerts';
 import { welcomeStrings } from '../../strings/welcome';
-import { SPACE } from '../../theme/metrics';
+import { COLUMN, SPACE } from '../../theme/metrics';
 import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { Label } from '../components/Label';
@@ -22,25 +22,28 @@ export function WelcomeCard() {
   const cramped = useCramped();
   if (useAppSelector(selectWelcomed)) return null;
   return (
-    <Card tone="paper" style={styles.card}>
-      <Tappable onPress={() => navigation.navigate('Welcome')} testID="welcome-card" style={styles.open}>
-        {/* With large text the whole card would hide the list. */}
-        {cramped ? (
-          <Label size="small">{words.cardShort}</Label>
-        ) : (
-          <Titled icon={<PrayerPicture name="fajr" />} title={words.card} hint={words.cardHint} />
-        )}
-      </Tappable>
-      <IconButton
-        icon="close"
-        label={words.hideCard}
-        onPress={() => dispatch(alertsChanged({ welcomed: true }))}
-      />
-    </Card>
+    <View style={styles.column}>
+      <Card tone="paper" style={styles.card}>
+        <Tappable onPress={() => navigation.navigate('Welcome')} testID="welcome-card" style={styles.open}>
+          {/* With large text the whole card would hide the list. */}
+          {cramped ? (
+            <Label size="small">{words.cardShort}</Label>
+          ) : (
+            <Titled icon={<PrayerPicture name="fajr" />} title={words.card} hint={words.cardHint} />
+          )}
+        </Tappable>
+        <IconButton
+          icon="close"
+          label={words.hideCard}
+          onPress={() => dispatch(alertsChanged({ welcomed: true }))}
+        />
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: COLUMN,
   card: {
     flexDirection: 'row',
     alignItems: 'center',

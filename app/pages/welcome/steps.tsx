@@ -59,8 +59,19 @@ export function PermissionStep() {
   const { fix } = useStrings(problemStrings).problems.unasked;
   const permission = useAppSelector(selectAlertHealth)?.permission ?? 'unasked';
   const problems = useAlertProblems().filter(({ name }) => name !== 'noPlace');
+  const [asked, setAsked] = useState(false);
   if (permission === 'unasked') {
-    return <Button kind="gold" icon="bell-ring" label={fix} onPress={() => void alerts.allow()} />;
+    const ask = () => {
+      setAsked(true);
+      void alerts.allow();
+    };
+    return (
+      <>
+        <Button kind="gold" icon="bell-ring" label={fix} onPress={ask} />
+        {/* A browser may ask in a corner, or only with an icon. */}
+        {asked && <Caption icon="gesture-tap" text={words.answerPrompt} />}
+      </>
+    );
   }
   return (
     <>
