@@ -1,5 +1,5 @@
 // The alert choices, as cards under a live preview of the banner.
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 import { type Prayer, PRAYERS } from '@deaf-quran/core/prayer/prayers';
 
@@ -20,7 +20,6 @@ import type { PageProps } from '../routes';
 
 import { AlertPreview } from './AlertPreview';
 import { DeviceCards } from './DeviceCards';
-import { PatternDialog } from './PatternDialog';
 import { PrayerAlertRow } from './PrayerAlertRow';
 import { ReminderCard } from './ReminderCard';
 
@@ -31,16 +30,10 @@ export function AlertSettingsPage({ navigation }: PageProps<'AlertSettings'>) {
   const { wakeForFajr, fajrAlert } = useAppSelector(selectSettings);
   const onIos = useAppSelector(selectAlertHealth)?.platform === 'ios';
   const [previewed, setPreviewed] = useState<Prayer>('fajr');
-  const [choosing, setChoosing] = useState(false);
   // "Wake me" is fajr's own alert made insistent, so it turns that on too.
   const wake = useAlertSwitch(wakeForFajr && fajrAlert, (on) =>
     dispatch(changeSettings(on ? { wakeForFajr: true, fajrAlert: true } : { wakeForFajr: false })),
   );
-
-  const choosePattern = (prayer: Prayer) => {
-    setPreviewed(prayer);
-    setChoosing(true);
-  };
 
   return (
     <Screen title={words.title} testID="alert-settings">
@@ -52,7 +45,11 @@ export function AlertSettingsPage({ navigation }: PageProps<'AlertSettings'>) {
         hint={onIos ? words.patternsOnIos : words.prayersHint}
       >
         {PRAYERS.map((prayer) => (
-          <PrayerAlertRow key={prayer} prayer={prayer} onPress={() => choosePattern(prayer)} />
+          <PrayerAlertRow
+            key={prayer}
+            prayer={prayer}
+            onOpen={() => startTransition(() => setPreviewed(prayer))}
+          />
         ))}
       </SettingCard>
       <Card>
@@ -75,7 +72,6 @@ export function AlertSettingsPage({ navigation }: PageProps<'AlertSettings'>) {
       <ReminderCard field="fridayMinutes" icon="mosque" />
       <ReminderCard field="suhoorMinutes" icon="silverware-fork-knife" />
       <DeviceCards />
-      {choosing && <PatternDialog prayer={previewed} onClose={() => setChoosing(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 // One prayer in the settings: its picture, its vibration and its switch.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Prayer, PRAYER_NAMES } from '@deaf-quran/core/prayer/prayers';
@@ -17,7 +18,10 @@ import { Row } from '../components/Row';
 import { Tappable } from '../components/Tappable';
 import { useAppSelector } from '../components/useStore';
 
-export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress(): void }) {
+import { PatternDialog } from './PatternDialog';
+
+export function PrayerAlertRow({ prayer, onOpen }: { prayer: Prayer; onOpen(): void }) {
+  const [choosing, setChoosing] = useState(false);
   const name = useStrings(PRAYER_NAMES)[prayer];
   const vibration = useAppSelector((state) => selectSettings(state)[`${prayer}Pattern`]);
   const pattern = useStrings(alertMessages).patterns[vibration];
@@ -27,7 +31,10 @@ export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress():
     <Row>
       <Tappable
         aria-label={label}
-        onPress={onPress}
+        onPress={() => {
+          setChoosing(true);
+          onOpen();
+        }}
         testID={`pattern-${prayer}`}
         style={[styles.button, { backgroundColor: well }]}
       >
@@ -46,6 +53,7 @@ export function PrayerAlertRow({ prayer, onPress }: { prayer: Prayer; onPress():
         </View>
       </Tappable>
       <AlertToggle prayer={prayer} />
+      {choosing && <PatternDialog prayer={prayer} onClose={() => setChoosing(false)} />}
     </Row>
   );
 }

@@ -1,5 +1,5 @@
 // A question or a few choices over the page, with a way out by button, backdrop, Back or Escape.
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 
@@ -30,7 +30,9 @@ interface DialogProps {
 export function Dialog({ visible, icon, title, text, confirm, onClose, children, testID }: DialogProps) {
   const palette = usePalette();
   const words = useStrings(commonStrings);
-  if (!visible) return null;
+  // The button that opens it answers first, and the dialog is drawn in slices.
+  const drawn = useDeferredValue(visible, false);
+  if (!visible || !drawn) return null;
   return (
     <Modal
       isVisible

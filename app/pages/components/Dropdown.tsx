@@ -1,4 +1,5 @@
 // One choice from a long list, which opens over the page.
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
 
@@ -12,6 +13,7 @@ import { Directed } from './Directed';
 import { Icon } from './Icon';
 import { Label } from './Label';
 import { ToneContext, useInks, usePalette, useRtl, useStrings } from './look';
+import { PRESSED } from './Tappable';
 
 interface Entry {
   label: string;
@@ -41,50 +43,67 @@ export function Dropdown<Value>({ label, options, value, onChange, testID }: Cho
   const entries: Entry[] = options.map((option, at) => ({ label: option.label, position: `#${at}` }));
   const current = entries[options.findIndex((option) => option.value === value)];
   const text = [styles.text, directed.style, { color: inks.text }];
+  // The library's field has no pressed look, so the touch is watched on its way there.
+  const [pressed, setPressed] = useState(false);
+  const press = () => {
+    setPressed(true);
+    return false;
+  };
+  const lift = () => setPressed(false);
   return (
-    <ElementDropdown
-      // The anchored list opens off screen in a right-to-left page.
-      mode="modal"
-      testID={testID}
-      data={entries}
-      labelField="label"
-      valueField="position"
-      itemAccessibilityLabelField="none"
-      value={current?.position ?? null}
-      onChange={({ position }: Entry) => {
-        const option = options[Number(position.slice(1))];
-        if (option) onChange(option.value);
-      }}
-      placeholder={choose}
-      style={[styles.field, { backgroundColor: inks.well, borderColor: inks.line }]}
-      selectedTextStyle={text}
-      placeholderStyle={text}
-      selectedTextProps={{
-        ...directed,
-        ...UNFOCUSED,
-        style: text,
-        role: 'button',
-        'aria-label': `${label}: ${current?.label ?? choose}`,
-      }}
-      renderRightIcon={() => <Icon name="chevron-down" />}
-      renderItem={(entry: Entry, chosen) => <Item label={entry.label} chosen={chosen === true} />}
-      backgroundColor="#00000073"
-      containerStyle={[styles.list, { backgroundColor: palette.paper }]}
-      activeColor={palette.tint}
-      autoScroll={false}
-      flatListProps={{
-        role: 'radiogroup',
-        accessibilityLabel: label,
-        initialNumToRender: entries.length,
-        ListHeaderComponent: (
-          <View ref={(node) => hostPage.nameDialog(node, label)} style={styles.title}>
-            <Label size="heading" center colour={palette.accent}>
-              {label}
-            </Label>
-          </View>
-        ),
-      }}
-    />
+    <View
+      onStartShouldSetResponderCapture={press}
+      onTouchEnd={lift}
+      onTouchCancel={lift}
+      onPointerUp={lift}
+      onPointerLeave={lift}
+      style={pressed && PRESSED}
+    >
+      <ElementDropdown
+        // The anchored list opens off screen in a right-to-left page.
+        mode="modal"
+        testID={testID}
+        data={entries}
+        labelField="label"
+        valueField="position"
+        itemAccessibilityLabelField="none"
+        value={current?.position ?? null}
+        onChange={({ position }: Entry) => {
+          const option = options[Number(position.slice(1))];
+          if (option) onChange(option.value);
+        }}
+        placeholder={choose}
+        style={[styles.field, { backgroundColor: inks.well, borderColor: inks.line }]}
+        selectedTextStyle={text}
+        placeholderStyle={text}
+        selectedTextProps={{
+          ...directed,
+          ...UNFOCUSED,
+          style: text,
+          role: 'button',
+          'aria-label': `${label}: ${current?.label ?? choose}`,
+        }}
+        renderRightIcon={() => <Icon name="chevron-down" />}
+        renderItem={(entry: Entry, chosen) => <Item label={entry.label} chosen={chosen === true} />}
+        backgroundColor="#00000073"
+        containerStyle={[styles.list, { backgroundColor: palette.paper }]}
+        activeColor={palette.tint}
+        autoScroll={false}
+        flatListProps={{
+          role: 'radiogroup',
+          accessibilityLabel: label,
+          initialNumToRender: entries.length,
+          ListHeaderComponent: (
+            <View ref={(node) => hostPage.nameDialog(node, label)} style={styles.title}>
+              <Label size="heading" center colour={palette.accent}>
+                {label}
+              </Label>
+            </View>
+          ),
+        }}
+        onBlur={lift}
+      />
+    </View>
   );
 }
 

@@ -8,6 +8,8 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+export const PRESSED = { opacity: 0.65 };
+
 export function Tappable({ style, role = 'button', ...props }: TappableProps) {
   return (
     <Pressable
@@ -15,18 +17,12 @@ export function Tappable({ style, role = 'button', ...props }: TappableProps) {
       {...hostPage.pressAtOnce}
       {...(role !== 'button' && hostPage.pressOnSpace)}
       {...props}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, style, pressed && PRESSED, props.disabled && styles.disabled]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.55 },
 });
