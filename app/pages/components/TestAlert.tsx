@@ -27,7 +27,7 @@ function Progress({ at, inBrowser }: { at: number; inBrowser: boolean }) {
           {number(Math.floor(left / 1000))}
         </Label>
       </Star>
-      <Label role="status" aria-live="polite" size="heading" fill>
+      <Label role="status" aria-live="polite" bold fill>
         {inBrowser ? words.waitNow : words.lockNow}
       </Label>
     </Row>

@@ -56,7 +56,7 @@ function Space() {
       <ToggleRow
         icon="wifi"
         title={words.wifiOnly}
-        hint={words.wifiOnlyHint}
+        hint={wifiOnly && downloads.wifiOnlyNeedsAppOpen ? words.wifiOnlyKeepOpen : words.wifiOnlyHint}
         value={wifiOnly}
         onChange={(value) => dispatch(wifiOnlyChanged(value))}
       />
