@@ -62,7 +62,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/*.js', 'app/plugins/**'],
+    files: ['app/*.js', 'app/{bundler,plugins}/**'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   // Playwright names a fixture's callback `use`, which is not a React hook.

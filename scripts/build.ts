@@ -57,7 +57,7 @@ const PARTS = [
 const wanted = process.argv.slice(2);
 mkdirSync(STAMPS, { recursive: true });
 for (const { name, folder, output, run } of PARTS) {
-  if (wanted.length > 0 && !wanted.includes(name)) continue;
+  if (process.env.SKIP_BUILD || (wanted.length > 0 && !wanted.includes(name))) continue;
   const stamp = join(STAMPS, name);
   const current = fingerprint(folder);
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) continue;

@@ -1,24 +1,32 @@
-// `npm test`: format, lint and types, unit tests, the phones' component trees, then the browser tests.
+// `npm test`: the build, the static checks and the phones' component trees, then unit tests, then browser tests.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { ensureBrowser } from './browser';
 
-/** The steps of one stage run side by side. Each test runner uses every core by itself. */
+/** The steps of one stage run side by side. Vitest and Playwright each use every core by themselves. */
 const STAGES: Record<string, string>[] = [
-  { Build: 'npm run -s build' },
-  { Format: 'npx prettier --check --log-level warn .', Lint: 'npm run -s lint', Types: 'npm run -s types' },
+  {
+    Build: 'npm run -s build',
+    Format: 'npx prettier --check --log-level warn .',
+    Lint: 'npm run -s lint',
+    Types: 'npm run -s types',
+    'Android and iOS trees': 'npm exec -w app -- jest',
+  },
   { 'Unit tests': 'npx vitest run' },
-  { 'Android and iOS trees': 'npm exec -w app -- jest' },
   { 'Browser tests': 'npx playwright test' },
 ];
 
 const failed: string[] = [];
 
-async function run([name, command]: [string, string]): Promise<void> {
-  console.log(`=== ${name}`);
+/** A step that is not alone prints when it ends, so that its lines stay together. */
+async function run(name: string, command: string, alone: boolean): Promise<void> {
   const started = Date.now();
-  const [code] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');
+  const child = spawn(command, { shell: true, stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'] });
+  const printed: Buffer[] = [];
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => printed.push(chunk));
+  const [code] = await once(child, 'close');
+  process.stdout.write(Buffer.concat(printed));
   console.log(
     `=== ${name} ${code === 0 ? 'passed' : 'FAILED'} in ${Math.round((Date.now() - started) / 1000)} s`,
   );
@@ -26,7 +34,11 @@ async function run([name, command]: [string, string]): Promise<void> {
 }
 
 ensureBrowser();
-for (const stage of STAGES) await Promise.all(Object.entries(stage).map(run));
+for (const stage of STAGES) {
+  const steps = Object.entries(stage);
+  console.log(`=== ${Object.keys(stage).join(', ')}`);
+  await Promise.all(steps.map(([name, command]) => run(name, command, steps.length === 1)));
+}
 
 if (failed.length > 0) {
   console.error(`\nFailed: ${failed.join(', ')}`);

@@ -6,6 +6,12 @@ import 'react-native-gesture-handler/jestSetup';
 axios.defaults.adapter = (config) =>
   Promise.reject(new AxiosError('Offline', AxiosError.ERR_NETWORK, config));
 
+// React Navigation's stack reads this once, and React Native warns of it in every test file.
+const { warn } = console;
+console.warn = (...parts) => {
+  if (!String(parts[0]).startsWith('InteractionManager has been deprecated')) warn(...parts);
+};
+
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -11,6 +11,7 @@ import { selectSyncStatus } from '../../app/store/syncStatus';
 import { startPhone } from '../../app/testing/phone';
 import { ALL_REFS, favorite, refsOf } from '../../server/testing/favorites';
 import { callAt, CREDENTIALS, signInAt, signUpAt } from '../../server/testing/http';
+import { steadyPort } from '../../server/testing/ports';
 import { scratchFolder, scratchInstallation } from '../../server/testing/scratch';
 import { runCommand, runServer } from '../support/command';
 
@@ -44,7 +45,7 @@ async function restore(env: Installation, folder: string): Promise<Installation>
 }
 
 test('after a restore two devices converge with nothing lost, and nothing revoked comes back', async () => {
-  const env = { ...(await scratchInstallation()), RATE_LIMIT: '1000000' };
+  const env = { ...(await scratchInstallation()), RATE_LIMIT: '1000000', PORT: String(await steadyPort()) };
   const server = await runServer('demo', env);
   const { url } = server;
   const token = await signUpAt(url);
@@ -100,7 +101,7 @@ test('after a restore two devices converge with nothing lost, and nothing revoke
 
   await server.stop();
   rmSync(join(env.DATA_DIR, 'media'), { recursive: true });
-  await runServer('demo', { ...(await restore(env, await backingUp)), PORT: String(server.port) });
+  await runServer('demo', { ...env, ...(await restore(env, await backingUp)) });
   b.dispatch(changeSettings({ hijriShift: 1 }));
   for (const phone of phones) phone.sync.syncNow();
 

@@ -1,7 +1,9 @@
 // A TCP relay in front of the test database, which a test can take down and bring back.
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 
 import { onTestFinished } from 'vitest';
+
+import { steadyPort } from './ports';
 
 export async function relayTo(databaseUrl: string) {
   const url = new URL(databaseUrl);
@@ -18,15 +20,15 @@ export async function relayTo(databaseUrl: string) {
       from.pipe(to);
     }
   });
-  const listen = (port: number) => new Promise<void>((resolve) => relay.listen(port, '127.0.0.1', resolve));
+  const port = await steadyPort();
+  const start = () => new Promise<void>((resolve) => relay.listen(port, '127.0.0.1', resolve));
   function stop(): void {
     relay.close();
     for (const socket of sockets) socket.destroy();
   }
 
-  await listen(0);
+  await start();
   onTestFinished(stop);
-  const { port } = relay.address() as AddressInfo;
   url.host = `127.0.0.1:${port}`;
-  return { url: url.href, stop, start: () => listen(port) };
+  return { url: url.href, stop, start };
 }

@@ -1,0 +1,2 @@
+// The one function that the dropdown takes from the whole of lodash.
+exports.debounce = require('lodash/debounce');
