@@ -6,6 +6,7 @@ import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { ALL_REFS, favorite, refsOf } from '../testing/favorites';
 import { callAt } from '../testing/http';
 import { pollsOpened } from '../testing/polls';
+import { serverForTest } from '../testing/scratch';
 import { PASSWORD, startTestServer, type TestServer, type TestUser } from '../testing/testServer';
 
 import { startEpoch } from './changes';
@@ -43,6 +44,22 @@ test("a cursor gives only what changed after it, and every answer has the server
   for (const { headers } of [first, await server.call('GET', '/api/changes')]) {
     expect(Date.parse(String(headers['x-server-time']))).toBeLessThanOrEqual(server.clock.now());
   }
+});
+
+test('the device that lacks a change is answered before the one that made it', async () => {
+  // On SQLite, since PostgreSQL's notice comes by another connection, in its own time.
+  const single = await serverForTest({ env: { DATABASE_URL: '' } });
+  const writer = await single.signUp();
+  const other = await single.signInAgain(writer);
+  const path = `/api/changes?wait=30&since=${(await single.call('GET', '/api/changes', writer)).body.cursor}`;
+  const answered: TestUser[] = [];
+  const opened = pollsOpened(single, 2);
+  const polls = [writer, other].map((as) => single.call('GET', path, as).then(() => answered.push(as)));
+  await opened;
+  await single.call('PUT', '/api/favorites', { ...writer, body: { favorites: [favorite('1:1')] } });
+  answered.push(writer);
+  await Promise.all(polls);
+  expect(answered).toEqual([other, writer, writer]);
 });
 
 test('no cursor, a garbled one, a stranger’s, one from the future and one from before a restore give everything', async () => {
