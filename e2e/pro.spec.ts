@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { newAccount, signIn } from './support/account';
 import { violationsOn } from './support/axe';
-import { keepNotices, visit } from './support/screens';
+import { keepNotices, noticeAtRest, visit } from './support/screens';
 import { startServer } from './support/server';
 import { expect, test } from './support/test';
 import { videoState } from './support/video';
@@ -129,10 +129,12 @@ test("signing in gives Pro to the account's other device, and only a confirmed R
 }) => {
   const [first, second] = await Promise.all([newAccount(server.url), newAccount(server.url)]);
   const tablet = await browser.newPage();
+  await keepNotices(page);
   await Promise.all([tablet.goto('/account').then(() => signIn(tablet, first)), page.goto('/paywall')]);
   await subscribe(page);
   await expect(page.getByTestId('notice')).toContainText('Pro is on');
-  await button(page, 'Close').click();
+  await noticeAtRest(page);
+  await page.getByTestId('notice').getByRole('button', { name: 'Close' }).click();
   await visit(page, '/account');
   await signIn(page, first);
   await expect(tablet.getByTestId('subscription-card')).toContainText(/Pro is active.*Renews on/);
@@ -141,7 +143,7 @@ test("signing in gives Pro to the account's other device, and only a confirmed R
   await expect(page.getByText('The store goes on billing you')).toBeVisible();
   await visit(page, '/account');
   await button(page, 'Sign out').press('Enter');
-  await button(page, 'Sign out').last().click();
+  await page.getByTestId('sign-out-dialog').getByRole('button', { name: 'Sign out' }).click();
   await signIn(page, second);
   await visit(page, '/account/subscription');
   await button(page, 'Restore').click();

@@ -48,8 +48,10 @@ test.describe('in Arabic, in Seattle, where magnetic north is 15° east', () => 
     await page.clock.install({ time: new Date('2027-06-01T20:00Z') });
     await page.goto('/qibla');
     await expect(page.getByTestId('qibla-bearing')).toHaveText('١٨°');
-    await pointAt(page, 75);
-    await expect(page.getByTestId('qibla-heading')).toHaveText('٩٠°');
+    // A sensor goes on reporting, so it does not matter when the screen starts to listen.
+    await expect
+      .poll(() => pointAt(page, 75).then(() => page.getByTestId('qibla-heading').allTextContents()))
+      .toEqual(['٩٠°']);
     await expect(page.getByTestId('qibla-aim')).toContainText('استدر إلى اليسار');
     await expect.poll(() => dialAngle(page)).toBe(270);
 

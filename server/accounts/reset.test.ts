@@ -1,5 +1,5 @@
 // Resetting a password by a mailed code.
-import { readdirSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -27,14 +27,18 @@ const confirm = (email: string, code: string, on = server) =>
 const codeIn = (mail: string) => /^\d{8}\b/m.exec(mail)?.[0] ?? '';
 const another = (code: string) => (code === '00000000' ? '11111111' : '00000000');
 
+/** Mail goes out after the answer, so an earlier test's may still arrive here. */
 async function mailedCode(email: string): Promise<string> {
   const folder = mailFolder(server.context);
-  rmSync(folder, { recursive: true, force: true });
+  const names = () => (existsSync(folder) ? readdirSync(folder) : []);
+  const earlier = new Set(names());
   await ask(email);
-  const read = () => readFileSync(join(folder, readdirSync(folder)[0] ?? 'none'), 'utf8');
-  const mail = await vi.waitFor(read, { timeout: 30_000, interval: 5 });
-  expect(mail).toContain(`To: ${email}`);
-  return codeIn(mail);
+  const find = () =>
+    names()
+      .filter((name) => !earlier.has(name))
+      .map((name) => readFileSync(join(folder, name), 'utf8'))
+      .find((mail) => mail.includes(`To: ${email}`));
+  return codeIn(await vi.waitUntil(find, { timeout: 30_000, interval: 5 }));
 }
 
 test('the code sets a new password once, as people type it, and ends every session', async () => {
