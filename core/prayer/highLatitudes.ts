@@ -37,7 +37,9 @@ function exactTimes(day: PrayerTimes, noon: number): Times {
   const fajrNight = halved ? sunrise - pathAfter(-1).sinksPast(HORIZON_ANGLE) : night;
   const byCommittee = parameters.method === 'MoonsightingCommittee';
   const shares = parameters.nightPortions();
-  const reach = byCommittee ? committeeReach(day) : { fajr: shares.fajr * fajrNight, isha: shares.isha * night };
+  const reach = byCommittee
+    ? committeeReach(day)
+    : { fajr: shares.fajr * fajrNight, isha: shares.isha * night };
 
   const byAngle = !byCommittee || coordinates.latitude < COMMITTEE_LATITUDE;
   const dawn = (byAngle && sun.risesPast(parameters.fajrAngle)) || -Infinity;

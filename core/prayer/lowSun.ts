@@ -51,7 +51,9 @@ export function sunPath(noon: number, latitude: number) {
     /** NaN when the noon sun is too low to cast a shadow. */
     asr(school: AsrSchool): number {
       const noonShadow = Math.tan(Math.abs(lat - sunDeclination(noon)));
-      return noonShadow < 0 ? NaN : crossing(noon, lat, Math.atan(1 / (SHADOW_LENGTHS[school] + noonShadow)), 1);
+      return noonShadow < 0
+        ? NaN
+        : crossing(noon, lat, Math.atan(1 / (SHADOW_LENGTHS[school] + noonShadow)), 1);
     },
   };
 }

@@ -170,10 +170,13 @@ describe('methods', () => {
     [66.5, 25.7, 'MuslimWorldLeague', 'maghrib', '2027-07-07', '2027-07-07T21:55:48Z'],
     [64.1, -21.9, 'MuslimWorldLeague', 'isha', '2027-08-05', '2027-08-06T01:34:02Z'],
     [64.1, -21.9, 'MuslimWorldLeague', 'fajr', '2027-08-06', '2027-08-06T01:34:02Z'],
-  ] as const)('at %s°, %s° the %s %s is right though the sun only grazes its angle, or never reaches it', (lat, lng, method, prayer, date, expected) => {
-    const { times } = dayOf(setupAt({ lat, lng }, { method, highLatitudeRule: 'MiddleOfTheNight' }), date);
-    expect(Math.abs(times[prayer] - Date.parse(expected))).toBeLessThan(2 * MINUTE_MS);
-  });
+  ] as const)(
+    'at %s°, %s° the %s %s is right though the sun only grazes its angle, or never reaches it',
+    (lat, lng, method, prayer, date, expected) => {
+      const { times } = dayOf(setupAt({ lat, lng }, { method, highLatitudeRule: 'MiddleOfTheNight' }), date);
+      expect(Math.abs(times[prayer] - Date.parse(expected))).toBeLessThan(2 * MINUTE_MS);
+    },
+  );
 
   test('short summer nights are handled in the south too', () => {
     const [today, tomorrow] = prayerDays(setupAt({ lat: -54.8, lng: -68.3 }), '2027-12-21', 2);

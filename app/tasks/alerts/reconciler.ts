@@ -130,7 +130,8 @@ export function createReconciler(
       mayAdd: canAlert(health),
     });
     // First, since iOS silently drops what goes over its limit.
-    if (cancel.length > 0) await (wanted.length === 0 ? notifications.cancelAll() : notifications.cancel(cancel));
+    if (cancel.length > 0)
+      await (wanted.length === 0 ? notifications.cancelAll() : notifications.cancel(cancel));
     const taken = await armAll(arm, exact);
     const failed = taken.length < arm.length;
     armedUnder = failed ? undefined : permissions;

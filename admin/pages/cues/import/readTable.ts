@@ -35,7 +35,8 @@ export function readTable(text: string, target: ImportTarget): CueReading {
     // An unquoted decimal comma spills the rest of the time into a column that has no heading.
     const spilled =
       headings[columns.start] && !headings[columns.start + 1] ? cell(row, columns.start + 1) : '';
-    if (/^\d+(e[+-]?\d+)?$/i.test(spilled)) throw new CueFileError('badTime', row.line, `${start},${spilled}`);
+    if (/^\d+(e[+-]?\d+)?$/i.test(spilled))
+      throw new CueFileError('badTime', row.line, `${start},${spilled}`);
     const startMs = readTime(start, unit);
     if (startMs === undefined) throw new CueFileError('badTime', row.line, start);
     return { ayah, startMs, line: row.line, written: `${cell(row, columns.ayah)}, ${start}` };
