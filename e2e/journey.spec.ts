@@ -49,6 +49,8 @@ async function expectWholeWords(page: Page, heading: string) {
 }
 
 test('a new user sets up alerts, joins, buys, goes offline and leaves', async ({ page, context }) => {
+  // Today's mid-morning in Riyadh, so that no adhan covers the screen.
+  await page.clock.install({ time: new Date().setUTCHours(5, 0) });
   await page.addInitScript(doubleText);
   await page.goto('/');
   await page.getByTestId('welcome-card').click();
