@@ -1,8 +1,9 @@
 // Saving, opening and deleting favorites on one device.
-import { noticeAtRest } from './support/screens';
+import { keepNotices, noticeAtRest } from './support/screens';
 import { expect, test } from './support/test';
 
 test('a long press saves an ayah, which then opens from Favorites', async ({ page }) => {
+  await keepNotices(page);
   await page.goto('/quran/2/255');
   await page.getByTestId('ayah-2-255').click({ delay: 700 });
   await expect(page.getByTestId('notice')).toContainText('Saved to favorites');
@@ -58,6 +59,7 @@ for (const locale of ['en', 'ar']) {
     test.use({ locale, hasTouch: true });
 
     test('a swipe or the star deletes a favorite, and Undo brings it back', async ({ page, context }) => {
+      await keepNotices(page);
       await page.goto('/quran/112/1');
       await page.getByTestId('favorite-112-1').click();
       await expect(page.getByTestId('notice')).toBeVisible();
