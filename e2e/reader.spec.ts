@@ -141,3 +141,23 @@ test('a link to an ayah or a page that does not exist gets a caption and a way b
   await page.getByRole('button', { name: 'Go to the surah list' }).click();
   await expect(page.getByTestId('surah-1')).toBeVisible();
 });
+
+test('behind a surah or another tab the index is out of reach, and it comes back where it was', async ({
+  page,
+}) => {
+  const row = page.getByTestId('surah-90');
+  const takesFocus = () => row.evaluate((node) => (node.focus(), document.activeElement === node));
+  await page.goto('/');
+  await row.click();
+  await expect(page.getByTestId('ayah-90-1')).toBeVisible();
+  expect(await takesFocus()).toBe(false);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(row).toBeInViewport();
+
+  await page.getByTestId('tab-account').click();
+  await expect(row).toBeHidden();
+  expect(await takesFocus()).toBe(false);
+  await page.getByTestId('tab-quran').click();
+  await expect(row).toBeInViewport();
+  expect(await takesFocus()).toBe(true);
+});
