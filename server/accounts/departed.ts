@@ -1,14 +1,13 @@
 // Tells a device what it need still keep of users who are no longer signed in on it.
 import type { Departed, Keep } from '@deaf-quran/core/api/accounts';
 
+import { hashOf } from '../database/hash';
 import type { Db } from '../database/schema';
 import { isOfThisEpoch } from '../sync/changes';
 
-import { hashUserId } from './erase';
-
 /** An id that this database never held is not taken for deleted: the server may be on the wrong data. */
 export async function whatToKeep(db: Db, { userId, cursor }: Departed): Promise<Keep> {
-  const deleted = db.selectFrom('deletedUsers').select('idHash').where('idHash', '=', hashUserId(userId));
+  const deleted = db.selectFrom('deletedUsers').select('idHash').where('idHash', '=', hashOf(userId));
   if (await deleted.executeTakeFirst()) return 'nothing';
   return cursor !== null && (await isOfThisEpoch(db, cursor)) ? 'unsent' : 'all';
 }

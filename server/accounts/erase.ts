@@ -1,9 +1,7 @@
 // Removes an account from the database, for its deletion and again after a restore.
-import { createHash } from 'node:crypto';
 
+import { hashOf } from '../database/hash';
 import type { Db } from '../database/schema';
-
-export const hashUserId = (userId: string) => createHash('sha256').update(userId).digest('base64url');
 
 /** Every table that holds the user's rows follows by cascade. */
 export async function eraseUser(trx: Db, userId: string): Promise<void> {
@@ -16,7 +14,7 @@ export async function eraseUser(trx: Db, userId: string): Promise<void> {
     .execute();
   await trx
     .insertInto('deletedUsers')
-    .values({ idHash: hashUserId(userId) })
+    .values({ idHash: hashOf(userId) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await trx.deleteFrom('users').where('id', '=', userId).execute();

@@ -1,9 +1,10 @@
 // Sessions: random tokens, stored hashed, that last while they are used.
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Device } from '@deaf-quran/core/api/accounts';
 
 import type { Context } from '../context';
+import { hashOf } from '../database/hash';
 import { prepared } from '../database/prepared';
 import type { Db } from '../database/schema';
 
@@ -19,8 +20,6 @@ export interface Caller {
   email: string;
   isAdmin: boolean;
 }
-
-const hashToken = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 const sessionsOf = (db: Db, userId: string) =>
   db
@@ -56,7 +55,7 @@ export async function startSession(context: Context, trx: Db, userId: string, de
     .values({
       id: randomUUID(),
       userId,
-      tokenHash: hashToken(token),
+      tokenHash: hashOf(token),
       deviceName,
       createdAt: now,
       lastUsedAt: now,
@@ -86,7 +85,7 @@ const sessionOfToken = prepared((db, { tokenHash }: { tokenHash: string }) =>
 
 export async function resumeSession(context: Context, token: string): Promise<Caller | null> {
   const now = context.now();
-  const [session] = await sessionOfToken(context.db, { tokenHash: hashToken(token) });
+  const [session] = await sessionOfToken(context.db, { tokenHash: hashOf(token) });
   if (!session || now - session.lastUsedAt > SESSION_IDLE_MS) return null;
   if (now - session.lastUsedAt > NOTE_USE_EVERY_MS) {
     await context.db
@@ -101,9 +100,6 @@ export async function resumeSession(context: Context, token: string): Promise<Ca
 }
 
 export async function wasOfDeletedAccount(db: Db, token: string): Promise<boolean> {
-  const found = db
-    .selectFrom('deletedSessions')
-    .select('tokenHash')
-    .where('tokenHash', '=', hashToken(token));
+  const found = db.selectFrom('deletedSessions').select('tokenHash').where('tokenHash', '=', hashOf(token));
   return (await found.executeTakeFirst()) !== undefined;
 }

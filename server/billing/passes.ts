@@ -1,9 +1,10 @@
 // Device passes: random tokens, stored hashed, that give Pro to a device which showed a receipt.
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
+import { hashOf } from '../database/hash';
 import type { Db } from '../database/schema';
 
 import { HOUR_MS } from './schedule';
@@ -12,8 +13,6 @@ import type { Subscription } from './tables';
 const PASSES_PER_SUBSCRIPTION = 10;
 
 export type HeldSubscription = Subscription & { passId: string; verifiedAt: number; usedAt: number };
-
-const hashOf = (token: string) => createHash('sha256').update(token).digest('base64url');
 
 export function passTokenOf({ headers }: FastifyRequest): string | undefined {
   const token = headers['x-pro-pass'];

@@ -12,7 +12,6 @@ import { JuzRow, SurahRow } from './IndexRows';
 
 export type Listing = 'surahs' | 'juzs';
 
-// A virtualised list would measure every row again each time the index is hidden or shown.
 export const IndexList = memo(function IndexList({ listing }: { listing: Listing }) {
   const marks = useAppSelector(selectSurahMarks);
   const total = listing === 'surahs' ? SURAHS.length : JUZ_STARTS.length;
